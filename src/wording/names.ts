@@ -1,0 +1,87 @@
+import {
+    type AgeGroup,
+    type AgeKey,
+    categoryOf,
+    type Gender,
+    type Pool,
+    type Race,
+    type Source,
+    type Stroke,
+    type SwimEvent
+} from '../scoring';
+
+export const DASH = '–';
+
+export const SOURCE_NAMES: Record<Source, string> = { WA: 'World Aquatics', USA: 'USA Swimming' };
+export const STROKE_NAMES: Record<Stroke, string> = { FR: 'Free', BK: 'Back', BR: 'Breast', FL: 'Fly', IM: 'IM' };
+
+export const SPOKEN_GENDERS: Record<Gender, string> = { F: 'female', M: 'male' };
+export const SPOKEN_POOLS: Record<Pool, string> = {
+    SCY: 'short course yards',
+    SCM: 'short course metres',
+    LCM: 'long course metres'
+};
+export const SPOKEN_STROKES: Record<Stroke, string> = {
+    FR: 'freestyle',
+    BK: 'backstroke',
+    BR: 'breaststroke',
+    FL: 'butterfly',
+    IM: 'individual medley'
+};
+
+/** Joins the parts that are there with a middle dot. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(' · ');
+}
+
+export function counted(count: number, noun: string): string {
+    return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function eventName({ stroke, distance }: SwimEvent): string {
+    return `${distance} ${STROKE_NAMES[stroke]}`;
+}
+
+export function ageName(ageKey: AgeKey): string {
+    return ageKey === 'open' ? 'Open' : ageKey;
+}
+
+export function groupName({ gender, ageKey }: AgeGroup): string {
+    return `${gender} ${ageName(ageKey)}`;
+}
+
+export function raceName(race: Race): string {
+    return dotted(eventName(race), race.pool, groupName(race));
+}
+
+export function tableName({ source, ageKey }: Pick<Race, 'source' | 'ageKey'>): string {
+    return dotted(categoryOf(ageKey), source);
+}
+
+export function spokenDistance(distance: number, pool: Pool): string {
+    return `${distance} ${pool === 'SCY' ? 'yards' : 'metres'}`;
+}
+
+export function spokenEvent({ stroke, distance, pool }: SwimEvent & { pool: Pool }): string {
+    return `${spokenDistance(distance, pool)} ${SPOKEN_STROKES[stroke]}`;
+}
+
+export function spokenAge(ageKey: AgeKey): string {
+    return ageKey === 'open' ? 'Open' : `age ${ageKey.replace('-', ' to ')}`;
+}
+
+export function spokenGroup({ gender, ageKey }: AgeGroup): string {
+    return `${SPOKEN_GENDERS[gender]} ${spokenAge(ageKey)}`;
+}
+
+export function spokenRace(race: Race): string {
+    return `${spokenEvent(race)}, ${SPOKEN_POOLS[race.pool]}, ${spokenGroup(race)}`;
+}
+
+let dateFormat: Intl.DateTimeFormat | undefined;
+
+export function dateName(isoDate: string): string {
+    // Building a format is slow, and start-up has no use for one.
+    dateFormat ??= new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
+    return dateFormat.format(Date.parse(isoDate) || 0);
+}
