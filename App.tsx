@@ -1,0 +1,39 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { CrashBoundary } from './src/components/shell/CrashBoundary';
+import { Notices } from './src/components/shell/Notices';
+import { Navigation } from './src/Navigation';
+import type { Session } from './src/storage/openSession';
+import { ColorsContext, PALETTES } from './src/theme';
+
+export function App({ session }: { session: Session }): ReactElement | null {
+    const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+    const [isRestored, setIsRestored] = useState(false);
+    useEffect(() => {
+        session.restored.then(() => setIsRestored(true));
+    }, [session]);
+    useEffect(() => {
+        if (isRestored) hideSplash();
+    }, [isRestored]);
+
+    // Nothing is drawn before the last state is back, so the defaults never flash.
+    if (!isRestored) return null;
+    return (
+        <Provider store={session.store}>
+            <ColorsContext value={colors}>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colors.background }}>
+                    <StatusBar />
+                    <CrashBoundary sink={session.crashSink}>
+                        <Navigation />
+                    </CrashBoundary>
+                    <Notices />
+                </SafeAreaProvider>
+            </ColorsContext>
+        </Provider>
+    );
+}

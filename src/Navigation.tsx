@@ -1,0 +1,89 @@
+import {
+    DarkTheme,
+    DefaultTheme,
+    NavigationContainer,
+    type NavigationHelpers,
+    type NavigationState,
+    type ParamListBase
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { TabHeader } from './components/shell/TabHeader';
+import { selectRoutes, type TabsParams, usePlaceRouting } from './hooks/usePlaceRouting';
+import { CompareScreen } from './screens/CompareScreen';
+import { ConverterScreen } from './screens/ConverterScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
+import { WorksheetScreen } from './screens/WorksheetScreen';
+import { WorksheetsScreen } from './screens/WorksheetsScreen';
+import { useAppStore } from './store/hooks';
+import { PALETTES, useColors } from './theme';
+
+const Root = createNativeStackNavigator<{ Tabs: undefined; Settings: undefined }>();
+const Tabs = createNativeStackNavigator<TabsParams>();
+
+interface FrameProps {
+    navigation: NavigationHelpers<ParamListBase>;
+    state: NavigationState;
+    children: ReactNode;
+}
+
+/** One header over the whole stack, so that it stays still as the screens change. */
+function TabsFrame({ navigation, state, children }: FrameProps): ReactElement {
+    usePlaceRouting(navigation, state);
+    const openSettings = useCallback(() => navigation.navigate('Settings'), [navigation]);
+    return (
+        <SafeAreaView style={styles.fill}>
+            <TabHeader onOpenSettings={openSettings} />
+            <View role="main" style={styles.fill}>
+                {children}
+            </View>
+        </SafeAreaView>
+    );
+}
+
+function TabScreens(): ReactElement {
+    return (
+        <Tabs.Navigator
+            layout={({ navigation, state, children }) => (
+                <TabsFrame navigation={navigation} state={state}>
+                    {children}
+                </TabsFrame>
+            )}
+            screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}>
+            <Tabs.Screen name="Converter" component={ConverterScreen} />
+            <Tabs.Screen name="Compare" component={CompareScreen} />
+            <Tabs.Screen name="Worksheets" component={WorksheetsScreen} />
+            <Tabs.Screen
+                name="Worksheet"
+                component={WorksheetScreen}
+                options={{ animation: 'default', gestureEnabled: true }}
+            />
+        </Tabs.Navigator>
+    );
+}
+
+export function Navigation(): ReactElement {
+    const colors = useColors();
+    const store = useAppStore();
+    const [initialState] = useState(() => ({
+        routes: [{ name: 'Tabs', state: { routes: selectRoutes(store.getState()) } }]
+    }));
+    const theme = useMemo(() => {
+        const stock = colors === PALETTES.dark ? DarkTheme : DefaultTheme;
+        return { ...stock, colors: { ...stock.colors, background: colors.background } };
+    }, [colors]);
+
+    return (
+        <NavigationContainer theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
+            <Root.Navigator screenOptions={{ headerShown: false }}>
+                <Root.Screen name="Tabs" component={TabScreens} />
+                <Root.Screen name="Settings" component={SettingsScreen} options={{ presentation: 'modal' }} />
+            </Root.Navigator>
+        </NavigationContainer>
+    );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

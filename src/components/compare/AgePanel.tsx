@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectCompareGender, selectComparePool, selectViewedRace } from '../../store/compareSelectors';
+import { selectLevelPoints, selectPowerPoints, selectRace } from '../../store/converterSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { compareViewChanged } from '../../store/selectionSlice';
+import type { RootState } from '../../store/store';
+import { MAX_CONTROL_FONT_SCALE, space } from '../../theme';
+import { counted, eventName, raceName } from '../../wording/names';
+import { Card } from '../shared/Card';
+import { GENDER_OPTIONS, POOL_OPTIONS } from '../shared/options';
+import { Segmented } from '../shared/Segmented';
+import { StoreText } from '../shared/StoreText';
+
+import { AgeStrip } from './AgeStrip';
+
+interface Props {
+    width: number;
+    curveHeight: number;
+    fontScale: number;
+    isLeftHanded: boolean;
+}
+
+function selectTitle(state: RootState): string {
+    const points = selectLevelPoints(state);
+    const event = eventName(selectViewedRace(state));
+    return points === null ? `${event}, by age` : `${event} at ${counted(points, 'point')}, by age`;
+}
+
+function selectSubtitle(state: RootState): string {
+    const advice = 'The same level, not a forecast. Tap an age to add its column.';
+    const powerPoints = selectLevelPoints(state) && selectPowerPoints(state);
+    return powerPoints ? `${advice} Power Points for ${raceName(selectRace(state))}: about ${powerPoints}.` : advice;
+}
+
+export function AgePanel({ width, curveHeight, fontScale, isLeftHanded }: Props): ReactElement {
+    const dispatch = useAppDispatch();
+    const gender = useAppSelector(selectCompareGender);
+    const pool = useAppSelector(selectComparePool);
+    const isCompact = width < 640;
+    const oneRow = isLeftHanded ? styles.switchesFirst : styles.switchesLast;
+
+    return (
+        <Card style={[isCompact ? styles.compact : styles.roomy, { width }]}>
+            <View style={[styles.head, !isCompact && oneRow]}>
+                <View style={[styles.words, !isCompact && styles.grows]}>
+                    <StoreText
+                        role="heading"
+                        select={selectTitle}
+                        variant={isCompact ? 'body' : 'title'}
+                        bold
+                        fitted
+                        testID="compare-title"
+                    />
+                    <StoreText
+                        select={selectSubtitle}
+                        variant="caption"
+                        tone="secondary"
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                    />
+                </View>
+                <View style={[styles.switches, !isCompact && styles.switchesWidth]}>
+                    <Segmented
+                        label="Gender of the curve and of the next column"
+                        idPrefix="compare-gender"
+                        options={GENDER_OPTIONS}
+                        value={gender}
+                        onChange={(value) => dispatch(compareViewChanged({ gender: value }))}
+                        style={styles.gender}
+                    />
+                    <Segmented
+                        label="Pool"
+                        idPrefix="compare-pool"
+                        options={POOL_OPTIONS}
+                        value={pool}
+                        onChange={(value) => dispatch(compareViewChanged({ pool: value }))}
+                        style={styles.pool}
+                    />
+                </View>
+            </View>
+            <AgeStrip curveHeight={curveHeight} fontScale={fontScale} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    compact: { padding: space.sm, gap: space.sm, justifyContent: 'space-between' },
+    roomy: { padding: space.md, gap: space.md },
+    head: { gap: space.sm },
+    switchesLast: { flexDirection: 'row', alignItems: 'center' },
+    switchesFirst: { flexDirection: 'row-reverse', alignItems: 'center' },
+    words: { gap: 2, paddingHorizontal: space.xs },
+    grows: { flex: 1 },
+    switches: { flexDirection: 'row', gap: space.sm },
+    switchesWidth: { width: 330 },
+    gender: { flex: 2 },
+    pool: { flex: 3 }
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { radius, themedStyles } from '../../theme';
+import { AppText } from '../shared/AppText';
+import { Icon, type IconName } from '../shared/Icon';
+import { Tap } from '../shared/Tap';
+
+import { keyFeedback } from './haptics';
+
+interface Props {
+    testID: string;
+    /** A key shows a character, a word or an icon. */
+    title?: string;
+    icon?: IconName;
+    label?: string;
+    isPrimary?: boolean;
+    disabled?: boolean;
+    onPress: () => void;
+    onLongPress?: () => void;
+}
+
+export function Key({ title = '', icon, isPrimary, onPress, ...props }: Props): ReactElement {
+    const styles = useStyles();
+    const isFilled = isPrimary && !props.disabled;
+    const isWord = title.length > 1;
+    const restingTone = props.disabled ? 'disabled' : 'text';
+
+    function press(): void {
+        keyFeedback();
+        onPress();
+    }
+
+    return (
+        <Tap {...props} keepsFocus onPress={press} style={[styles.key, isFilled && styles.filled]}>
+            {icon ? (
+                <Icon name={icon} size={28} />
+            ) : (
+                <AppText
+                    variant="label"
+                    tone={isFilled ? 'onFill' : restingTone}
+                    bold={isWord}
+                    fitted
+                    style={!isWord && styles.character}>
+                    {title}
+                </AppText>
+            )}
+        </Tap>
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    key: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radius.control,
+        backgroundColor: colors.control
+    },
+    filled: { backgroundColor: colors.accent },
+    character: { fontSize: 28, fontWeight: '500' }
+}));

@@ -1,0 +1,113 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+    type Category,
+    categoryOf,
+    DISTANCES,
+    type Gender,
+    isSwumIn,
+    type Pool,
+    type Source,
+    type Stroke
+} from '../../scoring';
+import { selectRace } from '../../store/converterSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { categoryChosen, poolChosen, raceChosen, sourceChosen } from '../../store/selectionSlice';
+import { space } from '../../theme';
+import { spokenDistance } from '../../wording/names';
+import { CATEGORY_OPTIONS, GENDER_OPTIONS, POOL_OPTIONS, SOURCE_OPTIONS, STROKE_OPTIONS } from '../shared/options';
+import { Segmented } from '../shared/Segmented';
+
+import { AgeSelector } from './AgeSelector';
+
+const Ages = memo(AgeSelector);
+
+export const Selectors = memo(function Selectors({ gap }: { gap: number }): ReactElement {
+    const dispatch = useAppDispatch();
+    const { source, ageKey, gender, pool, stroke, distance } = useAppSelector(selectRace);
+
+    const choose = useMemo(
+        () => ({
+            source: (value: Source) => dispatch(sourceChosen(value)),
+            category: (value: Category) => dispatch(categoryChosen(value)),
+            gender: (value: Gender) => dispatch(raceChosen({ gender: value })),
+            pool: (value: Pool) => dispatch(poolChosen(value)),
+            stroke: (value: Stroke) => dispatch(raceChosen({ stroke: value })),
+            distance: (value: number) => dispatch(raceChosen({ distance: value }))
+        }),
+        [dispatch]
+    );
+    const distances = useMemo(
+        () =>
+            DISTANCES.map((value: number) => ({
+                value,
+                title: String(value),
+                spoken: spokenDistance(value, pool),
+                disabled: !isSwumIn(pool, { stroke, distance: value })
+            })),
+        [pool, stroke]
+    );
+
+    return (
+        <View style={{ gap }}>
+            <Segmented
+                label="Source"
+                idPrefix="source"
+                options={SOURCE_OPTIONS}
+                value={source}
+                onChange={choose.source}
+            />
+            <Segmented
+                label="Category"
+                idPrefix="category"
+                options={CATEGORY_OPTIONS}
+                value={categoryOf(ageKey)}
+                onChange={choose.category}
+            />
+            <Ages />
+            <View style={styles.pair}>
+                <Segmented
+                    label="Gender"
+                    idPrefix="gender"
+                    options={GENDER_OPTIONS}
+                    value={gender}
+                    onChange={choose.gender}
+                    style={styles.gender}
+                />
+                <Segmented
+                    label="Pool"
+                    idPrefix="pool"
+                    options={POOL_OPTIONS}
+                    value={pool}
+                    onChange={choose.pool}
+                    style={styles.pool}
+                />
+            </View>
+            <Segmented
+                label="Stroke"
+                idPrefix="stroke"
+                options={STROKE_OPTIONS}
+                value={stroke}
+                onChange={choose.stroke}
+            />
+            <Segmented
+                label="Distance"
+                idPrefix="distance"
+                options={distances}
+                value={distance}
+                onChange={choose.distance}
+                style={styles.distances}
+                segmentStyle={styles.distance}
+            />
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    pair: { flexDirection: 'row', gap: space.sm },
+    gender: { flex: 2 },
+    pool: { flex: 3 },
+    distances: { flexWrap: 'wrap' },
+    distance: { flexBasis: '19%' }
+});

@@ -1,0 +1,17 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View, type ViewProps } from 'react-native';
+
+interface Props extends ViewProps {
+    /** What the children say. */
+    text: string | null;
+    /** Changes when the same text is to be spoken again. */
+    serial?: number;
+}
+
+/** Has a screen reader speak its children as they change. iOS has no live regions, and is told directly. */
+export function LiveRegion({ text, serial, ...props }: Props): ReactElement {
+    useEffect(() => {
+        if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    }, [text, serial]);
+    return <View aria-live="polite" {...props} />;
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+interface Props {
+    label: string;
+    onClose: () => void;
+    children: ReactNode;
+}
+
+/** A layer over the whole window that holds the focus, and closes on Escape and Android's back button. */
+export function Overlay({ label, onClose, children }: Props): ReactElement {
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+            aria-label={label}
+            onRequestClose={onClose}>
+            {children}
+        </Modal>
+    );
+}

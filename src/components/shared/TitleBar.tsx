@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET, space } from '../../theme';
+
+import { AppText } from './AppText';
+
+interface Props {
+    title: string;
+    leading?: ReactNode;
+    /** The actions, at the far end. */
+    children?: ReactNode;
+}
+
+export function TitleBar({ title, leading, children }: Props): ReactElement {
+    return (
+        <View style={styles.bar}>
+            {leading}
+            <AppText role="heading" variant="title" style={styles.title}>
+                {title}
+            </AppText>
+            {children}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    bar: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    title: { flex: 1, paddingHorizontal: space.xs }
+});

@@ -1,0 +1,43 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Button } from '../shared/Button';
+
+interface Props {
+    onDelete: () => void;
+    /** `unlessSwiped` guards a press: a swipe by mouse ends in a click, and a tap on an open row only closes it. */
+    children: (unlessSwiped: (press: () => void) => void) => ReactNode;
+}
+
+export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
+    const [isRevealed, setIsRevealed] = useState(false);
+    return (
+        <Swipeable
+            overshootRight={false}
+            onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+            onSwipeableWillOpen={() => setIsRevealed(true)}
+            onSwipeableClose={() => setIsRevealed(false)}
+            renderRightActions={() => (
+                // A closed row holds only the space, so that keyboards and screen readers meet no hidden button.
+                <View style={styles.actions}>
+                    {isRevealed && (
+                        <Button
+                            kind="destructive"
+                            title="Delete"
+                            onPress={onDelete}
+                            testID="entry-delete"
+                            style={styles.delete}
+                        />
+                    )}
+                </View>
+            )}>
+            {children((press) => (isRevealed ? undefined : press()))}
+        </Swipeable>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: { width: 104 },
+    delete: { flex: 1, borderRadius: 0 }
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useWindow } from '../../hooks/useWindow';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectEntryIds, selectTotals } from '../../store/worksheetSelectors';
+import { everyEntrySelected } from '../../store/worksheetsSlice';
+import { radius, space, themedStyles } from '../../theme';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { LiveRegion } from '../shared/LiveRegion';
+
+export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const { isNarrow } = useWindow();
+    const { count, points } = useAppSelector((state) => selectTotals(state, worksheetId));
+    const isEmpty = useAppSelector((state) => selectEntryIds(state, worksheetId).length === 0);
+    const isLeftHanded = useAppSelector((state) => state.settings.keypadSide === 'left');
+    const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
+
+    return (
+        <View style={[styles.footer, isLeftHanded && styles.mirrored]}>
+            <LiveRegion text={`${count} selected, ${points} points`} aria-atomic style={styles.totals}>
+                <AppText variant="label" tone="onFill" fitted testID="selected-count">
+                    {`${count} selected`}
+                </AppText>
+                <View style={styles.sum}>
+                    <AppText
+                        variant="title"
+                        tone="onFill"
+                        fitted
+                        testID="selected-total"
+                        style={!isNarrow && styles.large}>
+                        {points}
+                    </AppText>
+                    <AppText variant="label" tone="onFill" fitted>
+                        {points === 1 ? 'point' : 'points'}
+                    </AppText>
+                </View>
+            </LiveRegion>
+            <Button
+                title="Clear"
+                label="Clear selection"
+                disabled={isEmpty}
+                onPress={() => select(false)}
+                testID="clear-selection"
+            />
+            <Button title="Select all" disabled={isEmpty} onPress={() => select(true)} testID="select-all" />
+        </View>
+    );
+}
+
+const useStyles = themedStyles((colors) => ({
+    footer: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        padding: space.md,
+        borderRadius: radius.card,
+        backgroundColor: colors.pointsTile
+    },
+    mirrored: { flexDirection: 'row-reverse' },
+    totals: { flex: 1, paddingLeft: space.xs },
+    sum: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+    large: { fontSize: 44 }
+}));

@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWindow } from '../../hooks/useWindow';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { placeChanged } from '../../store/selectionSlice';
+import type { Worksheet } from '../../store/worksheet';
+import { selectEntryIds, selectReadStatus } from '../../store/worksheetSelectors';
+import { worksheetActivated, worksheetDeleted, worksheetRenamed } from '../../store/worksheetsSlice';
+import { now } from '../../store/worksheetThunks';
+import { space } from '../../theme';
+import { counted } from '../../wording/names';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
+import { Button } from '../shared/Button';
+import { Dialog } from '../shared/Dialog';
+import { TitleBar } from '../shared/TitleBar';
+
+import { NameDialog } from './NameDialog';
+
+/** The worksheet's name, and what can be done to it as a whole. */
+export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet }): ReactElement {
+    const dispatch = useAppDispatch();
+    const { isNarrow } = useWindow();
+    const isActive = useAppSelector((state) => state.worksheets.activeId === id);
+    const count = useAppSelector((state) => selectEntryIds(state, id).length);
+    // What could not be read must not be changed or deleted unseen.
+    const disabled = useAppSelector((state) => selectReadStatus(state, id) !== 'ready');
+    const [question, setQuestion] = useState<'rename' | 'delete' | null>(null);
+    const close = (): void => setQuestion(null);
+
+    const actions = (
+        <View style={styles.actions}>
+            {isActive ? (
+                <Badge text="Saving here" testID="active-badge" />
+            ) : (
+                <Button
+                    title="Save here"
+                    disabled={disabled}
+                    onPress={() => dispatch(worksheetActivated(id))}
+                    testID="save-here"
+                />
+            )}
+            <View style={styles.spacer} />
+            <Button
+                title="Rename"
+                disabled={disabled}
+                onPress={() => setQuestion('rename')}
+                testID="rename-worksheet"
+            />
+            <Button
+                icon="trash-outline"
+                label="Delete worksheet"
+                disabled={disabled}
+                onPress={() => setQuestion('delete')}
+                testID="delete-worksheet"
+            />
+        </View>
+    );
+    const back = (
+        <Button
+            kind="plain"
+            icon="chevron-back"
+            label="Back to all worksheets"
+            onPress={() => dispatch(placeChanged({ openWorksheetId: null }))}
+            testID="back-to-worksheets"
+        />
+    );
+
+    return (
+        <>
+            <TitleBar title={name} leading={back}>
+                {!isNarrow && actions}
+            </TitleBar>
+            {isNarrow && actions}
+            {question === 'rename' && (
+                <NameDialog
+                    name={name}
+                    onSubmit={(text) => dispatch(worksheetRenamed({ id, name: text, at: now() }))}
+                    onClose={close}
+                />
+            )}
+            {question === 'delete' && (
+                <Dialog
+                    title="Delete this worksheet?"
+                    confirmTitle="Delete"
+                    isDestructive
+                    onConfirm={() => dispatch(worksheetDeleted(id))}
+                    onCancel={close}>
+                    <AppText tone="secondary">
+                        “{name}”{count > 0 && ` and its ${counted(count, 'swim')}`} will be deleted. This cannot be
+                        undone.
+                    </AppText>
+                </Dialog>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    spacer: { flexGrow: 1 }
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { About } from '../components/settings/About';
+import { CrashReports } from '../components/settings/CrashReports';
+import { Preferences } from '../components/settings/Preferences';
+import { Button } from '../components/shared/Button';
+import { Page } from '../components/shared/Page';
+import { TitleBar } from '../components/shared/TitleBar';
+import { ToastOutlet } from '../components/shared/ToastOutlet';
+import { space } from '../theme';
+
+export function SettingsScreen(): ReactElement {
+    const navigation = useNavigation();
+    return (
+        <SafeAreaView role="main" style={styles.screen}>
+            <View style={styles.top} />
+            <Page>
+                <TitleBar title="Settings">
+                    <Button kind="primary" title="Done" onPress={() => navigation.goBack()} testID="close-settings" />
+                </TitleBar>
+                <ScrollView contentContainerStyle={styles.sections}>
+                    <Preferences />
+                    <CrashReports />
+                    <About />
+                </ScrollView>
+            </Page>
+            <ToastOutlet />
+        </SafeAreaView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    top: { height: space.sm },
+    sections: { gap: space.xl, paddingVertical: space.sm }
+});

@@ -1,0 +1,37 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../components/shared/Card';
+import { Page } from '../components/shared/Page';
+import { EntryList } from '../components/worksheet/EntryList';
+import { TotalsFooter } from '../components/worksheet/TotalsFooter';
+import { WorksheetBar } from '../components/worksheet/WorksheetBar';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectWorksheet } from '../store/worksheetSelectors';
+import { loadWorksheet } from '../store/worksheetThunks';
+
+interface Props {
+    route: { params: { id: string } };
+}
+
+export function WorksheetScreen({ route }: Props): ReactElement | null {
+    const { id } = route.params;
+    const dispatch = useAppDispatch();
+    const worksheet = useAppSelector((state) => selectWorksheet(state, id));
+    useEffect(() => {
+        dispatch(loadWorksheet(id));
+    }, [dispatch, id]);
+
+    if (!worksheet) return null;
+    return (
+        <Page>
+            <WorksheetBar worksheet={worksheet} />
+            <Card style={styles.list}>
+                <EntryList worksheetId={id} />
+            </Card>
+            <TotalsFooter worksheetId={id} />
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });
