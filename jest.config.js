@@ -4,7 +4,7 @@ module.exports = {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup.js'],
     transformIgnorePatterns: [
-        '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@reduxjs|react-redux|immer|react-error-boundary))'
+        '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@reduxjs|react-redux|immer|uuid|react-error-boundary))'
     ],
     testTimeout: 60000
 };

@@ -42,7 +42,7 @@ export function layOutConverter(window: Window): ConverterLayout {
     const selectors = placeSelectors(window, isBeside);
     const innerWidth = width - 2 * gutter;
 
-    const besideWidth = selectors === 'aside' ? 660 : Math.min(440, Math.round(innerWidth * 0.45));
+    const besideWidth = selectors === 'aside' ? 660 : Math.min(440, Math.max(320, Math.round(innerWidth * 0.45)));
     const panelWidth = isBeside ? besideWidth : innerWidth;
     const resultsWidth = isBeside ? innerWidth - panelWidth - gutter : innerWidth;
 

@@ -10,7 +10,6 @@ import {
     type Gender,
     inPool,
     isSameGroup,
-    isSwumIn,
     MAX_SHOWN_POINTS,
     pointsFromTime,
     type Pool,
@@ -107,16 +106,14 @@ export function selectObstacle(state: RootState): string | null {
         return `This time scores ${score}. Check the time and event.`;
     }
     const lacksYards = viewed.source === 'WA' && viewed.pool === 'SCY' && !baseTimeOf(viewed);
-    return lacksYards || !isSwumIn(viewed.pool, viewed) ? `${whyNoTable(viewed)}.` : null;
+    return lacksYards ? `${whyNoTable(viewed)}.` : null;
 }
 
 export const selectFootnotes = createSelector(
     [selectGridRows, selectCurve, selectLevelPoints],
-    (rows, curve, points) =>
-        points === null
-            ? []
-            : footnotesFor(
-                  rows.flatMap(({ own, cells }) => [own, ...cells]),
-                  curve
-              )
+    (rows, curve, points) => {
+        const currentFirst = [...rows].sort((one, other) => Number(other.isCurrent) - Number(one.isCurrent));
+        const cells = currentFirst.flatMap((row) => [row.own, ...row.cells]);
+        return points === null ? [] : footnotesFor(cells, curve);
+    }
 );

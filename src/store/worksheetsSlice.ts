@@ -37,11 +37,16 @@ const initialState: WorksheetsState = {
     statuses: {}
 };
 
-/** A worksheet's entries, for a change made at the given time. Storage merges in any that are not read yet. */
-function touch(state: WorksheetsState, id: string, updatedAt: string): Contents['entries'] {
-    state.contents[id] ??= { updatedAt, entries: entriesAdapter.getInitialState() };
-    state.contents[id].updatedAt = updatedAt;
-    return state.contents[id].entries;
+type Entries = Contents['entries'];
+
+/** Changes a worksheet at the given time. If its entries are not read yet, storage merges them in later. */
+function change(
+    state: WorksheetsState,
+    id: string,
+    updatedAt: string,
+    edit = (entries: Entries): Entries => entries
+): void {
+    state.contents[id] = { updatedAt, entries: edit(state.contents[id]?.entries ?? entriesAdapter.getInitialState()) };
 }
 
 export const worksheetsSlice = createSlice({
@@ -50,13 +55,13 @@ export const worksheetsSlice = createSlice({
     reducers: {
         worksheetCreated(state, { payload }: PayloadAction<Worksheet>) {
             listAdapter.addOne(state.list, payload);
-            touch(state, payload.id, payload.createdAt);
+            change(state, payload.id, payload.createdAt);
             state.statuses[payload.id] = 'ready';
             state.activeId = payload.id;
         },
         worksheetRenamed(state, { payload: { id, name, at } }: Timed<{ id: string; name: string }>) {
             listAdapter.updateOne(state.list, { id, changes: { name } });
-            touch(state, id, at);
+            change(state, id, at);
         },
         worksheetActivated(state, { payload: id }: PayloadAction<string>) {
             state.activeId = id;
@@ -68,13 +73,13 @@ export const worksheetsSlice = createSlice({
         },
 
         entryAdded(state, { payload: entry }: PayloadAction<Entry>) {
-            entriesAdapter.addOne(touch(state, entry.worksheetId, entry.createdAt), entry);
+            change(state, entry.worksheetId, entry.createdAt, (entries) => entriesAdapter.addOne(entries, entry));
         },
         entryNoted(state, { payload: { worksheetId, id, note, at } }: Timed<EntryPlace & { note: string }>) {
-            entriesAdapter.updateOne(touch(state, worksheetId, at), { id, changes: { note } });
+            change(state, worksheetId, at, (entries) => entriesAdapter.updateOne(entries, { id, changes: { note } }));
         },
         entryDeleted(state, { payload: { worksheetId, id, at } }: Timed<EntryPlace>) {
-            entriesAdapter.removeOne(touch(state, worksheetId, at), id);
+            change(state, worksheetId, at, (entries) => entriesAdapter.removeOne(entries, id));
         },
         entryToggled(state, { payload: { worksheetId, id } }: PayloadAction<EntryPlace>) {
             const entry = state.contents[worksheetId]?.entries.entities[id];

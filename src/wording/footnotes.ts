@@ -42,6 +42,7 @@ export function footnotesFor(cells: Equivalent[], curve: Equivalent[]): string[]
     const inGrid = fasterOlderBand(curve, ({ race }) => agesInGrid.has(race.ageKey));
     return [
         ...new Set([
+            ...(curve.some(({ base }) => base) ? [] : dashNotes(curve)),
             ...caveatNotes(cells),
             ...inGrid,
             ...dashNotes(cells),

@@ -85,3 +85,7 @@ export function dateName(isoDate: string): string {
     dateFormat ??= new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
     return dateFormat.format(Date.parse(isoDate) || 0);
 }
+
+export function powerPointsLine(powerPoints: number): string {
+    return `Power Points: about\u00a0${powerPoints}`;
+}

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { compareViewChanged } from '../../store/selectionSlice';
 import type { RootState } from '../../store/store';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme';
-import { counted, eventName, raceName } from '../../wording/names';
+import { counted, eventName, powerPointsLine } from '../../wording/names';
 import { Card } from '../shared/Card';
 import { GENDER_OPTIONS, POOL_OPTIONS } from '../shared/options';
 import { Segmented } from '../shared/Segmented';
@@ -29,9 +29,11 @@ function selectTitle(state: RootState): string {
 }
 
 function selectSubtitle(state: RootState): string {
-    const advice = 'The same level, not a forecast. Tap an age to add its column.';
-    const powerPoints = selectLevelPoints(state) && selectPowerPoints(state);
-    return powerPoints ? `${advice} Power Points for ${raceName(selectRace(state))}: about ${powerPoints}.` : advice;
+    const advice = 'The same level, not a forecast. Tap an age to add it.';
+    // Power Points belong to the swim itself, not to its equal in another pool.
+    const powerPoints =
+        selectComparePool(state) === selectRace(state).pool && selectLevelPoints(state) && selectPowerPoints(state);
+    return powerPoints ? `${powerPointsLine(powerPoints)}. ${advice}` : advice;
 }
 
 export function AgePanel({ width, curveHeight, fontScale, isLeftHanded }: Props): ReactElement {
@@ -79,7 +81,7 @@ export function AgePanel({ width, curveHeight, fontScale, isLeftHanded }: Props)
                     />
                 </View>
             </View>
-            <AgeStrip curveHeight={curveHeight} fontScale={fontScale} />
+            <AgeStrip width={width} curveHeight={curveHeight} fontScale={fontScale} />
         </Card>
     );
 }

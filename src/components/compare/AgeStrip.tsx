@@ -14,6 +14,7 @@ import { depthsOf } from './curveGeometry';
 import { describeTime } from './describe';
 
 interface Props {
+    width: number;
     curveHeight: number;
     fontScale: number;
 }
@@ -24,7 +25,7 @@ const HEADROOM = 46;
 const FOOTROOM = 10;
 const TIME_OVER_DOT = 9;
 
-export function AgeStrip({ curveHeight, fontScale }: Props): ReactElement {
+export function AgeStrip({ width, curveHeight, fontScale }: Props): ReactElement {
     const curve = useAppSelector(selectCurve);
     const columns = useAppSelector(selectColumns);
     const own = useAppSelector(selectRace);
@@ -51,6 +52,7 @@ export function AgeStrip({ curveHeight, fontScale }: Props): ReactElement {
                 ownIndex={gender === own.gender ? ownIndex : -1}
                 source={own.source}
                 step={step}
+                stopsInView={Math.max(1, Math.floor(width / step))}
                 height={height}
             />
             <View

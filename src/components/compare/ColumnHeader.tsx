@@ -6,11 +6,13 @@ import { AppText, type Tone } from '../shared/AppText';
 import { Icon, type IconName } from '../shared/Icon';
 import { Tap, type TapProps } from '../shared/Tap';
 
+import type { GridMetrics } from './gridMetrics';
+import { SNAP_POINT } from './gridStyles';
+
 interface Props {
     title: string;
     caption: string;
-    width: number;
-    height: number;
+    metrics: GridMetrics;
     tone?: Tone;
     icon?: IconName;
     isEvent?: boolean;
@@ -18,23 +20,31 @@ interface Props {
     action?: Pick<TapProps, 'label' | 'onPress' | 'testID'>;
 }
 
-export function ColumnHeader({ title, caption, width, height, tone, icon, isEvent, action }: Props): ReactElement {
+export function ColumnHeader({ title, caption, metrics, tone, icon, isEvent, action }: Props): ReactElement {
+    const { eventWidth, columnWidth, headerHeight, isCompact } = metrics;
     const style = [styles.header, isEvent && styles.event];
+    const mark = icon && <Icon name={icon} size={15} tone="secondary" />;
     const content = (
         <>
-            <View style={styles.title}>
-                {icon && <Icon name={icon} size={15} tone="secondary" />}
-                <AppText variant="label" tone={tone} bold fitted>
+            <View style={styles.line}>
+                {!isCompact && !isEvent && mark}
+                <AppText variant={isCompact ? 'caption' : 'label'} tone={tone} bold fitted>
                     {title}
                 </AppText>
             </View>
-            <AppText variant="caption" tone="secondary" fitted>
-                {caption}
-            </AppText>
+            <View style={styles.line}>
+                {isCompact && !isEvent && mark}
+                <AppText variant="caption" tone="secondary" fitted>
+                    {caption}
+                </AppText>
+                {isEvent && mark}
+            </View>
         </>
     );
     return (
-        <View role="columnheader" style={{ width, height }}>
+        <View
+            role="columnheader"
+            style={[{ width: isEvent ? eventWidth : columnWidth, height: headerHeight }, !isEvent && SNAP_POINT]}>
             {action ? (
                 <Tap {...action} style={style}>
                     {content}
@@ -49,5 +59,5 @@ export function ColumnHeader({ title, caption, width, height, tone, icon, isEven
 const styles = StyleSheet.create({
     header: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', gap: 2, paddingRight: space.md },
     event: { alignItems: 'flex-start', paddingLeft: space.md, paddingRight: 0 },
-    title: { flexDirection: 'row', alignItems: 'center', gap: space.xs }
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.xs }
 });

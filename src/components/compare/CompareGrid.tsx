@@ -50,7 +50,13 @@ export function CompareGrid({ width, fontScale }: Props): ReactElement {
         const event = spokenEvent(own.race);
         const time = describeTime({ ...own, hundredths }, separator);
         const score = points === null ? DASH : formatPoints(points);
-        const shared = { row, onPress: load, isCompact: metrics.isCompact, isBold: isCurrent };
+        const shared = {
+            row,
+            onPress: load,
+            width: metrics.columnWidth,
+            isCompact: metrics.isCompact,
+            isBold: isCurrent
+        };
         return {
             key,
             isCurrent,
@@ -71,7 +77,6 @@ export function CompareGrid({ width, fontScale }: Props): ReactElement {
                     <GridCell
                         {...shared}
                         column={ANCHOR_COLUMNS}
-                        width={metrics.timeWidth}
                         text={time.text}
                         label={`${event}: ${isTimeLocked ? time.text : time.spoken}`}
                         caveat={isTimeLocked ? null : time.caveat}
@@ -81,7 +86,6 @@ export function CompareGrid({ width, fontScale }: Props): ReactElement {
                     <GridCell
                         {...shared}
                         column={ANCHOR_COLUMNS}
-                        width={metrics.pointsWidth}
                         text={score}
                         label={`${event}: ${points === null ? 'no' : score} points`}
                         caveat={isTimeLocked && points !== null ? caveatOf(own.base) : null}
@@ -96,7 +100,6 @@ export function CompareGrid({ width, fontScale }: Props): ReactElement {
                                 {...shared}
                                 key={group}
                                 column={column}
-                                width={metrics.ageWidth}
                                 text={text}
                                 label={`${event}, ${spokenGroup(cell.race)}: ${spoken}`}
                                 caveat={caveat}
@@ -114,7 +117,13 @@ export function CompareGrid({ width, fontScale }: Props): ReactElement {
     }
 
     const corner = (
-        <ColumnHeader isEvent title="Event" caption={pool} width={metrics.eventWidth} height={metrics.headerHeight} />
+        <ColumnHeader
+            isEvent
+            title="Event"
+            caption={pool}
+            icon={metrics.overflows ? 'swap-horizontal' : undefined}
+            metrics={metrics}
+        />
     );
     return (
         <PinnedGrid

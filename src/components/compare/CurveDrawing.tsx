@@ -15,11 +15,14 @@ interface Props {
     ownIndex: number;
     source: Source;
     step: number;
+    /** A band repeats its name this often, so that one is always in view. */
+    stopsInView: number;
     height: number;
 }
 
 /** The bands, line and dots behind the age strip. The strip's list says the same to a screen reader. */
-export const CurveDrawing = memo(function CurveDrawing({ ys, ownIndex, source, step, height }: Props): ReactElement {
+export const CurveDrawing = memo(function CurveDrawing(props: Props): ReactElement {
+    const { ys, ownIndex, source, step, stopsInView, height } = props;
     const styles = useStyles();
     const colors = useColors();
     return (
@@ -28,9 +31,20 @@ export const CurveDrawing = memo(function CurveDrawing({ ys, ownIndex, source, s
                 <View
                     key={category}
                     style={[styles.band, styles[category], { width: AGES_OF[category].length * step - 2 }]}>
-                    <AppText variant="caption" tone={category} bold fitted>
-                        {dotted(category, category === 'Youth' && source === 'WA' && 'USA Swimming tables')}
-                    </AppText>
+                    {AGES_OF[category].map(
+                        (ageKey, index) =>
+                            index % stopsInView === 0 && (
+                                <AppText
+                                    key={ageKey}
+                                    variant="caption"
+                                    tone={category}
+                                    bold
+                                    fitted
+                                    style={[styles.name, { left: index * step + space.sm }]}>
+                                    {dotted(category, category === 'Youth' && source === 'WA' && 'USA')}
+                                </AppText>
+                            )
+                    )}
                 </View>
             ))}
             <View style={styles.line}>
@@ -64,7 +78,8 @@ export const CurveDrawing = memo(function CurveDrawing({ ys, ownIndex, source, s
 
 const useStyles = themedStyles((colors) => ({
     drawing: { position: 'absolute', flexDirection: 'row' },
-    band: { marginHorizontal: 1, paddingHorizontal: space.sm, paddingTop: space.xs, borderRadius: radius.control },
+    band: { marginHorizontal: 1, borderRadius: radius.control },
+    name: { position: 'absolute', top: space.xs },
     line: { position: 'absolute' },
     Youth: { backgroundColor: colors.YouthBand },
     Open: { backgroundColor: colors.OpenBand },

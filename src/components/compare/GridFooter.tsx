@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { selectFootnotes, selectObstacle, selectViewedRace } from '../../store/compareSelectors';
 import { selectLevel, selectLevelPoints } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { placeChanged, sourceChosen } from '../../store/selectionSlice';
+import { placeChanged, raceChosen } from '../../store/selectionSlice';
 import { MAX_CONTROL_FONT_SCALE, MIN_TARGET, space, themedStyles } from '../../theme';
 import { SOURCE_NAMES } from '../../wording/names';
 import { otherSourceWithTable } from '../../wording/provenance';
@@ -13,6 +13,8 @@ import { Button } from '../shared/Button';
 import { ExplanationSheet } from '../shared/ExplanationSheet';
 import { Icon } from '../shared/Icon';
 import { Tap } from '../shared/Tap';
+
+const FOOTNOTE_WIDTH = 370;
 
 function Obstacle({ text, isCompact }: { text: string; isCompact: boolean }): ReactElement {
     const styles = useStyles();
@@ -33,7 +35,7 @@ function Obstacle({ text, isCompact }: { text: string; isCompact: boolean }): Re
                 <Button
                     kind="primary"
                     title={`Use ${isCompact ? offer : SOURCE_NAMES[offer]}`}
-                    onPress={() => dispatch(sourceChosen(offer))}
+                    onPress={() => dispatch(raceChosen({ source: offer }))}
                     testID="compare-other-source"
                 />
             )}
@@ -75,7 +77,11 @@ function Footnotes({ count }: { count: number }): ReactElement {
 export function GridFooter({ width }: { width: number }): ReactElement {
     const obstacle = useAppSelector(selectObstacle);
     const isCompact = width < 600;
-    return obstacle ? <Obstacle text={obstacle} isCompact={isCompact} /> : <Footnotes count={isCompact ? 1 : 3} />;
+    return obstacle ? (
+        <Obstacle text={obstacle} isCompact={isCompact} />
+    ) : (
+        <Footnotes count={Math.max(1, Math.floor(width / FOOTNOTE_WIDTH))} />
+    );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { categoryOf, groupKey } from '../../scoring';
+import { categoryOf, groupKey, type Race } from '../../scoring';
 import { selectGridColumns, selectViewedRace } from '../../store/compareSelectors';
 import { selectAnchor, selectLevelPoints } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { columnToggled } from '../../store/selectionSlice';
-import { counted, dotted, groupName, spokenGroup, tableName } from '../../wording/names';
+import { dotted, groupName, spokenGroup, tableName } from '../../wording/names';
 
 import { ColumnHeader } from './ColumnHeader';
 import type { GridMetrics } from './gridMetrics';
@@ -17,33 +17,36 @@ export function GridHeader({ metrics }: { metrics: GridMetrics }): ReactElement 
     const race = useAppSelector(selectViewedRace);
     const points = useAppSelector(selectLevelPoints);
     const isTimeLocked = useAppSelector(selectAnchor) === 'time';
-    const { headerHeight: height } = metrics;
+
+    const ownTable = dotted(groupName(race), !metrics.isCompact && race.source);
+
+    function captionOf(group: Race, isOwn: boolean): string {
+        if (!isOwn || points === null) return metrics.isCompact ? group.source : tableName(group);
+        return metrics.isCompact ? `${points} pts` : dotted(`${points} pts`, group.source);
+    }
 
     return (
         <>
             <ColumnHeader
                 title="Time"
-                caption={isTimeLocked ? 'locked' : dotted(groupName(race), !metrics.isCompact && race.source)}
+                caption={isTimeLocked ? 'locked' : ownTable}
                 icon={isTimeLocked ? 'lock-closed' : undefined}
-                width={metrics.timeWidth}
-                height={height}
+                metrics={metrics}
             />
             <ColumnHeader
                 title="Points"
-                caption={isTimeLocked ? 'it earns' : 'locked'}
+                caption={isTimeLocked ? ownTable : 'locked'}
                 icon={isTimeLocked ? undefined : 'lock-closed'}
-                width={metrics.pointsWidth}
-                height={height}
+                metrics={metrics}
             />
             {columns.map(({ race: group, isOwn, isChosen }) => (
                 <ColumnHeader
                     key={groupKey(group)}
                     title={groupName(group)}
-                    caption={isOwn && points !== null ? counted(points, 'point') : tableName(group)}
+                    caption={captionOf(group, isOwn)}
                     tone={isOwn ? 'text' : categoryOf(group.ageKey)}
                     icon={isChosen ? 'close-circle' : undefined}
-                    width={metrics.ageWidth}
-                    height={height}
+                    metrics={metrics}
                     action={
                         isChosen
                             ? {

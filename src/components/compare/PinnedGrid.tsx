@@ -26,7 +26,7 @@ function scrollToLastColumn(scroller: ScrollView): void {
 
 /** The first column stands outside the sideways scroller, and the header is kept in step with that. */
 export function PinnedGrid(props: PinnedGridProps): ReactElement {
-    const { label, header, rows } = props;
+    const { label, header, rows, metrics } = props;
     const grid = useGridStyles();
     const vertical = useRef<ScrollView>(null);
     const horizontal = useRef<ScrollView>(null);
@@ -53,11 +53,12 @@ export function PinnedGrid(props: PinnedGridProps): ReactElement {
                 </ScrollView>
             </View>
             <ScrollView ref={vertical} contentContainerStyle={styles.body}>
-                <View>{part('pinned')}</View>
+                <View style={metrics.overflows && grid.edge}>{part('pinned')}</View>
                 <ScrollView
                     ref={horizontal}
                     horizontal
                     bounces={false}
+                    snapToInterval={metrics.columnWidth}
                     scrollEventThrottle={16}
                     onScroll={({ nativeEvent }) =>
                         headerScroller.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })

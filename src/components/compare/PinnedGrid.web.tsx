@@ -17,6 +17,7 @@ export function PinnedGrid(props: PinnedGridProps): ReactElement {
     const scroller = useRef<ScrollView>(null);
     const onLayout = useGridScrolling(scroller, scroller, props, scrollToLastColumn);
 
+    const first = [grid.pinned, metrics.overflows && grid.edge, styles.first];
     // Keeps a cell that the keyboard reaches out from under what is pinned.
     const clearance = { scrollPaddingTop: metrics.headerHeight, scrollPaddingLeft: metrics.eventWidth } as ViewStyle;
     return (
@@ -28,12 +29,12 @@ export function PinnedGrid(props: PinnedGridProps): ReactElement {
             contentContainerStyle={styles.content}>
             <View role="table" aria-label={label}>
                 <View role="row" style={[grid.row, styles.header]}>
-                    <View style={[grid.pinned, styles.first]}>{header.pinned}</View>
+                    <View style={first}>{header.pinned}</View>
                     {header.cells}
                 </View>
                 {rows.map(({ key, isCurrent, pinned, cells }) => (
                     <View key={key} role="row" style={[grid.row, isCurrent && grid.current]}>
-                        <View style={[grid.pinned, isCurrent && grid.current, styles.first]}>{pinned}</View>
+                        <View style={[first, isCurrent && grid.current]}>{pinned}</View>
                         {cells}
                     </View>
                 ))}
@@ -44,7 +45,7 @@ export function PinnedGrid(props: PinnedGridProps): ReactElement {
 
 // These values exist only in CSS, which React Native's types do not cover.
 const styles = StyleSheet.create({
-    scroller: { overflowX: 'auto', flexBasis: 0 },
+    scroller: { overflowX: 'auto', scrollSnapType: 'x mandatory', flexBasis: 0 },
     content: { width: 'max-content', minWidth: '100%' },
     header: { position: 'sticky', top: 0, zIndex: 2 },
     first: { position: 'sticky', left: 0, zIndex: 1 }

@@ -4,28 +4,31 @@ export interface GridMetrics {
     rowHeight: number;
     headerHeight: number;
     eventWidth: number;
-    timeWidth: number;
-    pointsWidth: number;
-    ageWidth: number;
+    /** The width of every column that scrolls. */
+    columnWidth: number;
+    /** There are more columns than fit. */
+    overflows: boolean;
     /** Figures are set a size smaller. */
     isCompact: boolean;
 }
 
-/** Columns share out spare width up to a point, beyond which a row would be hard to follow. */
-const MAX_STRETCH = 1.7;
+/** Any wider, and a row is hard to follow. The room left over is where the next age goes. */
+const WIDEST_COLUMN = 170;
 
+/** A whole number of columns fills the width, since 21:01.87 half hidden by the pinned column reads as 1:01.87. */
 export function measureGrid(width: number, ageColumns: number, fontScale: number): GridMetrics {
     const isCompact = width < 600;
-    const [event, time, points, age] = isCompact ? [98, 84, 66, 96] : [120, 104, 96, 116];
-    const natural = event + time + points + age * ageColumns;
-    const scale = Math.max(fontScale, Math.min(MAX_STRETCH, width / natural));
+    const [event, narrowest] = isCompact ? [96, 80] : [124, 108];
+    const room = width - event * fontScale;
+    const columns = 2 + ageColumns;
+    const shown = Math.max(1, Math.min(columns, Math.floor(room / (narrowest * fontScale))));
+    const columnWidth = Math.floor(Math.min(room / shown, WIDEST_COLUMN * fontScale));
     return {
         rowHeight: MIN_TARGET + 1,
         headerHeight: Math.ceil(52 * fontScale),
-        eventWidth: Math.floor(event * scale),
-        timeWidth: Math.floor(time * scale),
-        pointsWidth: Math.floor(points * scale),
-        ageWidth: Math.floor(age * scale),
+        eventWidth: shown < columns ? width - shown * columnWidth : Math.floor(event * fontScale),
+        columnWidth,
+        overflows: shown < columns,
         isCompact
     };
 }

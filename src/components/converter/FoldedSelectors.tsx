@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { selectRace } from '../../store/converterSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { space } from '../../theme';
-import { dotted, raceName, SOURCE_NAMES, spokenRace } from '../../wording/names';
+import { raceName, SOURCE_NAMES, spokenRace } from '../../wording/names';
 import { Button } from '../shared/Button';
 import { Sheet } from '../shared/Sheet';
 
@@ -18,7 +18,7 @@ export function FoldedSelectors(): ReactElement {
         <>
             <Button
                 icon="options-outline"
-                title={dotted(raceName(race), race.source)}
+                title={raceName(race)}
                 label={`Change the selection: ${spokenRace(race)}, ${SOURCE_NAMES[race.source]}`}
                 onPress={() => setIsOpen(true)}
                 testID="open-selectors"

@@ -16,7 +16,7 @@ import { sourceChosen } from '../../store/selectionSlice';
 import type { Field } from '../../store/selectionState';
 import type { RootState } from '../../store/store';
 import { MAX_CONTROL_FONT_SCALE, MIN_TARGET, space } from '../../theme';
-import { dotted, SOURCE_NAMES } from '../../wording/names';
+import { dotted, powerPointsLine, SOURCE_NAMES } from '../../wording/names';
 import { caveatOf, otherSourceWithTable, whyNoTable } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
@@ -50,7 +50,7 @@ const CAPTIONS: Record<Field, (state: RootState) => string> = {
     },
     points(state) {
         const powerPoints = selectPowerPoints(state);
-        return powerPoints === null ? 'How it is scored' : `Power Points: about ${powerPoints}`;
+        return powerPoints === null ? 'How it is scored' : powerPointsLine(powerPoints);
     }
 };
 

@@ -42,7 +42,13 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
     return (
         <Overlay label={title} onClose={onClose}>
             <GestureHandlerRootView>
-                <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+                {/* Takes a browser's first focus, which would otherwise scroll to the sheet while it is still off screen. */}
+                <View
+                    tabIndex={-1}
+                    style={styles.scrim}
+                    onStartShouldSetResponder={() => true}
+                    onResponderRelease={onClose}
+                />
                 <BottomSheet
                     accessible={false}
                     accessibilityRole="none"
@@ -66,7 +72,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-    scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+    scrim: { position: 'absolute', inset: 0, outlineWidth: 0, outlineStyle: 'solid', backgroundColor: colors.scrim },
     sheet: { backgroundColor: colors.card, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
     handle: { paddingHorizontal: space.md, paddingVertical: space.sm },
     grip: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3, backgroundColor: colors.disabled },

@@ -1,0 +1,63 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { expect, test } from './app';
+import { tour } from './tour';
+
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+for (const colorScheme of ['light', 'dark']) {
+    for (const viewport of [
+        { width: 1180, height: 820 },
+        { width: 360, height: 640 }
+    ]) {
+        test(`axe finds no fault anywhere: ${colorScheme}, ${viewport.width} wide`, async ({ app, page }) => {
+            test.slow();
+            await page.emulateMedia({ colorScheme });
+            await page.setViewportSize(viewport);
+            await tour(app, async (name) => {
+                // Sheets and toasts are judged at rest.
+                await page.waitForTimeout(500);
+                const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
+                expect
+                    .soft(
+                        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+                        name
+                    )
+                    .toEqual([]);
+            });
+        });
+    }
+}
+
+test('events and results are spoken in words', async ({ app }) => {
+    await app.choose('source-USA', 'pool-SCY');
+    await app.type('5000');
+    await expect(app.id('spoken-result')).toHaveText(/^50.00 in 100 yards freestyle is \d+ points$/);
+    await expect(app.id('spoken-result')).toHaveAttribute('aria-live', 'polite');
+    await app.tap('save');
+    await expect(app.toast.locator('..')).toHaveAttribute('aria-live', 'polite');
+    await app.tap('key-compare');
+    await expect(app.id('compare-event-FR-100').locator('..')).toHaveAccessibleName('100 yards freestyle');
+    await expect(app.id('compare-age-13').locator('..')).toHaveRole('listitem');
+});
+
+test('a keyboard alone converts, compares, saves, ticks and deletes', async ({ app, page }) => {
+    async function reach(id, key = 'Space') {
+        const hasFocus = () => page.evaluate((testId) => document.activeElement.dataset.testid === testId, id);
+        for (let presses = 0; presses < 200 && !(await hasFocus()); presses++) await page.keyboard.press('Tab');
+        await expect(app.id(id)).toBeFocused();
+        await page.keyboard.press(key);
+    }
+    await reach('stroke-BK');
+    await reach('key-swap');
+    await page.keyboard.type('6000');
+    await reach('save', 'Enter');
+    await reach('key-compare');
+    await reach('compare-age-13');
+    await expect(app.id('compare-age-13')).toBeChecked();
+    for (const id of ['tab-worksheet', 'worksheet-row', 'entry-checkbox']) await reach(id);
+    await expect(app.id('selected-total')).toHaveText('636');
+    await reach('entry-edit');
+    await reach('dialog-delete');
+    await expect(app.id('entry-row')).toHaveCount(0);
+});

@@ -1,0 +1,45 @@
+import { execSync } from 'node:child_process';
+
+function introspect(variant) {
+    const env = { ...process.env, EXPO_OFFLINE: '1', APP_VARIANT: variant };
+    return JSON.parse(execSync('npx expo config --type introspect --json', { env, encoding: 'utf8' }))._internal
+        .modResults;
+}
+
+const permissionsOf = ({ android }) =>
+    android.manifest.manifest['uses-permission']
+        .filter(({ $ }) => $['tools:node'] !== 'remove')
+        .map(({ $ }) => $['android:name']);
+
+describe('a release', () => {
+    const release = introspect('');
+    const { android, ios } = release;
+
+    test('asks for no permissions', () => {
+        expect(permissionsOf(release)).toEqual([]);
+        expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+    });
+
+    test('keeps its data out of cloud backups', () => {
+        expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
+        expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+    });
+
+    test('has room on Android for every worksheet', () => {
+        expect(android.gradleProperties).toContainEqual({
+            type: 'property',
+            key: 'AsyncStorage_db_size_in_MB',
+            value: '128'
+        });
+    });
+
+    test('turns to every orientation, and shares an iPad’s screen', () => {
+        expect(ios.infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
+        expect(ios.infoPlist.UIRequiresFullScreen).toBe(false);
+        expect(android.manifest.manifest.application[0].activity[0].$['android:screenOrientation']).toBe('unspecified');
+    });
+});
+
+test('a development build may reach Metro, and nothing more', () => {
+    expect(permissionsOf(introspect('development'))).toEqual(['android.permission.INTERNET']);
+});
