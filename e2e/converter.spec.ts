@@ -99,6 +99,34 @@ test('a long press on delete clears, and a short one does not', async ({ app }) 
     await expect(app.time).toHaveAttribute('aria-invalid', 'false');
 });
 
+test('a finger types each key once, two fingers may overlap, and a disabled key does nothing', async ({
+    app,
+    page,
+    context
+}) => {
+    await app.tap('key-swap');
+    await app.id('key-point').tap({ force: true });
+    await expect(app.points).toHaveValue('');
+    await app.tap('key-swap');
+    for (const digit of '50') await app.id(`key-${digit}`).tap();
+    const [nine, one] = await Promise.all(
+        ['key-9', 'key-1'].map(async (id, finger) => {
+            const { x, y } = await app.id(id).boundingBox();
+            return { x: x + 20, y: y + 20, id: finger };
+        })
+    );
+    const browser = await context.newCDPSession(page);
+    for (const [type, ...touchPoints] of [
+        ['touchStart', nine],
+        ['touchStart', nine, one],
+        ['touchEnd', nine],
+        ['touchEnd', one]
+    ]) {
+        await browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+    await expect(app.time).toHaveValue('50.91');
+});
+
 test('points out of range are clamped, with a hint', async ({ app }) => {
     await app.tap('key-swap');
     await app.type('2000');

@@ -44,8 +44,9 @@
             button:disabled {
                 cursor: default;
             }
+            /* A shade, since opacity would lay out the page again on every press. */
             button:enabled:active {
-                opacity: 0.6;
+                box-shadow: inset 0 0 0 999px rgb(128 128 128 / 35%);
             }
             /* Two tones, so that the ring shows on every fill. */
             button:focus-visible {

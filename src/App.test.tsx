@@ -10,7 +10,7 @@ import * as text from './components/shared/AppText';
 import { openSession } from './storage/openSession';
 
 // These run the components that a device gets, which the browser tests never load.
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());

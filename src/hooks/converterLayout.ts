@@ -8,6 +8,7 @@ export interface ConverterLayout {
     panelWidth: number;
     resultsWidth: number;
     keyHeight: number;
+    stacksTiles: boolean;
     numeralSize: number;
     /** How many of the two cards of equivalents fit under the tiles. */
     cards: number;
@@ -21,9 +22,12 @@ const TILES_HEIGHT = 146;
 const HEADING_HEIGHT = 44;
 const CARD_HEIGHT = 104;
 const PANEL_CHROME = 40;
+const TILE_CHROME = 108;
+const LEAST_WIDTH_FOR_TWO_TILES = 300;
 
 /** `59:59.99` in a bold system typeface, in ems. */
 const LONGEST_TIME_EMS = 4.8;
+export const LINE_HEIGHT = 1.2;
 export const TIME_TILE_SHARE = 0.57;
 
 function placeSelectors({ width, height, isNarrow }: Window, isBeside: boolean): ConverterLayout['selectors'] {
@@ -55,9 +59,12 @@ export function layOutConverter(window: Window): ConverterLayout {
     }[selectors];
     const resultsHeight = height - HEADING_HEIGHT - (isBeside ? gutter : controlsHeight + PANEL_CHROME);
 
-    const timeWidth = resultsWidth * TIME_TILE_SHARE - 28;
-    const numeralSize = Math.floor(Math.max(24, Math.min(timeWidth / LONGEST_TIME_EMS, (resultsHeight - 100) / 1.2)));
-    const tilesHeight = Math.max(TILES_HEIGHT, 100 + numeralSize * 1.2);
-    const cards = Math.max(0, Math.min(2, Math.floor((resultsHeight - tilesHeight) / (CARD_HEIGHT * fontScale))));
-    return { isBeside, selectors, panelWidth, resultsWidth, keyHeight, numeralSize, cards };
+    const stacksTiles = resultsWidth < LEAST_WIDTH_FOR_TWO_TILES;
+    const timeWidth = resultsWidth * (stacksTiles ? 1 : TIME_TILE_SHARE) - 28;
+    const valueHeight = resultsHeight / (stacksTiles ? 2 : 1) - TILE_CHROME;
+    const numeralSize = Math.floor(Math.max(24, Math.min(timeWidth / LONGEST_TIME_EMS, valueHeight / LINE_HEIGHT)));
+
+    const spareHeight = resultsHeight - Math.max(TILES_HEIGHT, TILE_CHROME + numeralSize * LINE_HEIGHT);
+    const cards = stacksTiles ? 0 : Math.max(0, Math.min(2, Math.floor(spareHeight / (CARD_HEIGHT * fontScale))));
+    return { isBeside, selectors, panelWidth, resultsWidth, keyHeight, stacksTiles, numeralSize, cards };
 }

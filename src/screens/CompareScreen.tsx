@@ -18,7 +18,7 @@ export function CompareScreen(): ReactElement {
     const innerWidth = width - 2 * gutter;
     const panelWidth = isBeside ? Math.min(360, Math.round(innerWidth * 0.48)) : innerWidth;
     const gridWidth = isBeside ? innerWidth - panelWidth - gap : innerWidth;
-    const curveHeight = Math.round(Math.min(200, Math.max(88, isBeside ? height - 220 : height * 0.17)));
+    const curveHeight = Math.round(Math.min(200, Math.max(88, isBeside ? height - 190 : height * 0.17)));
     const direction = isLeftHanded ? 'row' : 'row-reverse';
 
     return (
@@ -34,7 +34,7 @@ export function CompareScreen(): ReactElement {
                 }
             ]}>
             <AgePanel width={panelWidth} curveHeight={curveHeight} fontScale={fontScale} isLeftHanded={isLeftHanded} />
-            <Card style={styles.screen}>
+            <Card clips style={styles.screen}>
                 <CompareGrid width={gridWidth} fontScale={fontScale} />
                 <GridFooter width={gridWidth} />
             </Card>

@@ -26,7 +26,7 @@ export function WorksheetScreen({ route }: Props): ReactElement | null {
     return (
         <Page>
             <WorksheetBar worksheet={worksheet} />
-            <Card style={styles.list}>
+            <Card clips style={styles.list}>
                 <EntryList worksheetId={id} />
             </Card>
             <TotalsFooter worksheetId={id} />

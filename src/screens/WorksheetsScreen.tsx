@@ -21,7 +21,7 @@ export function WorksheetsScreen(): ReactElement {
     return (
         <Page>
             <TitleBar title="Worksheets" />
-            <Card style={styles.list}>
+            <Card clips style={styles.list}>
                 <FlatList
                     data={[...worksheets].reverse()}
                     keyExtractor={({ id }) => id}

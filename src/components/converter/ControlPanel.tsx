@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     roomy: { padding: space.md, gap: space.md },
     keypadLast: { flexDirection: 'row' },
     keypadFirst: { flexDirection: 'row-reverse' },
-    half: { flex: 1, justifyContent: 'flex-end' },
+    half: { flex: 1 },
     rest: { flexGrow: 1 }
 });

@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { TextInput } from 'react-native';
 
-import { readEdit } from '../../hooks/readEdit';
-import { useSelectedRange } from '../../hooks/useSelectedRange';
-import { useStrayTyping } from '../../hooks/useStrayTyping';
-import { selectConversion, selectFieldText, selectIsOffScale } from '../../store/converterSelectors';
+import type { Edit } from '../../hooks/readEdit';
+import { useFieldBinding } from '../../hooks/useFieldBinding';
+import { selectConversion, selectFieldText, selectFocus, selectIsOffScale } from '../../store/converterSelectors';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { fieldFocused, inputSettled, keyDeleted, keyTyped, textReplaced } from '../../store/selectionSlice';
 import type { Field } from '../../store/selectionState';
+import type { RootState } from '../../store/store';
 import { themedStyles, useColors } from '../../theme';
 
 interface Props {
@@ -27,7 +27,7 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
     const styles = useStyles();
     const colors = useColors();
     const store = useAppStore();
-    const text = useAppSelector((state) => selectFieldText(state, field));
+
     const isMuted = useAppSelector((state) => field === 'points' && selectIsOffScale(state));
     const placeholder = useAppSelector((state) => {
         const { reading, base } = selectConversion(state);
@@ -35,29 +35,33 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
         return field === 'time' ? `0${state.settings.decimalSeparator}00` : '0';
     });
 
-    const input = useRef<TextInput>(null);
-    const selected = useSelectedRange(input, text);
+    const selectText = useCallback((state: RootState) => selectFieldText(state, field), [field]);
+    const shrinkage = useAppSelector((state) => Math.min(1, FULL_SIZE_LENGTH[field] / selectText(state).length));
+
+    const onEdit = useCallback(
+        (edit: Edit) => {
+            if (selectFocus(store.getState()) !== field) store.dispatch(fieldFocused(field));
+            if (edit.kind === 'key') store.dispatch(keyTyped(edit.key));
+            else store.dispatch(edit.kind === 'delete' ? keyDeleted() : textReplaced(edit.text));
+        },
+        [store, field]
+    );
+
+    const inputRef = useRef<TextInput>(null);
     const isActive = useIsFocused() && hasFocus;
-    useStrayTyping(input, isActive);
+    const binding = useFieldBinding({ inputRef, isActive, selectText, onEdit });
     useEffect(() => {
-        if (isActive) input.current?.focus();
+        if (isActive) inputRef.current?.focus();
     }, [isActive]);
 
-    function change(after: string): void {
-        store.dispatch(fieldFocused(field));
-        const edit = readEdit(text, selected.read(), after, store.getState().selection.input.settled);
-        if (edit.kind === 'key') store.dispatch(keyTyped(edit.key));
-        else store.dispatch(edit.kind === 'delete' ? keyDeleted() : textReplaced(edit.text));
-    }
-
-    const fontSize = Math.max(14, Math.round(numeralSize * Math.min(1, FULL_SIZE_LENGTH[field] / text.length)));
+    const fontSize = Math.max(14, Math.round(numeralSize * shrinkage));
     return (
         <TextInput
-            ref={input}
+            ref={inputRef}
             testID={`${field}-field`}
             aria-label={label}
             aria-invalid={isInvalid}
-            value={text}
+            {...binding}
             placeholder={placeholder}
             placeholderTextColor={colors.onFillMuted}
             selectionColor={colors.onFillMuted}
@@ -68,8 +72,7 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
             autoCorrect={false}
             allowFontScaling={false}
             blurOnSubmit={false}
-            onChangeText={change}
-            onSelectionChange={selected.onSelectionChange}
+
             onFocus={() => store.dispatch(fieldFocused(field))}
             onBlur={() => store.dispatch(inputSettled())}
             onSubmitEditing={() => store.dispatch(inputSettled())}
@@ -92,5 +95,5 @@ const useStyles = themedStyles((colors) => ({
         fontVariant: ['tabular-nums'],
         color: colors.onFill
     },
-    muted: { color: colors.onFillMuted, fontWeight: '400' }
+    muted: { color: colors.onFillMuted }
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { TIME_TILE_SHARE } from '../../hooks/converterLayout';
+import { LINE_HEIGHT, TIME_TILE_SHARE } from '../../hooks/converterLayout';
 import { selectAnchor, selectConversion, selectFocus, selectProblem } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { fieldLocked } from '../../store/selectionSlice';
@@ -19,12 +19,13 @@ interface Props {
     field: Field;
     numeralSize: number;
     isCompact: boolean;
+    isStacked: boolean;
     onExplain: () => void;
 }
 
 const LABELS: Record<Field, string> = { time: 'Time', points: 'Points' };
 
-export function FieldTile({ field, numeralSize, isCompact, onExplain }: Props): ReactElement {
+export function FieldTile({ field, numeralSize, isCompact, isStacked, onExplain }: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const isAnchor = useAppSelector((state) => selectAnchor(state) === field);
@@ -33,7 +34,7 @@ export function FieldTile({ field, numeralSize, isCompact, onExplain }: Props): 
     const lacksTable = useAppSelector((state) => !isAnchor && selectConversion(state).base === null);
 
     return (
-        <View style={[styles.ring, styles[`${field}Share`], hasFocus && styles.focused]}>
+        <View style={[styles.ring, isStacked ? styles.stacked : styles[`${field}Share`], hasFocus && styles.focused]}>
             <View style={[styles.tile, styles[field], isInvalid && styles.invalid, !isCompact && styles.roomy]}>
                 <View style={styles.head}>
                     <AppText tone="onFill" bold fitted>
@@ -43,7 +44,7 @@ export function FieldTile({ field, numeralSize, isCompact, onExplain }: Props): 
                         role="switch"
                         label={`Lock ${field}`}
                         isOn={isAnchor}
-                        keepsFocus
+                        isKey
                         onPress={() => dispatch(fieldLocked(field))}
                         testID={`${field}-lock`}
                         style={styles.lock}>
@@ -53,7 +54,7 @@ export function FieldTile({ field, numeralSize, isCompact, onExplain }: Props): 
                         />
                     </Tap>
                 </View>
-                <View style={[styles.value, { minHeight: Math.max(MIN_TARGET, numeralSize * 1.2) }]}>
+                <View style={[styles.value, { minHeight: Math.max(MIN_TARGET, numeralSize * LINE_HEIGHT) }]}>
                     {lacksTable && (
                         <AppText
                             variant={isCompact ? 'label' : 'title'}
@@ -81,6 +82,7 @@ export function FieldTile({ field, numeralSize, isCompact, onExplain }: Props): 
 const useStyles = themedStyles((colors) => ({
     ring: { padding: 2, borderWidth: 3, borderColor: colors.background, borderRadius: radius.card + 5 },
     focused: { borderColor: colors.link },
+    stacked: { flexGrow: 1 },
     timeShare: { flex: TIME_TILE_SHARE },
     pointsShare: { flex: 1 - TIME_TILE_SHARE },
     tile: { flexGrow: 1, paddingBottom: space.xs, borderRadius: radius.card },

@@ -31,7 +31,7 @@ export function Key({ title = '', icon, isPrimary, onPress, ...props }: Props): 
     }
 
     return (
-        <Tap {...props} keepsFocus onPress={press} style={[styles.key, isFilled && styles.filled]}>
+        <Tap {...props} isKey onPress={press} style={[styles.key, isFilled && styles.filled]}>
             {icon ? (
                 <Icon name={icon} size={28} />
             ) : (

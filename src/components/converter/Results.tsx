@@ -17,7 +17,7 @@ import { SpokenResult } from './SpokenResult';
 const COMPACT_WIDTH = 600;
 
 export function Results({ layout }: { layout: ConverterLayout }): ReactElement {
-    const { resultsWidth, numeralSize, cards } = layout;
+    const { resultsWidth, stacksTiles, numeralSize, cards } = layout;
     const isCompact = resultsWidth < COMPACT_WIDTH;
     const store = useAppStore();
     const [explained, setExplained] = useState<Race | null>(null);
@@ -27,13 +27,14 @@ export function Results({ layout }: { layout: ConverterLayout }): ReactElement {
     return (
         <View style={[styles.results, { width: resultsWidth, gap: isCompact ? space.sm : space.md }]}>
             <RaceHeading isCompact={isCompact} />
-            <View style={styles.tiles}>
+            <View style={[styles.tiles, !stacksTiles && styles.sideBySide]}>
                 {FIELDS.map((field) => (
                     <FieldTile
                         key={field}
                         field={field}
                         numeralSize={numeralSize}
                         isCompact={isCompact}
+                        isStacked={stacksTiles}
                         onExplain={explain}
                     />
                 ))}
@@ -49,5 +50,6 @@ export function Results({ layout }: { layout: ConverterLayout }): ReactElement {
 const styles = StyleSheet.create({
     results: { flexGrow: 1 },
     // The focus rings hang outside, so that the tiles line up with the cards.
-    tiles: { flexGrow: 1, flexDirection: 'row', margin: -5 }
+    tiles: { flexGrow: 1, margin: -5 },
+    sideBySide: { flexDirection: 'row' }
 });

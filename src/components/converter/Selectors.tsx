@@ -50,7 +50,7 @@ export const Selectors = memo(function Selectors({ gap }: { gap: number }): Reac
     );
 
     return (
-        <View style={{ gap }}>
+        <View style={[styles.selectors, { gap }]}>
             <Segmented
                 label="Source"
                 idPrefix="source"
@@ -105,6 +105,7 @@ export const Selectors = memo(function Selectors({ gap }: { gap: number }): Reac
 });
 
 const styles = StyleSheet.create({
+    selectors: { flexGrow: 1, justifyContent: 'space-between' },
     pair: { flexDirection: 'row', gap: space.sm },
     gender: { flex: 2 },
     pool: { flex: 3 },

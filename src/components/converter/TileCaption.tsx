@@ -77,7 +77,7 @@ export const TileCaption = memo(function TileCaption({ field, isCompact, onExpla
                 )}
             </LiveRegion>
             {message === null && hasTable && (
-                <Tap keepsFocus onPress={onExplain} testID={`${field}-caption`} style={styles.caption}>
+                <Tap onPress={onExplain} testID={`${field}-caption`} style={styles.caption}>
                     <StoreText {...text} select={CAPTIONS[field]} />
                     <Icon name="information-circle-outline" size={isCompact ? 15 : 18} tone="onFill" />
                 </Tap>

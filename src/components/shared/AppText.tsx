@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE, themedStyles } from '../../theme';
@@ -6,6 +6,7 @@ import { MAX_CONTROL_FONT_SCALE, themedStyles } from '../../theme';
 export type Tone = keyof ReturnType<typeof useTones>;
 
 export interface AppTextProps extends TextProps {
+    ref?: Ref<Text>;
     variant?: keyof typeof variants;
     tone?: Tone;
     bold?: boolean;
@@ -32,7 +33,7 @@ export function AppText({
         <Text
             {...(fitted && FITTED)}
             {...props}
-            style={[styles.numerals, variants[variant], tones[tone], bold && styles.bold, style]}
+            style={[styles.text, variants[variant], tones[tone], bold && styles.bold, style]}
         />
     );
 }
@@ -45,7 +46,8 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-    numerals: { fontVariant: ['tabular-nums'] },
+    // On the web, text that is positioned or clipped is painted apart, which slows every key.
+    text: { fontVariant: ['tabular-nums'], position: 'static', overflow: 'visible' },
     bold: { fontWeight: '600' }
 });
 

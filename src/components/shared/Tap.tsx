@@ -8,8 +8,8 @@ export interface TapProps {
     /** Checked or selected, as the role has it. */
     isOn?: boolean;
     disabled?: boolean;
-    /** A press leaves the keyboard's focus where it is. */
-    keepsFocus?: boolean;
+    /** Pressed in the course of typing: it leaves the focus in the field, and may be held. */
+    isKey?: boolean;
     onPress: () => void;
     onLongPress?: () => void;
     testID?: string;
@@ -18,7 +18,7 @@ export interface TapProps {
 }
 
 /** Everything that can be pressed, so that roles, states and feedback are set in one place. */
-export function Tap({ role = 'button', label, isOn, style, keepsFocus: _, ...props }: TapProps): ReactElement {
+export function Tap({ role = 'button', label, isOn, style, isKey: _, ...props }: TapProps): ReactElement {
     return (
         <Pressable
             role={role}

@@ -1,4 +1,4 @@
-import type { DOMAttributes, MouseEvent, ReactElement } from 'react';
+import type { DOMAttributes, ReactElement, SyntheticEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 
@@ -6,29 +6,44 @@ import type { TapProps } from './Tap';
 
 const LONG_PRESS_MS = 500;
 
-function preventDefault(event: MouseEvent): void {
+function preventDefault(event: SyntheticEvent): void {
     event.preventDefault();
 }
 
-// One finger holds one button at a time.
-const hold = { timer: 0, hasFired: false };
+/** The latest press on any key. It is spent once it has become a long press or a scroll. */
+const press = { timer: 0, isSpent: false };
 
-function holdHandlers(onPress: () => void, onLongPress: () => void): DOMAttributes<HTMLButtonElement> {
-    const release = (): void => clearTimeout(hold.timer);
+/**
+ * A key acts as the finger lifts. Waiting for the browser's click would cost its imitation mouse events, and lose
+ * taps that overlap.
+ */
+function keyHandlers({ onPress, onLongPress }: TapProps): DOMAttributes<HTMLButtonElement> {
+    const release = (): void => clearTimeout(press.timer);
+    function spend(): void {
+        release();
+        press.isSpent = true;
+    }
+    function hold(): void {
+        spend();
+        onLongPress?.();
+    }
     return {
         onPointerDown() {
-            hold.hasFired = false;
-            hold.timer = window.setTimeout(() => {
-                hold.hasFired = true;
-                onLongPress();
-            }, LONG_PRESS_MS);
+            press.isSpent = false;
+            if (onLongPress) press.timer = window.setTimeout(hold, LONG_PRESS_MS);
         },
         onPointerUp: release,
-        onPointerLeave: release,
-        onPointerCancel: release,
+        onPointerLeave: onLongPress && release,
+        onPointerCancel: spend,
         onContextMenu: preventDefault,
-        // A click from the keyboard has a `detail` of 0, and follows no hold.
-        onClick: ({ detail }) => (detail > 0 && hold.hasFired ? undefined : onPress())
+        onMouseDown: preventDefault,
+        onTouchEnd(event) {
+            if (!event.cancelable) return;
+            event.preventDefault();
+            if (!press.isSpent) onPress();
+        },
+        // A click from the keyboard has a `detail` of 0, and follows no press.
+        onClick: ({ detail }) => (detail > 0 && press.isSpent ? undefined : onPress())
     };
 }
 
@@ -37,7 +52,7 @@ function holdHandlers(onPress: () => void, onLongPress: () => void): DOMAttribut
  * the feedback (`public/index.html`), and Space and Enter work for every role.
  */
 export function Tap(props: TapProps): ReactElement {
-    const { role = 'button', label, isOn, disabled, keepsFocus, onPress, onLongPress, testID, style, children } = props;
+    const { role = 'button', label, isOn, disabled, isKey, onPress, testID, style, children } = props;
     return createElement('button', {
         type: 'button',
         role,
@@ -46,13 +61,12 @@ export function Tap(props: TapProps): ReactElement {
         'aria-disabled': disabled,
         testID,
         onClick: () => onPress(),
-        onMouseDown: keepsFocus ? preventDefault : undefined,
-        ...(onLongPress && holdHandlers(onPress, onLongPress)),
+        ...(isKey && !disabled && keyHandlers(props)),
         style: [styles.button, style],
         children
     });
 }
 
 const styles = StyleSheet.create({
-    button: { display: 'flex', flexDirection: 'column', flexShrink: 0, minWidth: 0, position: 'relative' }
+    button: { display: 'flex', flexDirection: 'column', flexShrink: 0, minWidth: 0 }
 });

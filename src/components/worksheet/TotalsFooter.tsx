@@ -13,7 +13,7 @@ import { LiveRegion } from '../shared/LiveRegion';
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const { isNarrow } = useWindow();
+    const isRoomy = useWindow().gutter > space.sm;
     const { count, points } = useAppSelector((state) => selectTotals(state, worksheetId));
     const isEmpty = useAppSelector((state) => selectEntryIds(state, worksheetId).length === 0);
     const isLeftHanded = useAppSelector((state) => state.settings.keypadSide === 'left');
@@ -31,7 +31,7 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                         tone="onFill"
                         fitted
                         testID="selected-total"
-                        style={!isNarrow && styles.large}>
+                        style={isRoomy && styles.large}>
                         {points}
                     </AppText>
                     <AppText variant="label" tone="onFill" fitted>
