@@ -58,6 +58,7 @@ test('a Masters swimmer sees today’s swim at 25-29 and in the next band', asyn
     const nextBand = await app.id('compare-cell-FR-100-M-75-79').innerText();
     await app.tap('compare-cell-FR-100-M-75-79');
     await expect(app.id('age-75-79')).toBeChecked();
+    await expect(app.id('age-75-79')).toBeInViewport({ ratio: 0.9 });
     await expect(app.time).toHaveValue(nextBand);
     await expect(app.points).toHaveValue(points);
 });

@@ -18,7 +18,7 @@ function longFreestyle(pool: Pool): number[] {
     return pool === 'SCY' ? LONG_FREESTYLE_YARDS : LONG_FREESTYLE_METRES;
 }
 
-export function distancesOf(pool: Pool, stroke: Stroke): number[] {
+function distancesOf(pool: Pool, stroke: Stroke): number[] {
     if (stroke === 'FR') return [...SPRINTS, ...longFreestyle(pool)];
     if (stroke === 'IM') return pool === 'LCM' ? [200, 400] : [100, 200, 400];
     return SPRINTS;

@@ -18,7 +18,7 @@ const TOO_SLOW = invalid('A time must be under an hour');
 const NO_TIME_CODES = /^(NT|NS|DQ|DSQ|DNF|DNS|DFS|SCR|WD)\b/i;
 // Result sheets mark exhibition swims (x), judges' decisions (J), qualifiers (q), lead-offs (r) and records.
 const LEADING_MARKS = /^[\s([*#xj]+/i;
-const TRAILING_MARKS = /[\s)\]*#!@$%&qrxj]+$/i;
+const TRAILING_MARKS = /([\s)\]*#!@$%&qrxj]|[\s(](PB|SB|[WNCM]R))+$/i;
 // A small "s" is the unit; only the capital names the short course metres pool.
 const SECONDS_UNIT = /\s*(s|[Ss]ecs?|[Ss]econds)$/;
 const COURSE = /[\s([]*(SCY|SCM|LCM|[YSL])$/i;

@@ -22,7 +22,7 @@ interface Writable {
 /** Writes the documents that each action changed, and tries failed writes again with the next change. */
 export class Saver {
     private readonly unsaved = new Set<Writable>();
-    private readonly underWay = new Map<Writable, Promise<boolean>>();
+    private readonly underWay = new WeakMap<Writable, Promise<boolean>>();
     private timer: ReturnType<typeof setTimeout> | undefined;
     private isSelectionFailing = false;
 

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import * as v from 'valibot';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 export type Schema<Value> = v.GenericSchema<unknown, Value>;
 

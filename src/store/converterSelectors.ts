@@ -67,7 +67,7 @@ export function selectProblem(state: RootState): string | null {
     if (reading !== 'incomplete') return reason;
     const { anchor, settled } = state.selection.input;
     if (!settled && !state.feedback.paused) return null;
-    return anchor === 'time' ? 'This time is not complete' : 'These points are not complete';
+    return anchor === 'time' ? 'Incomplete: type down to the hundredths' : 'Incomplete: type the points';
 }
 
 export function selectIsOffScale(state: RootState): boolean {

@@ -74,7 +74,9 @@ describe('typing', () => {
     test('unfinished text is a problem only after a pause or on leaving, and empty text never', () => {
         const problem = (...steps) => selectProblem(after(...steps).state);
         expect([problem('1:2'), problem(PAUSE), problem('1', DELETE, SWAP)]).toEqual([null, null, null]);
-        expect([problem('1:2', PAUSE), problem('1:2', SWAP)]).toEqual(Array(2).fill('This time is not complete'));
+        expect([problem('1:2', PAUSE), problem('1:2', SWAP)]).toEqual(
+            Array(2).fill('Incomplete: type down to the hundredths')
+        );
         expect(problem('1:75')).toBe('Seconds must be below 60');
     });
 

@@ -8,12 +8,10 @@ export interface Passage {
     text: string;
 }
 
-export const NOT_A_FORECAST = 'Equal points are the same level, not a forecast.';
-
 const GENERAL: Passage[] = [
     {
         heading: 'Comparing ages',
-        text: `On every table, 1000 points is at or near record level for that age. ${NOT_A_FORECAST} They do not say what a swimmer will do at another age, and across pools they are not a meet’s entry-time conversion.`
+        text: 'On every table, 1000 points is at or near record level for that age. Equal points are the same level, not a forecast. They do not say what a swimmer will do at another age, and across pools they are not a meet’s entry-time conversion.'
     },
     {
         heading: 'Pools',

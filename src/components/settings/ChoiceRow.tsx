@@ -28,7 +28,7 @@ export function ChoiceRow<Name extends Choice>({ label, setting, options }: Prop
                 idPrefix={setting}
                 options={options}
                 value={value}
-                onChange={(chosen) => dispatch(settingsChanged({ [setting]: chosen }))}
+                onChange={(chosen) => chosen !== value && dispatch(settingsChanged({ [setting]: chosen }))}
                 style={!isNarrow && styles.control}
             />
         </View>

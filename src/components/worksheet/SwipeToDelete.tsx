@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -12,12 +12,15 @@ interface Props {
 
 export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
     const [isRevealed, setIsRevealed] = useState(false);
+    // Stable, since a new handler would rebuild the gesture in the middle of a swipe.
+    const reveal = useCallback(() => setIsRevealed(true), []);
+    const conceal = useCallback(() => setIsRevealed(false), []);
     return (
         <Swipeable
             overshootRight={false}
-            onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-            onSwipeableWillOpen={() => setIsRevealed(true)}
-            onSwipeableClose={() => setIsRevealed(false)}
+            onSwipeableOpenStartDrag={reveal}
+            onSwipeableWillOpen={reveal}
+            onSwipeableClose={conceal}
             renderRightActions={() => (
                 // A closed row holds only the space, so that keyboards and screen readers meet no hidden button.
                 <View style={styles.actions}>
