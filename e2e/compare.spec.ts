@@ -73,6 +73,14 @@ test('a row loads the same level, and its Time cell loads the locked time', asyn
     await expect(app.id('points-lock')).toBeChecked();
 });
 
+test('the empty end of a row loads it too', async ({ app, page }) => {
+    await openAtPoints(app, '600');
+    const { y } = await app.id('compare-event-BK-50').boundingBox();
+    await page.touchscreen.tap(1000, y + 5);
+    await expect(app.id('race-heading')).toHaveText('50 Back · LCM · M Open');
+    await expect(app.time).toHaveValue('27.92');
+});
+
 test('a column is removed from the strip or from its header', async ({ app }) => {
     await openAsParent(
         app,

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectCompareGender, selectComparePool, selectViewedRace } from '../../store/compareSelectors';
-import { selectLevelPoints, selectPowerPoints, selectRace } from '../../store/converterSelectors';
+import {
+    selectAnchor,
+    selectFieldText,
+    selectLevelPoints,
+    selectPowerPoints,
+    selectRace
+} from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { compareViewChanged } from '../../store/selectionSlice';
 import type { RootState } from '../../store/store';
@@ -28,12 +34,21 @@ function selectTitle(state: RootState): string {
     return points === null ? `${event}, by age` : `${event} at ${counted(points, 'point')}, by age`;
 }
 
+/** In another pool, the swim that the level comes from; in its own, its Power Points. */
+function selectSourceRemark(state: RootState): string | null {
+    if (selectLevelPoints(state) === null) return null;
+    const { pool } = selectRace(state);
+    if (selectComparePool(state) !== pool) {
+        return selectAnchor(state) === 'time' ? `From ${selectFieldText(state, 'time')} in ${pool}` : null;
+    }
+    const powerPoints = selectPowerPoints(state);
+    return powerPoints === null ? null : powerPointsLine(powerPoints);
+}
+
 function selectSubtitle(state: RootState): string {
-    const advice = 'The same level, not a forecast. Tap an age to add it.';
-    // Power Points belong to the swim itself, not to its equal in another pool.
-    const powerPoints =
-        selectComparePool(state) === selectRace(state).pool && selectLevelPoints(state) && selectPowerPoints(state);
-    return powerPoints ? `${powerPointsLine(powerPoints)}. ${advice}` : advice;
+    return [selectSourceRemark(state), 'The same level, not a forecast. Tap an age to add it.']
+        .filter(Boolean)
+        .join('. ');
 }
 
 export function AgePanel({ width, curveHeight, fontScale, isLeftHanded }: Props): ReactElement {

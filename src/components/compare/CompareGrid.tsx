@@ -1,4 +1,5 @@
 import { type ReactElement, useCallback } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { eventKey, formatPoints, groupKey, MAX_POINTS } from '../../scoring';
 import { type GridRow, selectComparePool, selectGridColumns, selectGridRows } from '../../store/compareSelectors';
@@ -111,6 +112,15 @@ export function CompareGrid({ width, fontScale }: Props): ReactElement {
                             />
                         );
                     })}
+                    {metrics.hasSpareRoom && (
+                        // The rest of the row does what its event does, so a keyboard or screen reader has no need of it.
+                        <Pressable
+                            aria-hidden
+                            tabIndex={-1}
+                            onPress={() => load(row, EVENT_COLUMN)}
+                            style={styles.rest}
+                        />
+                    )}
                 </>
             )
         };
@@ -135,3 +145,5 @@ export function CompareGrid({ width, fontScale }: Props): ReactElement {
         />
     );
 }
+
+const styles = StyleSheet.create({ rest: { flex: 1 } });

@@ -8,6 +8,8 @@ export interface GridMetrics {
     columnWidth: number;
     /** There are more columns than fit. */
     overflows: boolean;
+    /** The columns leave part of each row empty. */
+    hasSpareRoom: boolean;
     /** Figures are set a size smaller. */
     isCompact: boolean;
 }
@@ -29,6 +31,7 @@ export function measureGrid(width: number, ageColumns: number, fontScale: number
         eventWidth: shown < columns ? width - shown * columnWidth : Math.floor(event * fontScale),
         columnWidth,
         overflows: shown < columns,
+        hasSpareRoom: room / shown > WIDEST_COLUMN * fontScale,
         isCompact
     };
 }

@@ -31,7 +31,11 @@ export function Key({ title = '', icon, isPrimary, onPress, ...props }: Props): 
     }
 
     return (
-        <Tap {...props} isKey onPress={press} style={[styles.key, isFilled && styles.filled]}>
+        <Tap
+            {...props}
+            isKey
+            onPress={press}
+            style={[styles.key, (isWord || icon) && styles.action, isFilled && styles.filled]}>
             {icon ? (
                 <Icon name={icon} size={28} />
             ) : (
@@ -56,6 +60,7 @@ const useStyles = themedStyles((colors) => ({
         borderRadius: radius.control,
         backgroundColor: colors.control
     },
+    action: { flex: 1.2 },
     filled: { backgroundColor: colors.accent },
     character: { fontSize: 28, fontWeight: '500' }
 }));
