@@ -4,7 +4,14 @@ import { TextInput } from 'react-native';
 
 import type { Edit } from '../../hooks/readEdit';
 import { useFieldBinding } from '../../hooks/useFieldBinding';
-import { selectConversion, selectFieldText, selectFocus, selectIsOffScale } from '../../store/converterSelectors';
+import { formatTime } from '../../scoring';
+import {
+    selectAnchor,
+    selectFieldText,
+    selectFocus,
+    selectIsOffScale,
+    selectSeparator
+} from '../../store/converterSelectors';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { fieldFocused, inputSettled, keyDeleted, keyTyped, textReplaced } from '../../store/selectionSlice';
 import type { Field } from '../../store/selectionState';
@@ -29,10 +36,10 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
     const store = useAppStore();
 
     const isMuted = useAppSelector((state) => field === 'points' && selectIsOffScale(state));
+    // Only on the anchor: in the other field, a zero would read as a result.
     const placeholder = useAppSelector((state) => {
-        const { reading, base } = selectConversion(state);
-        if (reading !== 'empty' || !base) return undefined;
-        return field === 'time' ? `0${state.settings.decimalSeparator}00` : '0';
+        if (selectAnchor(state) !== field) return undefined;
+        return field === 'time' ? formatTime(0, selectSeparator(state)) : '0';
     });
 
     const selectText = useCallback((state: RootState) => selectFieldText(state, field), [field]);
