@@ -67,7 +67,7 @@ export function AgePanel({ width, curveHeight, fontScale, isLeftHanded }: Props)
                         select={selectTitle}
                         variant={isCompact ? 'body' : 'title'}
                         bold
-                        fitted
+                        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                         testID="compare-title"
                     />
                     <StoreText

@@ -46,7 +46,11 @@ export const AgeStop = memo(function AgeStop(props: Props): ReactElement {
                     {caveat ? text + CAVEAT_SIGNS[caveat] : text}
                 </AppText>
                 <View style={[styles.chip, isChosen && styles[categoryOf(ageKey)], isOwn && styles.own]}>
-                    <AppText variant="label" tone={isChosen ? 'onInverse' : restingTone} bold fitted>
+                    <AppText
+                        variant={ageKey.length > 5 ? 'caption' : 'label'}
+                        tone={isChosen ? 'onInverse' : restingTone}
+                        bold
+                        fitted>
                         {ageName(ageKey)}
                     </AppText>
                 </View>

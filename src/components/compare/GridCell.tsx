@@ -30,7 +30,7 @@ export const GridCell = memo(function GridCell(props: Props): ReactElement {
         <View role={isEvent ? 'rowheader' : 'cell'} style={{ width }}>
             <Tap label={label} onPress={() => onPress(row, column)} style={[styles.cell, isEvent && styles.event]}>
                 <AppText
-                    variant={isCompact ? 'label' : 'body'}
+                    style={isCompact && styles.compact}
                     tone={isMuted ? 'secondary' : 'text'}
                     bold={isBold}
                     fitted
@@ -45,5 +45,6 @@ export const GridCell = memo(function GridCell(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
     cell: { height: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.md },
+    compact: { fontSize: 14 },
     event: { alignItems: 'flex-start', paddingLeft: space.md, paddingRight: 0 }
 });
