@@ -34,7 +34,6 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
     const styles = useStyles();
     const colors = useColors();
     const store = useAppStore();
-
     const isMuted = useAppSelector((state) => field === 'points' && selectIsOffScale(state));
     // Only on the anchor: in the other field, a zero would read as a result.
     const placeholder = useAppSelector((state) => {
@@ -79,7 +78,6 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
             autoCorrect={false}
             allowFontScaling={false}
             blurOnSubmit={false}
-
             onFocus={() => store.dispatch(fieldFocused(field))}
             onBlur={() => store.dispatch(inputSettled())}
             onSubmitEditing={() => store.dispatch(inputSettled())}
