@@ -6,14 +6,15 @@ import { CompareGrid } from '../components/compare/CompareGrid';
 import { GridFooter } from '../components/compare/GridFooter';
 import { Card } from '../components/shared/Card';
 import { useWindow } from '../hooks/useWindow';
+import { selectIsLeftHanded } from '../store/converterSelectors';
 import { useAppSelector } from '../store/hooks';
 import { space } from '../theme';
 
 export function CompareScreen(): ReactElement {
-    const { width, height, gutter, fontScale } = useWindow();
-    const isLeftHanded = useAppSelector((state) => state.settings.keypadSide === 'left');
+    const { width, height, isShort, gutter, fontScale } = useWindow();
+    const isLeftHanded = useAppSelector(selectIsLeftHanded);
 
-    const isBeside = height < 480 && width >= 560;
+    const isBeside = isShort && width >= 560;
     const gap = Math.min(gutter, space.md);
     const innerWidth = width - 2 * gutter;
     const panelWidth = isBeside ? Math.min(360, Math.round(innerWidth * 0.48)) : innerWidth;

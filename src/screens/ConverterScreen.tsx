@@ -6,16 +6,17 @@ import { Results } from '../components/converter/Results';
 import { layOutConverter } from '../hooks/converterLayout';
 import { useTypingPause } from '../hooks/useTypingPause';
 import { useWindow } from '../hooks/useWindow';
+import { selectIsLeftHanded } from '../store/converterSelectors';
 import { useAppSelector } from '../store/hooks';
 import { space } from '../theme';
 
 export function ConverterScreen(): ReactElement {
     const window = useWindow();
     const layout = layOutConverter(window);
-    const isLeftHanded = useAppSelector((state) => state.settings.keypadSide === 'left');
+    const isLeftHanded = useAppSelector(selectIsLeftHanded);
     useTypingPause();
 
-    const { gutter } = window;
+    const { gutter, isCompact } = window;
     return (
         // It scrolls only in a window too small for any layout.
         <ScrollView
@@ -32,7 +33,7 @@ export function ConverterScreen(): ReactElement {
                 }
             ]}>
             <Results layout={layout} />
-            <ControlPanel layout={layout} isLeftHanded={isLeftHanded} isCompact={gutter === space.sm} />
+            <ControlPanel layout={layout} isLeftHanded={isLeftHanded} isCompact={isCompact} />
         </ScrollView>
     );
 }

@@ -5,6 +5,7 @@ import { noticeRaised } from '../store/feedbackSlice';
 import { selectionRead } from '../store/selectionSlice';
 import { settingsRead } from '../store/settingsSlice';
 import type { AppStore, RootState } from '../store/store';
+import { selectWorksheet } from '../store/worksheetSelectors';
 import { contentsRead, listRead, worksheetDeleted } from '../store/worksheetsSlice';
 
 import type { Documents } from './Documents';
@@ -83,7 +84,7 @@ export class Saver {
             save: async () => {
                 await this.areSaved([this.documents.list]);
                 // Another window changed it meanwhile, so the merge has kept it.
-                if (this.store.getState().worksheets.list.entities[id]) return true;
+                if (selectWorksheet(this.store.getState(), id)) return true;
                 return document.remove();
             }
         };

@@ -1,5 +1,6 @@
 import { crashRecorded } from '../store/crashesSlice';
 import { newId } from '../store/newId';
+import { now } from '../store/now';
 import type { AppStore } from '../store/store';
 
 import type { Documents } from './Documents';
@@ -22,7 +23,7 @@ export function createCrashSink(store: AppStore, documents: Documents, saver: Sa
             store.dispatch(
                 crashRecorded({
                     id: newId(),
-                    createdAt: new Date().toISOString(),
+                    createdAt: now(),
                     message: String(error).slice(0, MAX_TEXT),
                     stack: error instanceof Error ? (error.stack ?? '').slice(0, MAX_TEXT) : ''
                 })

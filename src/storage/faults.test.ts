@@ -4,11 +4,12 @@ import { launch } from '../../test/launch';
 import { MemoryStorage } from '../../test/MemoryStorage';
 import { storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
 import { selectFieldText } from '../store/converterSelectors';
+import { now } from '../store/now';
 import { keyTyped, poolChosen } from '../store/selectionSlice';
 import { settingsChanged } from '../store/settingsSlice';
 import { selectEntries, selectEntryIds } from '../store/worksheetSelectors';
 import { entryDeleted, worksheetDeleted } from '../store/worksheetsSlice';
-import { createWorksheet, now } from '../store/worksheetThunks';
+import { createWorksheet } from '../store/worksheetThunks';
 
 import { DAMAGE_NOTICE } from './Documents';
 import { READ_FAILED } from './openSession';

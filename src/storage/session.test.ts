@@ -2,6 +2,7 @@ import { launch, settle } from '../../test/launch';
 import { MemoryStorage } from '../../test/MemoryStorage';
 import { storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
 import { crashesCleared, MAX_CRASH_REPORTS } from '../store/crashesSlice';
+import { now } from '../store/now';
 import { keyTyped, poolChosen } from '../store/selectionSlice';
 import { settingsChanged } from '../store/settingsSlice';
 import { selectEntries, selectEntryIds, selectTotals, selectWorksheets } from '../store/worksheetSelectors';
@@ -14,7 +15,7 @@ import {
     worksheetDeleted,
     worksheetRenamed
 } from '../store/worksheetsSlice';
-import { createWorksheet, loadWorksheet, now } from '../store/worksheetThunks';
+import { createWorksheet, loadWorksheet } from '../store/worksheetThunks';
 
 import sample from './samples/format-1.json';
 

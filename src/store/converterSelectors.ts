@@ -35,6 +35,7 @@ export const selectAnchor = (state: RootState): Field => state.selection.input.a
 export const selectFocus = (state: RootState): Field => state.selection.input.focus;
 export const selectColumns = (state: RootState): AgeGroup[] => state.selection.compare.columns;
 export const selectSeparator = (state: RootState): DecimalSeparator => state.settings.decimalSeparator;
+export const selectIsLeftHanded = (state: RootState): boolean => state.settings.keypadSide === 'left';
 
 // Every key makes new text, so only the last conversion is worth keeping.
 const convertOnce = lruMemoize(convert);

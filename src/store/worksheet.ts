@@ -1,4 +1,4 @@
-import type { Category, Race } from '../scoring';
+import { baseTimeOf, type Category, type Race } from '../scoring';
 
 export const MAX_WORKSHEETS = 100;
 export const MAX_ENTRIES = 500;
@@ -21,6 +21,10 @@ export interface Entry extends Race {
     selected: boolean;
     note: string;
     createdAt: string;
+}
+
+export function isOnCurrentEdition(entry: Entry): boolean {
+    return baseTimeOf(entry)?.version === entry.tableVersion;
 }
 
 /** Counts code points, so that most emoji are one character. */

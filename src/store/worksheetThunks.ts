@@ -3,6 +3,7 @@ import { categoryOf } from '../scoring';
 import { selectResult } from './converterSelectors';
 import { noticeRaised } from './feedbackSlice';
 import { newId } from './newId';
+import { now } from './now';
 import { inputSettled } from './selectionSlice';
 import type { AppThunk } from './store';
 import { MAX_ENTRIES, MAX_WORKSHEETS, type Worksheet } from './worksheet';
@@ -10,10 +11,6 @@ import { selectEntryIds, selectWorksheet, selectWorksheets } from './worksheetSe
 import { entryAdded, worksheetActivated, worksheetCreated } from './worksheetsSlice';
 
 const FIRST_WORKSHEET_NAME = 'My swims';
-
-export function now(): string {
-    return new Date().toISOString();
-}
 
 export function loadList(): AppThunk<Promise<void>> {
     return (_dispatch, _getState, persistence) => persistence.loadList();

@@ -15,8 +15,7 @@ import type { RootState } from '../../store/store';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme';
 import { counted, eventName, powerPointsLine } from '../../wording/names';
 import { Card } from '../shared/Card';
-import { GENDER_OPTIONS, POOL_OPTIONS } from '../shared/options';
-import { Segmented } from '../shared/Segmented';
+import { GenderAndPool } from '../shared/GenderAndPool';
 import { StoreText } from '../shared/StoreText';
 
 import { AgeStrip } from './AgeStrip';
@@ -77,24 +76,15 @@ export function AgePanel({ width, curveHeight, fontScale, isLeftHanded }: Props)
                         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                     />
                 </View>
-                <View style={[styles.switches, !isCompact && styles.switchesWidth]}>
-                    <Segmented
-                        label="Gender of the curve and of the next column"
-                        idPrefix="compare-gender"
-                        options={GENDER_OPTIONS}
-                        value={gender}
-                        onChange={(value) => dispatch(compareViewChanged({ gender: value }))}
-                        style={styles.gender}
-                    />
-                    <Segmented
-                        label="Pool"
-                        idPrefix="compare-pool"
-                        options={POOL_OPTIONS}
-                        value={pool}
-                        onChange={(value) => dispatch(compareViewChanged({ pool: value }))}
-                        style={styles.pool}
-                    />
-                </View>
+                <GenderAndPool
+                    idPrefix="compare-"
+                    genderLabel="Gender of the curve and of the next column"
+                    gender={gender}
+                    pool={pool}
+                    onGender={(value) => dispatch(compareViewChanged({ gender: value }))}
+                    onPool={(value) => dispatch(compareViewChanged({ pool: value }))}
+                    style={!isCompact && styles.switches}
+                />
             </View>
             <AgeStrip width={width} curveHeight={curveHeight} fontScale={fontScale} />
         </Card>
@@ -109,8 +99,5 @@ const styles = StyleSheet.create({
     switchesFirst: { flexDirection: 'row-reverse', alignItems: 'center' },
     words: { gap: 2, paddingHorizontal: space.xs },
     grows: { flex: 1 },
-    switches: { flexDirection: 'row', gap: space.sm },
-    switchesWidth: { width: 330 },
-    gender: { flex: 2 },
-    pool: { flex: 3 }
+    switches: { width: 330 }
 });

@@ -14,6 +14,8 @@ import { ExplanationSheet } from '../shared/ExplanationSheet';
 import { Icon } from '../shared/Icon';
 import { Tap } from '../shared/Tap';
 
+import { isCompactGrid } from './gridMetrics';
+
 const FOOTNOTE_WIDTH = 370;
 
 function Obstacle({ text, isCompact }: { text: string; isCompact: boolean }): ReactElement {
@@ -76,9 +78,9 @@ function Footnotes({ count }: { count: number }): ReactElement {
 /** Says what stands in the way of comparing, or else why the figures may surprise. */
 export function GridFooter({ width }: { width: number }): ReactElement {
     const obstacle = useAppSelector(selectObstacle);
-    const isCompact = width < 600;
+
     return obstacle ? (
-        <Obstacle text={obstacle} isCompact={isCompact} />
+        <Obstacle text={obstacle} isCompact={isCompactGrid(width)} />
     ) : (
         <Footnotes count={Math.max(1, Math.floor(width / FOOTNOTE_WIDTH))} />
     );

@@ -14,12 +14,16 @@ export interface GridMetrics {
     isCompact: boolean;
 }
 
+export function isCompactGrid(width: number): boolean {
+    return width < 600;
+}
+
 /** Any wider, and a row is hard to follow. The room left over is where the next age goes. */
 const WIDEST_COLUMN = 170;
 
 /** A whole number of columns fills the width, since 21:01.87 half hidden by the pinned column reads as 1:01.87. */
 export function measureGrid(width: number, ageColumns: number, fontScale: number): GridMetrics {
-    const isCompact = width < 600;
+    const isCompact = isCompactGrid(width);
     const [event, narrowest] = isCompact ? [96, 80] : [124, 108];
     const room = width - event * fontScale;
     const columns = 2 + ageColumns;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { baseTimeOf, formatTime, isSwumIn, type Race } from '../../scoring';
+import { baseTimeOf, formatTime, groupKey, isSwumIn, type Race } from '../../scoring';
 import {
     selectEquivalent,
     selectLevelPoints,
@@ -35,7 +35,7 @@ const KINDS = {
         selectRaces: selectOtherAges,
         where: 'at other ages',
         nameOf: groupName,
-        idOf: (race: Race) => `${race.gender}-${race.ageKey}`
+        idOf: groupKey
     }
 };
 

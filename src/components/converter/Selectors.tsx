@@ -14,9 +14,9 @@ import {
 import { selectRace } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { categoryChosen, poolChosen, raceChosen, sourceChosen } from '../../store/selectionSlice';
-import { space } from '../../theme';
 import { spokenDistance } from '../../wording/names';
-import { CATEGORY_OPTIONS, GENDER_OPTIONS, POOL_OPTIONS, SOURCE_OPTIONS, STROKE_OPTIONS } from '../shared/options';
+import { GenderAndPool } from '../shared/GenderAndPool';
+import { CATEGORY_OPTIONS, SOURCE_OPTIONS, STROKE_OPTIONS } from '../shared/options';
 import { Segmented } from '../shared/Segmented';
 
 import { AgeSelector } from './AgeSelector';
@@ -66,24 +66,7 @@ export const Selectors = memo(function Selectors({ gap }: { gap: number }): Reac
                 onChange={choose.category}
             />
             <Ages />
-            <View style={styles.pair}>
-                <Segmented
-                    label="Gender"
-                    idPrefix="gender"
-                    options={GENDER_OPTIONS}
-                    value={gender}
-                    onChange={choose.gender}
-                    style={styles.gender}
-                />
-                <Segmented
-                    label="Pool"
-                    idPrefix="pool"
-                    options={POOL_OPTIONS}
-                    value={pool}
-                    onChange={choose.pool}
-                    style={styles.pool}
-                />
-            </View>
+            <GenderAndPool gender={gender} pool={pool} onGender={choose.gender} onPool={choose.pool} />
             <Segmented
                 label="Stroke"
                 idPrefix="stroke"
@@ -106,9 +89,7 @@ export const Selectors = memo(function Selectors({ gap }: { gap: number }): Reac
 
 const styles = StyleSheet.create({
     selectors: { flexGrow: 1, justifyContent: 'space-between' },
-    pair: { flexDirection: 'row', gap: space.sm },
-    gender: { flex: 2 },
-    pool: { flex: 3 },
+
     distances: { flexWrap: 'wrap' },
     distance: { flexBasis: '19%' }
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { baseTimeOf, formatTime } from '../../scoring';
 import { selectSeparator } from '../../store/converterSelectors';
 import { useAppSelector } from '../../store/hooks';
-import type { Entry } from '../../store/worksheet';
+import { type Entry, isOnCurrentEdition } from '../../store/worksheet';
 import { space } from '../../theme';
 import { counted, dotted, eventName, groupName } from '../../wording/names';
 import { caveatOf } from '../../wording/provenance';
@@ -13,15 +13,14 @@ import { Badge } from '../shared/Badge';
 
 function Details({ entry }: { entry: Entry }): ReactElement {
     const separator = useAppSelector(selectSeparator);
-    const base = baseTimeOf(entry);
-    const isCurrent = base?.version === entry.tableVersion;
+    const isCurrent = isOnCurrentEdition(entry);
     const category = entry.category !== 'Open' && entry.category;
     return (
         <>
             <View style={styles.words}>
                 <AppText bold>{dotted(eventName(entry), entry.pool)}</AppText>
                 <AppText variant="caption" tone="secondary">
-                    {dotted(entry.source, category, groupName(entry), isCurrent && caveatOf(base))}
+                    {dotted(entry.source, category, groupName(entry), isCurrent && caveatOf(baseTimeOf(entry)))}
                 </AppText>
                 {entry.note !== '' && (
                     <AppText variant="label" testID="entry-note" style={styles.note}>

@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { baseTimeOf, formatTime } from '../../scoring';
+import { formatTime } from '../../scoring';
 import { selectSeparator } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { now } from '../../store/now';
+import { isOnCurrentEdition } from '../../store/worksheet';
 import { selectEntry } from '../../store/worksheetSelectors';
 import { entryDeleted, entryToggled } from '../../store/worksheetsSlice';
-import { now } from '../../store/worksheetThunks';
 import { space, themedStyles } from '../../theme';
 import { counted, SOURCE_NAMES, spokenEvent, spokenRace } from '../../wording/names';
 import { Button } from '../shared/Button';
@@ -39,7 +40,7 @@ function Content({ worksheetId, id, onEdit, unlessSwiped }: ContentProps): React
         time,
         counted(entry.points, 'point'),
         SOURCE_NAMES[entry.source],
-        baseTimeOf(entry)?.version !== entry.tableVersion && `table ${entry.tableVersion}`,
+        !isOnCurrentEdition(entry) && `table ${entry.tableVersion}`,
         entry.note
     ];
     return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
+import { selectIsLeftHanded } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectEntryIds, selectTotals } from '../../store/worksheetSelectors';
 import { everyEntrySelected } from '../../store/worksheetsSlice';
@@ -13,10 +14,10 @@ import { LiveRegion } from '../shared/LiveRegion';
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const isRoomy = useWindow().gutter > space.sm;
+    const { isCompact } = useWindow();
     const { count, points } = useAppSelector((state) => selectTotals(state, worksheetId));
     const isEmpty = useAppSelector((state) => selectEntryIds(state, worksheetId).length === 0);
-    const isLeftHanded = useAppSelector((state) => state.settings.keypadSide === 'left');
+    const isLeftHanded = useAppSelector(selectIsLeftHanded);
     const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
 
     return (
@@ -31,7 +32,7 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                         tone="onFill"
                         fitted
                         testID="selected-total"
-                        style={isRoomy && styles.large}>
+                        style={!isCompact && styles.large}>
                         {points}
                     </AppText>
                     <AppText variant="label" tone="onFill" fitted>

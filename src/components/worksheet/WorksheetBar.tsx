@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { now } from '../../store/now';
 import { placeChanged } from '../../store/selectionSlice';
 import type { Worksheet } from '../../store/worksheet';
 import { selectEntryIds, selectReadStatus } from '../../store/worksheetSelectors';
 import { worksheetActivated, worksheetDeleted, worksheetRenamed } from '../../store/worksheetsSlice';
-import { now } from '../../store/worksheetThunks';
 import { space } from '../../theme';
 import { counted } from '../../wording/names';
 import { AppText } from '../shared/AppText';

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { Gender, Pool } from '../../scoring';
+import { space } from '../../theme';
+
+import { GENDER_OPTIONS, POOL_OPTIONS } from './options';
+import { Segmented } from './Segmented';
+
+interface Props {
+    gender: Gender;
+    pool: Pool;
+    onGender: (gender: Gender) => void;
+    onPool: (pool: Pool) => void;
+    genderLabel?: string;
+    /** Goes before `gender` and `pool` in the test ids. */
+    idPrefix?: string;
+    style?: StyleProp<ViewStyle>;
+}
+
+/** The two switches on one row, with all five segments about as wide. */
+export function GenderAndPool(props: Props): ReactElement {
+    const { gender, pool, onGender, onPool, genderLabel = 'Gender', idPrefix = '', style } = props;
+    return (
+        <View style={[styles.row, style]}>
+            <Segmented
+                label={genderLabel}
+                idPrefix={`${idPrefix}gender`}
+                options={GENDER_OPTIONS}
+                value={gender}
+                onChange={onGender}
+                style={styles.gender}
+            />
+            <Segmented
+                label="Pool"
+                idPrefix={`${idPrefix}pool`}
+                options={POOL_OPTIONS}
+                value={pool}
+                onChange={onPool}
+                style={styles.pool}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: space.sm },
+    gender: { flex: 2 },
+    pool: { flex: 3 }
+});
