@@ -2,10 +2,16 @@ import { readFileSync } from 'node:fs';
 
 import { parse } from 'csv-parse/sync';
 
-export const readChecks = (name) => parse(readFileSync(`data/checks/${name}.csv`), { columns: true });
+export const readData = (name) => parse(readFileSync(`data/${name}.csv`), { columns: true });
+export const readChecks = (name) => readData(`checks/${name}`);
 
 /** Reads a clean `m:ss.hh` without the parser under test. */
 export function hundredthsOf(text) {
     const [hundredths, seconds, minutes = 0] = text.split(/[:.]/).map(Number).reverse();
     return minutes * 6000 + seconds * 100 + hundredths;
+}
+
+/** The race of a row of `data/`. */
+export function raceIn({ age = 'open', gender, pool, stroke, distance }, source = 'USA') {
+    return { source, ageKey: age, gender, pool, stroke, distance: Number(distance) };
 }

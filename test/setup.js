@@ -1,4 +1,6 @@
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 require('fast-check').configureGlobal({ seed: 4640 });
+
+// Behaviour is tested on tables that no new season changes. A test of the bundle itself unmocks this.
+jest.mock('../src/scoring/tables.json', () => require('./standInTables').default);

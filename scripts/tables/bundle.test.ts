@@ -1,11 +1,17 @@
 import { readFileSync } from 'node:fs';
 
+import { AGES_OF } from '../../src/scoring/ages';
 import bundled from '../../src/scoring/tables.json';
 
 import { bundleTables } from './bundle';
+import { fromRecords } from './fromRecords';
+import { fromStandards } from './fromStandards';
+
+jest.unmock('../../src/scoring/tables.json');
 
 const readData = (file) => readFileSync(`data/${file}`, 'utf8');
-const withOpenTable = (csv) => bundleTables((file) => (file === 'wa-open.csv' ? csv : readData(file)));
+const withFile = (name, csv) => bundleTables((file) => (file === name ? csv : readData(file)));
+const withOpenTable = (csv) => withFile('wa-open.csv', csv);
 const HEADER = 'pool,gender,age,stroke,distance,time\n';
 
 test('the bundled JSON is what the CSV files build (run `npm run build:tables` if not)', () => {
@@ -21,36 +27,61 @@ test.each([
     ['LCM,X,open,FR,100,46.40', 'wa-open.csv row 3: gender'],
     ['LCM,M,12,FR,100,46.40', 'wa-open.csv row 3: WA has no age 12'],
     ['SCY,M,open,FR,100,46.40', 'wa-open.csv row 3: editions.json lists no SCY edition'],
-    ['LCM,M,25-29,FR,100,46.40', /wa-masters.csv row \d+: this table is already in wa-lcm-2026/],
+    ['LCM,M,25-29,FR,100,46.40', /wa-masters.csv row \d+: this table is already in wa-lcm/],
     ['LCM,M,open,FR,100', /wa-open.csv: .* line 3/]
 ])('the row %s is refused by file and row', (row, message) => {
-    expect(() => withOpenTable(`${HEADER}LCM,M,open,FR,50,20.91\n${row}\n`)).toThrow(message);
+    expect(() => withOpenTable(`${HEADER}LCM,M,open,FR,50,20.91\n${row}\nSCM,M,open,FR,50,19.90\n`)).toThrow(message);
 });
 
 test('a file saved by a spreadsheet on Windows builds the same tables', () => {
     expect(withOpenTable(`\ufeff${readData('wa-open.csv').replace(/\n/g, '\r\n')}\r\n`)).toEqual(bundled);
 });
 
-describe('derived tables', () => {
-    const { tables } = bundleTables(readData);
+test.each([
+    ['wa-open.csv', '', 'wa-open.csv: has no rows'],
+    ['wa-open.csv', HEADER, 'wa-open.csv: has no rows'],
+    ['wa-open.csv', `${HEADER}LCM,M,open,FR,50,20.91`, 'wa-open.csv: has no SCM rows'],
+    ['usa-power-points.csv', '', 'usa-power-points.csv: has no rows'],
+    [
+        'usa-standards.csv',
+        'pool,gender,age,stroke,distance,B,BB,A,AA,AAA,AAAA\nSCY,F,10,FR,50,39.00,36.00,32.00,33.00,29.00,28.00',
+        'usa-standards.csv row 2: each letter must be faster'
+    ]
+])('%s holding "%s" is refused', (file, csv, message) => {
+    expect(() => withFile(file, csv)).toThrow(message);
+});
 
-    test.each(['SCY', 'SCM', 'LCM'])('age 8 is age 9 and Open is age 18 in %s', (pool) => {
-        expect(tables[`USA:Youth:8:F:${pool}`].times).toEqual(tables[`USA:Youth:9:F:${pool}`].times);
-        expect(tables[`USA:Open:open:M:${pool}`].times).toEqual(tables[`USA:Youth:18:M:${pool}`].times);
-        expect(tables[`USA:Open:open:M:${pool}`].standing).toBe('derived');
-    });
+describe('from standards', () => {
+    const row = (age, stroke, distance, time) => ({ pool: 'SCY', gender: 'F', age, stroke, distance, time });
+    const rows = fromStandards([row('10', 'FR', 100, 7000), row('18', 'IM', 200, 14000), row('17-18', 'FR', 50, 2700)]);
 
-    test('SCM comes from SCY by the ratio of each event, and keeps its estimates', () => {
-        const yards = tables['USA:Youth:11:M:SCY'].times;
-        const metres = tables['USA:Youth:11:M:SCM'];
-        expect(metres.times).toMatchObject({
-            'FR-100': Math.round(yards['FR-100'] * 1.105),
-            'IM-400': Math.round(yards['IM-400'] * 1.105),
-            'FR-400': Math.round(yards['FR-500'] * 0.875),
-            'FR-800': 56178,
-            'FR-1500': 110349
-        });
-        expect(metres).toMatchObject({ standing: 'derived', estimates: ['FR-800', 'FR-1500'] });
-        expect(metres.powerCurves).toBeUndefined();
+    test('come the single ages, ages 8 and 9, Open and the 100 IM, and no age group', () => {
+        expect(rows.map(({ age, distance, time, derivations = [] }) => [age, distance, time, ...derivations])).toEqual([
+            ['10', 100, 5556],
+            ['18', 200, 11112],
+            ['18', 100, 5112, 'im100'],
+            ['8', 100, 6667, 'under10'],
+            ['9', 100, 6056, 'under10'],
+            ['open', 200, 11112, 'age18'],
+            ['open', 100, 5112, 'im100', 'age18']
+        ]);
     });
+});
+
+test('records on a curve stay on it, one great record is evened out, and the oldest stand as they are', () => {
+    const smooth = (band) => Math.round(5000 * Math.exp(0.01 * band + 0.00002 * band ** 4));
+    const timesFrom = (recordOf) =>
+        fromRecords(
+            AGES_OF.Masters.map((age, band) => ({
+                pool: 'SCY',
+                gender: 'F',
+                stroke: 'FR',
+                distance: 100,
+                age,
+                time: recordOf(band)
+            }))
+        ).map(({ time }) => time);
+    expect(timesFrom(smooth).filter((time, band) => Math.abs(time - smooth(band)) > 1)).toEqual([]);
+    const evened = timesFrom((band) => (band === 4 || band === 14 ? 4800 : smooth(band)));
+    expect([evened[4] > evened[3], evened[14]]).toEqual([true, 4800]);
 });

@@ -1,12 +1,20 @@
 import * as v from 'valibot';
 
-import { categoryOf } from '../../src/scoring/ages';
+import { type AgeKey, categoryOf } from '../../src/scoring/ages';
 import { eventKey, POOLS } from '../../src/scoring/events';
-import { offersCategory, SOURCES, tableIdOf } from '../../src/scoring/race';
+import { tableIdOf } from '../../src/scoring/race';
+import { offersCategory, SOURCES } from '../../src/scoring/sources';
+import { standardsIdOf } from '../../src/scoring/standards';
 import type { ScoringTables, TableBundle } from '../../src/scoring/tables';
 
-import { addDerivedTables } from './derive';
-import { readRows, type Row } from './readRows';
+import type { BaseRow } from './baseRow';
+import { fromRecords } from './fromRecords';
+import { fromStandards } from './fromStandards';
+import { type PowerRow, powerRow, readRows, standardsRow, timeRow } from './readRows';
+
+const POWER_POINTS_FILE = 'usa-power-points.csv';
+/** USA Swimming scores younger and older swimmers on the ends of its Power Points tables. */
+const SHARES_POWER_POINTS: Partial<Record<AgeKey, AgeKey>> = { 9: '8', 18: 'open' };
 
 const words = v.pipe(v.string(), v.nonEmpty());
 
@@ -14,10 +22,11 @@ const editionSchema = v.strictObject({
     file: words,
     source: v.picklist(SOURCES),
     pools: v.array(v.picklist(POOLS)),
+    /** How the file's rows become base times. Official times and records are taken as they are. */
+    method: v.picklist(['official', 'record', 'standard', 'curve']),
     version: words,
     title: words,
     label: words,
-    standing: v.picklist(['official', 'record', 'fitted']),
     origin: words
 });
 
@@ -29,37 +38,55 @@ function readEditions(json: string): ListedEdition[] {
     return result.output;
 }
 
-function addRow(tables: ScoringTables, row: Row, editions: ListedEdition[]): void {
-    const edition = editions.find(({ pools }) => pools.includes(row.pool));
-    if (!edition) throw new Error(`${row.place}: editions.json lists no ${row.pool} edition for this file`);
-    const { source, version, standing } = edition;
-    if (!offersCategory(source, categoryOf(row.age))) throw new Error(`${row.place}: ${source} has no age ${row.age}`);
-
-    const table = (tables[tableIdOf({ ...row, source, ageKey: row.age })] ??= { version, standing, times: {} });
-    if (table.version !== version) throw new Error(`${row.place}: this table is already in ${table.version}`);
+function addBaseTime(tables: ScoringTables, row: BaseRow, { source, version }: ListedEdition): void {
+    const { place, age, standing, time, derivations, record } = row;
+    if (!offersCategory(source, categoryOf(age))) throw new Error(`${place}: ${source} has no age ${age}`);
+    const table = (tables[tableIdOf({ ...row, source, ageKey: age })] ??= { version, standing, times: {} });
+    if (table.version !== version) throw new Error(`${place}: this table is already in ${table.version}`);
     const key = eventKey(row);
-    table.times[key] = row.time;
-    if (row.k && row.r) (table.powerCurves ??= {})[key] = { k: row.k, r: row.r };
-    if (row.basis === 'estimate') (table.estimates ??= []).push(key);
+    table.times[key] = time;
+    if (derivations) (table.derivations ??= {})[key] = derivations;
+    if (record) (table.records ??= {})[key] = record;
+}
+
+function addPowerCurve(tables: ScoringTables, row: PowerRow): void {
+    const { age, time, k, r } = row;
+    for (const ageKey of [age, SHARES_POWER_POINTS[age] ?? age]) {
+        const table = tables[tableIdOf({ ...row, source: 'USA', ageKey })];
+        if (!table) throw new Error(`${row.place}: there is no USA table for this age and pool`);
+        (table.powerCurves ??= {})[eventKey(row)] = { time, k, r };
+    }
 }
 
 /** Builds the app's tables from the files in `data/`, which `read` supplies by name. */
 export function bundleTables(read: (file: string) => string): TableBundle {
-    const editions = readEditions(read('editions.json'));
-    const tables: ScoringTables = {};
-    for (const file of new Set(editions.map((edition) => edition.file))) {
-        const editionsOfFile = editions.filter((edition) => edition.file === file);
-        for (const row of readRows(file, read(file))) addRow(tables, row, editionsOfFile);
+    const listed = readEditions(read('editions.json'));
+    const { editions, tables, standards }: TableBundle = { editions: [], tables: {}, standards: {} };
+
+    function baseRowsOf({ file, method }: ListedEdition): BaseRow[] {
+        if (method === 'standard') {
+            const rows = readRows(standardsRow, file, read(file));
+            for (const row of rows) {
+                (standards[standardsIdOf(row.age, row.gender, row.pool)] ??= {})[eventKey(row)] = row.times;
+            }
+            return fromStandards(rows);
+        }
+        const rows = readRows(timeRow, file, read(file));
+        return method === 'curve' ? fromRecords(rows) : rows.map((row) => ({ ...row, standing: method }));
     }
-    addDerivedTables(tables);
-    return {
-        editions: editions.map(({ version, title, label, standing, origin }) => ({
-            version,
-            title,
-            label,
-            standing,
-            origin
-        })),
-        tables
-    };
+
+    for (const edition of listed) {
+        const { file, pools, version, title, label, origin } = edition;
+        const rows = baseRowsOf(edition);
+        const stray = rows.find(({ pool }) => !listed.some((each) => each.file === file && each.pools.includes(pool)));
+        if (stray) throw new Error(`${stray.place}: editions.json lists no ${stray.pool} edition for this file`);
+        for (const pool of pools) {
+            const inPool = rows.filter((row) => row.pool === pool);
+            if (inPool.length === 0) throw new Error(`${file}: has no ${pool} rows for ${version}`);
+            for (const row of inPool) addBaseTime(tables, row, edition);
+        }
+        editions.push({ version, title, label, origin });
+    }
+    for (const row of readRows(powerRow, POWER_POINTS_FILE, read(POWER_POINTS_FILE))) addPowerCurve(tables, row);
+    return { editions, tables, standards };
 }

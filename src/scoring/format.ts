@@ -1,9 +1,14 @@
 import { MAX_SHOWN_POINTS } from './limits';
-import { splitDigits } from './parseTime';
 
 export const DECIMAL_SEPARATORS = ['.', ','] as const;
 
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
+
+/** Splits bare digits from the right into minutes, seconds and hundredths. */
+export function splitDigits(digits: string): [string, string, string] {
+    const significant = digits.replace(/^0+/, '').padStart(3, '0');
+    return [significant.slice(0, -4), significant.slice(-4, -2), significant.slice(-2)];
+}
 
 function joinParts(minutes: string, seconds: string, fraction: string, separator: DecimalSeparator): string {
     return `${minutes ? `${minutes}:${seconds.padStart(2, '0')}` : seconds}${separator}${fraction.padStart(2, '0')}`;
@@ -20,6 +25,6 @@ export function formatTypedTime(keys: string, separator: DecimalSeparator = '.')
     return /^\d+$/.test(keys) ? joinParts(...splitDigits(keys), separator) : keys.replace(/\.(?=\d*$)/, separator);
 }
 
-export function formatPoints(points: number): string {
-    return points > MAX_SHOWN_POINTS ? `${MAX_SHOWN_POINTS}+` : String(points);
+export function formatPoints(points: number, highest = MAX_SHOWN_POINTS): string {
+    return points > highest ? `${highest}+` : String(points);
 }

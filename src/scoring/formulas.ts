@@ -17,7 +17,7 @@ export function slowestTimeFor(base: number, points: number): number {
     return hundredths;
 }
 
-export function fittedPowerPoints(base: number, { k, r }: PowerCurve, hundredths: number): number {
-    const margin = Math.max(0, r - hundredths / base);
+export function fittedPowerPoints({ time, k, r }: PowerCurve, hundredths: number): number {
+    const margin = Math.max(0, r - hundredths / time);
     return Math.max(1, Math.round(1000 * (margin / (r - 1)) ** k));
 }

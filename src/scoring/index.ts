@@ -6,12 +6,32 @@ export * from './ages';
 export * from './events';
 export * from './format';
 export * from './limits';
+export type { Mark, Progress } from './marks';
 export { type ParsedPoints, parsePoints } from './parsePoints';
-export { type ParsedTime, parseTime } from './parseTime';
+export { isWholeTime, type ParsedTime, parseTime } from './parseTime';
 export * from './race';
 export * from './scorer';
+export * from './sources';
+export * from './standards';
 export type * from './tables';
 
-export const { editions: EDITIONS, tables: TABLES } = bundled as TableBundle;
+const { editions, tables, standards } = bundled as TableBundle;
 
-export const { pointsFromTime, timeFromPoints, powerPoints, baseTimeOf, pointsOf, equivalents } = createScorer(TABLES);
+export const EDITIONS = editions;
+
+export const {
+    pointsFromTime,
+    timeFromPoints,
+    powerPoints,
+    pointsIn,
+    timeIn,
+    powerPointsIn,
+    baseTimeOf,
+    scoredUnder,
+    otherSourceWithTable,
+    pointsOf,
+    equivalentIn,
+    equivalents,
+    standardsOf,
+    progressOf
+} = createScorer(tables, standards);

@@ -25,7 +25,12 @@ describe('times', () => {
         ['6234', ['１：０２。３４', '١:٠٢٫٣٤', '\u200e1:02.34\u00a0', '\t1:02.34\r\n', '00010234', '1:02.3499']],
         ['6234', ['1:02.34 PB', '1:02.34 (WR)', '1:02.34 NR q']],
         ['6200', ['62s', '62 seconds', '1\'02"', '1:02.', '62,']],
-        ['incomplete', ['0', '000', '.', ':', '0.', '00:00', '1:7', '16000', '50.00.', 'x']],
+        ['6500', ['1:05.00 AAA', '1:05.00 BB Final', '1 05 00', "'1:05.00", '1:05.0 M', '1:05.00 min', '1:05.00 (Q)']],
+        [
+            'invalid',
+            ['102.34', '102.', '1002.34', '100 Free', '500 m', '1.05 min', '1:05.00 +0.68', '1:05.00DQ', '1m05.00']
+        ],
+        ['incomplete', ['01 05', '0', '000', '.', ':', '0.', '00:00', '1:7', '16000', '50.00.', 'x']],
         ['invalid', ['19900', '176000', '1234567', '0:60.00', '1:234', '1::02', '1..2', '.99', '60:', '3600.00']],
         [
             'invalid',
@@ -57,9 +62,30 @@ describe('times', () => {
         ['x1:02.73L*', 'LCM'],
         ['1:02.73 (SCM)', 'SCM'],
         ['(1:02.73) lcm', 'LCM'],
+        ['1:02.73YB', 'SCY'],
+        ['1:02.73 Y F', 'SCY'],
+        ['x1:02.73 Y L', 'SCY'],
+        ['1:02.73 A L', 'LCM'],
+        ['1:02.73SB', 'SCM'],
+        ['1:02.73 SB', undefined],
+        ['1:02.73 Lane', undefined],
+        ['1:02.73M', undefined],
         ['1:02.73s', undefined]
     ])('%s names the pool %s', (text, pool) => {
         expect(parseTime(text)).toEqual({ kind: 'valid', hundredths: 6273, pool });
+    });
+
+    test.each([
+        ['17500', 'Seconds must be below 60'],
+        ['1:0523', 'The point before the hundredths is missing'],
+        ['1:7523', 'Seconds must be below 60'],
+        ['102.34', '1:02.34 or 1:42.34? Type it with the colon'],
+        ['4000.50', '40:00.50? Type it with the colon'],
+        ['1:2', 'Incomplete: type down to the hundredths'],
+        ['25.14 53.90', 'Enter one time, and no other number'],
+        ['1:05.00 DQ', 'There is no time to score']
+    ])('%s is told: %s', (text, reason) => {
+        expect(parseTime(text).reason).toBe(reason);
     });
 
     test('a formatted time parses to itself, and no key on the way to it is invalid', () => {

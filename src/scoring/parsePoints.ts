@@ -2,7 +2,7 @@ import { cleanText } from './cleanText';
 import { MAX_POINTS, MAX_TEXT_LENGTH, MIN_POINTS } from './limits';
 
 export type ParsedPoints =
-    { kind: 'valid'; points: number; clamped: boolean } | { kind: 'incomplete' } | { kind: 'invalid'; reason: string };
+    { kind: 'valid'; points: number; clamped: boolean } | { kind: 'incomplete' | 'invalid'; reason: string };
 
 const UNIT = /\s*(p|pts?|points?)\.?$/i;
 const THOUSANDS = /^(\d)[, ](\d{3})$/;
@@ -13,7 +13,7 @@ export function parsePoints(text: string): ParsedPoints {
     if (text.length > MAX_TEXT_LENGTH || !/^[+-]?\d*$/.test(digits)) {
         return { kind: 'invalid', reason: 'Points are a whole number' };
     }
-    if (!/\d/.test(digits)) return { kind: 'incomplete' };
+    if (!/\d/.test(digits)) return { kind: 'incomplete', reason: 'Incomplete: type the points' };
     const points = Math.min(MAX_POINTS, Math.max(MIN_POINTS, Number(digits)));
     return { kind: 'valid', points, clamped: points !== Number(digits) };
 }

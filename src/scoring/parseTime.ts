@@ -1,32 +1,23 @@
-import { cleanText } from './cleanText';
 import type { Pool } from './events';
+import { formatTime, splitDigits } from './format';
 import { MAX_HUNDREDTHS, MAX_TEXT_LENGTH, MIN_HUNDREDTHS } from './limits';
+import { splitMarks } from './sheetMarks';
 
+/** More keys can mend what is `incomplete`. Its reason says what is wrong with it as it stands. */
 export type ParsedTime =
-    { kind: 'valid'; hundredths: number; pool?: Pool } | { kind: 'incomplete' } | { kind: 'invalid'; reason: string };
+    { kind: 'valid'; hundredths: number; pool?: Pool } | { kind: 'incomplete' | 'invalid'; reason: string };
 
-const INCOMPLETE: ParsedTime = { kind: 'incomplete' };
+const invalid = (reason: string): ParsedTime => ({ kind: 'invalid', reason });
+
+const INCOMPLETE: ParsedTime = { kind: 'incomplete', reason: 'Incomplete: type down to the hundredths' };
 const TOO_MUCH_TEXT = invalid('That is too long to be a time');
 const NO_TIME = invalid('There is no time to score');
 const NEGATIVE = invalid('A time cannot be negative');
-const SEVERAL_TIMES = invalid('Enter one time, without spaces');
+const SEVERAL_NUMBERS = invalid('Enter one time, and no other number');
 const NOT_A_TIME = invalid('Use minutes, seconds and hundredths');
 const SECONDS_OVERFLOW = invalid('Seconds must be below 60');
 const TOO_FAST = invalid('A time must be at least 1 second');
 const TOO_SLOW = invalid('A time must be under an hour');
-
-const NO_TIME_CODES = /^(NT|NS|DQ|DSQ|DNF|DNS|DFS|SCR|WD)\b/i;
-// Result sheets mark exhibition swims (x), judges' decisions (J), qualifiers (q), lead-offs (r) and records.
-const LEADING_MARKS = /^[\s([*#xj]+/i;
-const TRAILING_MARKS = /([\s)\]*#!@$%&qrxj]|[\s(](PB|SB|[WNCM]R))+$/i;
-// A small "s" is the unit; only the capital names the short course metres pool.
-const SECONDS_UNIT = /\s*(s|[Ss]ecs?|[Ss]econds)$/;
-const COURSE = /[\s([]*(SCY|SCM|LCM|[YSL])$/i;
-const POOL_OF_LETTER: Record<string, Pool> = { Y: 'SCY', S: 'SCM', L: 'LCM' };
-
-function invalid(reason: string): ParsedTime {
-    return { kind: 'invalid', reason };
-}
 
 /** `minutes` is empty where none were typed, which is what allows 62.34. */
 function fromParts(minutes: string, seconds: string, fraction: string): ParsedTime {
@@ -36,18 +27,27 @@ function fromParts(minutes: string, seconds: string, fraction: string): ParsedTi
     return hundredths > MAX_HUNDREDTHS ? TOO_SLOW : { kind: 'valid', hundredths };
 }
 
-/** Splits bare digits from the right into minutes, seconds and hundredths. */
-export function splitDigits(digits: string): [string, string, string] {
-    const significant = digits.replace(/^0+/, '').padStart(3, '0');
-    return [significant.slice(0, -4), significant.slice(-4, -2), significant.slice(-2)];
-}
-
 function fromDigits(digits: string): ParsedTime {
     const parsed = fromParts(...splitDigits(digits));
     if (parsed.kind === 'valid') return parsed;
+    if (parsed === TOO_FAST) return INCOMPLETE;
     // 17500 reads 1:75.00, but is one digit short of 17:50.00.
-    const canGrow = parsed === TOO_FAST || fromParts(...splitDigits(`${digits}0`)).kind === 'valid';
-    return canGrow ? INCOMPLETE : parsed;
+    return fromParts(...splitDigits(`${digits}0`)).kind === 'valid' ? { ...parsed, kind: 'incomplete' } : parsed;
+}
+
+/** 102.34 is 1:02.34 with its colon left out as often as it is a count of seconds. */
+function fromSeconds(seconds: string, fraction: string): ParsedTime {
+    const counted = fromParts('', seconds, fraction);
+    const clocked = fromParts(seconds.slice(0, -2), seconds.slice(-2), fraction);
+    if (Number(seconds) < 100 || clocked.kind !== 'valid') return counted;
+    const readings = [clocked, counted].flatMap((each) => (each.kind === 'valid' ? formatTime(each.hundredths) : []));
+    return invalid(`${readings.join(' or ')}? Type it with the colon`);
+}
+
+/** More than two digits after the colon, as in 1:0523. */
+function refuseRunOn(minutes: string, digits: string): ParsedTime {
+    const meant = fromParts(minutes || '0', digits.slice(0, 2), digits.slice(2));
+    return meant.kind === 'valid' ? invalid('The point before the hundredths is missing') : meant;
 }
 
 function fromGroups(text: string): ParsedTime {
@@ -55,13 +55,13 @@ function fromGroups(text: string): ParsedTime {
     const [first = '', second = '', third = '', fourth = ''] = groups;
     const separators = text.replace(/\d/g, '');
 
-    if (separators === '.') return second === '' && Number(first) === 0 ? INCOMPLETE : fromParts('', first, second);
+    if (separators === '.') return second === '' && Number(first) === 0 ? INCOMPLETE : fromSeconds(first, second);
     if (separators === '::.' || separators === ':::') {
         if (!first || !second || !third) return NOT_A_TIME;
         return Number(first) > 0 ? TOO_SLOW : fromParts(second, third, fourth);
     }
     if (groups.length > 3 || (groups.length === 3 && second === '')) return NOT_A_TIME;
-    if (second.length > 2) return first ? SECONDS_OVERFLOW : NOT_A_TIME;
+    if (second.length > 2) return groups.length === 2 ? refuseRunOn(first, second) : NOT_A_TIME;
     if (separators === ':' && second.length < 2) return Number(first) < 60 ? INCOMPLETE : TOO_SLOW;
 
     const parsed = fromParts(first, second, third);
@@ -71,27 +71,36 @@ function fromGroups(text: string): ParsedTime {
     return parsed === TOO_FAST && !separators.includes('.') ? INCOMPLETE : parsed;
 }
 
-function fromUnmarked(text: string): ParsedTime {
-    const plain = text.replace(/\s*(''|")\s*|,/g, '.').replace(/\s*[:;']\s*/g, ':');
-    if (/^\d*$/.test(plain)) return fromDigits(plain);
-    if (/^[\d:.]+$/.test(plain)) return fromGroups(plain);
-    if (/^-\s*\d/.test(plain)) return NEGATIVE;
-    return /^[\d:.\s]+$/.test(plain) ? SEVERAL_TIMES : NOT_A_TIME;
+function fromUnmarked(time: string, isSeconds: boolean): ParsedTime {
+    const [, seconds, fraction = ''] = /^(\d+)(?:\.(\d*))?$/.exec(time) ?? [];
+    // "102 s" counts seconds, where "102" alone fills from the right.
+    if (isSeconds && seconds) return fromParts('', seconds, fraction);
+    if (/^\d*$/.test(time)) return fromDigits(time);
+    if (/^[\d:.]+$/.test(time)) return fromGroups(time);
+    // "01 05" is on its way to "01 05 00".
+    return /^\d\d? \d(\d( \d)?)?$/.test(time) ? INCOMPLETE : SEVERAL_NUMBERS;
+}
+
+function fractionOf(time: string): string {
+    return /(?:\.|:\d+:)(\d*)$/.exec(time)?.[1] ?? '';
+}
+
+/** Typed with its separators, down to the hundredths. */
+export function isWholeTime(text: string): boolean {
+    return fractionOf(splitMarks(text).time).length >= 2;
 }
 
 /** Reads a time as people type or paste it. Never throws. */
 export function parseTime(text: string): ParsedTime {
     if (text.length > MAX_TEXT_LENGTH) return TOO_MUCH_TEXT;
-    const cleaned = cleanText(text);
-    if (NO_TIME_CODES.test(cleaned)) return NO_TIME;
+    const { time, isVoid, unit, pool, rest } = splitMarks(text);
+    if (isVoid) return NO_TIME;
+    if (!time && (rest || pool || unit)) return /^-\s*\d/.test(rest) ? NEGATIVE : NOT_A_TIME;
+    if (/\d/.test(rest)) return fractionOf(time) ? SEVERAL_NUMBERS : NOT_A_TIME;
+    // Words after anything less than a time make it something else, such as "100 free" or "1.05 min".
+    if (!fractionOf(time) && /[a-z]/i.test(rest.replace(/\b([qrxj]+|[PS]B|[WNCM]R)\b/gi, ''))) return NOT_A_TIME;
+    if (unit === 'minutes' && !time.includes(':')) return NOT_A_TIME;
 
-    const unmarked = cleaned.replace(LEADING_MARKS, '').replace(TRAILING_MARKS, '');
-    if (unmarked && !/[\d:.,]/.test(unmarked)) return NOT_A_TIME;
-    const unitless = unmarked.replace(SECONDS_UNIT, '');
-    const course = COURSE.exec(unitless)?.[1]?.toUpperCase();
-    const time = unitless.replace(COURSE, '').replace(TRAILING_MARKS, '');
-
-    // "102 s" counts seconds, where "102" alone fills from the right.
-    const parsed = fromUnmarked(unitless !== unmarked && /^\d+$/.test(time) ? `${time}.` : time);
-    return parsed.kind === 'valid' && course ? { ...parsed, pool: POOL_OF_LETTER[course] ?? (course as Pool) } : parsed;
+    const parsed = fromUnmarked(time, unit === 'seconds');
+    return parsed.kind === 'valid' && pool ? { ...parsed, pool } : parsed;
 }

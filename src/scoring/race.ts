@@ -1,9 +1,6 @@
-import { type AgeGroup, type AgeKey, type Category, categoryOf } from './ages';
+import { type AgeGroup, categoryOf, isSameGroup } from './ages';
 import { pairedDistance, type Pool, type SwimEvent } from './events';
-
-export const SOURCES = ['WA', 'USA'] as const;
-
-export type Source = (typeof SOURCES)[number];
+import { type Source, sourceFor } from './sources';
 
 export interface TableChoice extends AgeGroup {
     source: Source;
@@ -13,21 +10,27 @@ export interface TableChoice extends AgeGroup {
 /** An event on one table: all that a base time depends on. */
 export interface Race extends TableChoice, SwimEvent {}
 
+/** A time swum in one race. */
+export interface Swim {
+    race: Race;
+    hundredths: number;
+}
+
 export function tableIdOf({ source, ageKey, gender, pool }: TableChoice): string {
     return `${source}:${categoryOf(ageKey)}:${ageKey}:${gender}:${pool}`;
 }
 
+/** The race alone, out of anything that holds one. */
+export function raceOf({ source, ageKey, gender, pool, stroke, distance }: Race): Race {
+    return { source, ageKey, gender, pool, stroke, distance };
+}
+
+export function isSameEvent(one: SwimEvent, other: SwimEvent): boolean {
+    return one.stroke === other.stroke && one.distance === other.distance;
+}
+
 export function isSameRace(one: Race, other: Race): boolean {
-    return one.stroke === other.stroke && one.distance === other.distance && tableIdOf(one) === tableIdOf(other);
-}
-
-export function offersCategory(source: Source, category: Category): boolean {
-    return source === 'USA' || category !== 'Youth';
-}
-
-/** The source that scores an age: the preferred one, or USA Swimming where that has no such category. */
-export function sourceFor(preferred: Source, ageKey: AgeKey): Source {
-    return offersCategory(preferred, categoryOf(ageKey)) ? preferred : 'USA';
+    return isSameEvent(one, other) && isSameGroup(one, other) && one.pool === other.pool && one.source === other.source;
 }
 
 export function inPool(race: Race, pool: Pool): Race {

@@ -1,11 +1,14 @@
 import { eventKey, type Stroke } from './events';
 import { cubicPoints, fittedPowerPoints, slowestTimeFor } from './formulas';
 import { MAX_HUNDREDTHS, MAX_SHOWN_POINTS, MIN_HUNDREDTHS, MIN_POINTS } from './limits';
-import { isSameRace, type Race, tableIdOf } from './race';
-import type { BaseTime, ScoringTables } from './tables';
+import { findProgress, type Progress } from './marks';
+import { isSameRace, type Race, raceOf, type Swim, tableIdOf } from './race';
+import { FALLBACK_SOURCE, type Source, SOURCES } from './sources';
+import { findStandards, type Standards } from './standards';
+import type { BaseTime, Derivation, ScoringTables, StandardTables } from './tables';
 
-/** A level of performance: a time swum in one race, or points alone. */
-export type Level = { race: Race; hundredths: number } | { points: number };
+/** A level of performance: a swim, or points alone. */
+export type Level = Swim | { points: number };
 
 export interface Equivalent {
     race: Race;
@@ -16,23 +19,41 @@ export interface Equivalent {
 }
 
 type Lookup = (tableId: string, stroke: Stroke, distance: number, value: number) => number | null;
+type RaceLookup = (race: Race, value: number) => number | null;
 
 export interface Scorer {
     pointsFromTime: Lookup;
     timeFromPoints: Lookup;
     powerPoints: Lookup;
+    /** The same three, for a race. */
+    pointsIn: RaceLookup;
+    timeIn: RaceLookup;
+    powerPointsIn: RaceLookup;
     baseTimeOf: (race: Race) => BaseTime | null;
+    /** The race under a source, or under the fallback where that source has no table for it. */
+    scoredUnder: (race: Race, source: Source) => Race;
+    /** A source that has the base time which this race lacks. */
+    otherSourceWithTable: (race: Race) => Source | null;
     /** The whole points that a level stands for, or `null` where it has no equivalents. */
     pointsOf: (level: Level | null) => number | null;
-    /** The time that equals one level in each of the races. */
+    /** The time that equals one level in a race, or in each of several. */
+    equivalentIn: (level: Level | null, race: Race) => Equivalent;
     equivalents: (level: Level | null, races: readonly Race[]) => Equivalent[];
+    standardsOf: (race: Race) => Standards[];
+    progressOf: (race: Race, hundredths: number | null) => Progress;
 }
+
+const NO_DERIVATIONS: readonly Derivation[] = [];
 
 function isCount(value: number): boolean {
     return Number.isSafeInteger(value) && value > 0;
 }
 
-export function createScorer(tables: ScoringTables): Scorer {
+function byRace(lookup: Lookup): RaceLookup {
+    return (race, value) => lookup(tableIdOf(race), race.stroke, race.distance, value);
+}
+
+export function createScorer(tables: ScoringTables, standards: StandardTables = {}): Scorer {
     const pointsFromTime: Lookup = (tableId, stroke, distance, hundredths) => {
         const base = tables[tableId]?.times[eventKey({ stroke, distance })];
         return base && isCount(hundredths) ? cubicPoints(base, hundredths) : null;
@@ -46,10 +67,8 @@ export function createScorer(tables: ScoringTables): Scorer {
     };
 
     const powerPoints: Lookup = (tableId, stroke, distance, hundredths) => {
-        const key = eventKey({ stroke, distance });
-        const base = tables[tableId]?.times[key];
-        const curve = tables[tableId]?.powerCurves?.[key];
-        return base && curve && isCount(hundredths) ? fittedPowerPoints(base, curve, hundredths) : null;
+        const curve = tables[tableId]?.powerCurves?.[eventKey({ stroke, distance })];
+        return curve && isCount(hundredths) ? fittedPowerPoints(curve, hundredths) : null;
     };
 
     function baseTimeOf(race: Race): BaseTime | null {
@@ -57,29 +76,53 @@ export function createScorer(tables: ScoringTables): Scorer {
         const table = tables[tableIdOf(race)];
         const hundredths = table?.times[key];
         if (!table || !hundredths) return null;
-        const standing = table.estimates?.includes(key) ? 'estimate' : table.standing;
-        return { hundredths, version: table.version, standing, derivations: table.derivations ?? [] };
+        const derivations = table.derivations?.[key] ?? NO_DERIVATIONS;
+        const derived = derivations.includes('under10') ? 'estimate' : 'derived';
+        const standing = derivations.length ? derived : table.standing;
+        return { hundredths, version: table.version, standing, derivations, record: table.records?.[key] };
+    }
+
+    function scoredUnder(race: Race, source: Source): Race {
+        const preferred = { ...raceOf(race), source };
+        return baseTimeOf(preferred) ? preferred : { ...preferred, source: FALLBACK_SOURCE };
+    }
+
+    function otherSourceWithTable(race: Race): Source | null {
+        return baseTimeOf(race) ? null : (SOURCES.find((source) => baseTimeOf({ ...race, source })) ?? null);
     }
 
     function pointsOf(level: Level | null): number | null {
         if (!level) return null;
-        const points =
-            'points' in level
-                ? level.points
-                : pointsFromTime(tableIdOf(level.race), level.race.stroke, level.race.distance, level.hundredths);
+        const points = 'points' in level ? level.points : scorer.pointsIn(level.race, level.hundredths);
         return points !== null && points >= MIN_POINTS && points <= MAX_SHOWN_POINTS ? points : null;
     }
 
-    function equivalents(level: Level | null, races: readonly Race[]): Equivalent[] {
-        const points = pointsOf(level);
-        function timeIn(race: Race): number | null {
-            if (!level || points === null) return null;
-            // Several times share one score, and the swimmer's own must not turn into the slowest of them.
-            if ('race' in level && isSameRace(level.race, race)) return level.hundredths;
-            return timeFromPoints(tableIdOf(race), race.stroke, race.distance, points);
-        }
-        return races.map((race) => ({ race, base: baseTimeOf(race), hundredths: timeIn(race) }));
+    function equivalentIn(level: Level | null, race: Race, points = pointsOf(level)): Equivalent {
+        const base = baseTimeOf(race);
+        if (!level || points === null) return { race, base, hundredths: null };
+        // Several times share one score, and the swimmer's own must not turn into the slowest of them.
+        const isOwn = 'race' in level && isSameRace(level.race, race);
+        return { race, base, hundredths: isOwn ? level.hundredths : scorer.timeIn(race, points) };
     }
 
-    return { pointsFromTime, timeFromPoints, powerPoints, baseTimeOf, pointsOf, equivalents };
+    const scorer: Scorer = {
+        pointsFromTime,
+        timeFromPoints,
+        powerPoints,
+        pointsIn: byRace(pointsFromTime),
+        timeIn: byRace(timeFromPoints),
+        powerPointsIn: byRace(powerPoints),
+        baseTimeOf,
+        scoredUnder,
+        otherSourceWithTable,
+        pointsOf,
+        equivalentIn,
+        equivalents(level, races) {
+            const points = pointsOf(level);
+            return races.map((race) => equivalentIn(level, race, points));
+        },
+        standardsOf: (race) => findStandards(standards, race),
+        progressOf: (race, hundredths) => findProgress(scorer, race, hundredths)
+    };
+    return scorer;
 }

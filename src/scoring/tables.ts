@@ -1,10 +1,12 @@
-export type Standing = 'official' | 'record' | 'fitted' | 'derived' | 'estimate';
+/** What a base time stands on. `standard` is set from the A standard, and `curve` is fitted through records. */
+export type Standing = 'official' | 'record' | 'standard' | 'curve' | 'derived' | 'estimate';
 
-/** How a table that its source does not list is made from one that it does. */
-export type Derivation = 'age9' | 'age18' | 'yards';
+/** How a base time that has no figure of its own is made from one that has. */
+export type Derivation = 'under10' | 'age18' | 'im100';
 
-/** The curve fitted to USA Swimming's Power Points. */
+/** The curve fitted to USA Swimming's Power Points. `time` scores 1000 on it. */
 export interface PowerCurve {
+    time: number;
     k: number;
     r: number;
 }
@@ -15,26 +17,30 @@ export interface Edition {
     title: string;
     /** Short enough to stand beside a score. */
     label: string;
-    standing: Standing;
     origin: string;
 }
 
-/** Times, curves and estimates are keyed by `eventKey`. */
+/** Each of its records is keyed by `eventKey`. */
 export interface ScoringTable {
     version: string;
     standing: Standing;
-    derivations?: Derivation[];
     times: Record<string, number>;
+    derivations?: Record<string, Derivation[]>;
+    /** The records that a curve was fitted through. */
+    records?: Record<string, number>;
     powerCurves?: Record<string, PowerCurve>;
-    estimates?: string[];
 }
 
 /** Keyed by `tableIdOf`. */
 export type ScoringTables = Record<string, ScoringTable>;
 
+/** The times from B to AAAA, keyed by `standardsIdOf` and then by `eventKey`. */
+export type StandardTables = Record<string, Record<string, number[]>>;
+
 export interface TableBundle {
     editions: Edition[];
     tables: ScoringTables;
+    standards: StandardTables;
 }
 
 /** The time that scores 1000 points, and what it stands on. */
@@ -42,5 +48,7 @@ export interface BaseTime {
     hundredths: number;
     version: string;
     standing: Standing;
-    derivations: Derivation[];
+    derivations: readonly Derivation[];
+    /** The record itself, where the base time is a curve's. */
+    record?: number;
 }

@@ -1,0 +1,110 @@
+import * as fc from 'fast-check';
+
+import { hundredthsOf, raceIn, readData } from '../../test/checks';
+
+import bundled from './tables.json';
+
+import {
+    AGES_OF,
+    baseTimeOf,
+    equivalents,
+    eventsOf,
+    letterOf,
+    LETTERS,
+    MAX_HUNDREDTHS,
+    pointsIn,
+    pointsOf,
+    powerPointsIn,
+    progressOf,
+    standardsOf,
+    timeIn
+} from '.';
+
+// What must hold of the bundled tables in any season.
+jest.unmock('./tables.json');
+
+const RACES = Object.keys(bundled.tables)
+    .flatMap((id) => {
+        const [source, , ageKey, gender, pool] = id.split(':');
+        return eventsOf(pool).map((event) => ({ source, ageKey, gender, pool, ...event }));
+    })
+    .filter(baseTimeOf);
+
+const STANDARDS = readData('usa-standards');
+
+test('every single-age A time scores exactly 500', () => {
+    const singleAges = STANDARDS.filter(({ age }) => !age.includes('-'));
+    expect(new Set(singleAges.map((row) => pointsIn(raceIn(row), hundredthsOf(row.A))))).toEqual(new Set([500]));
+});
+
+test('every published standard earns its own letter, and one hundredth slower does not', () => {
+    const misses = STANDARDS.flatMap((row) => {
+        const race = raceIn({ ...row, age: row.age === '10-under' ? '8' : row.age.slice(0, 2) });
+        const standards = standardsOf(race).find(({ group }) => (group ?? race.ageKey) === row.age);
+        return LETTERS.filter((letter, index) => {
+            const time = hundredthsOf(row[letter]);
+            return (
+                letterOf(standards, time) !== letter || letterOf(standards, time + 1) !== (LETTERS[index - 1] ?? null)
+            );
+        });
+    });
+    expect([STANDARDS.length > 1000, misses]).toEqual([true, []]);
+});
+
+test('no USA Masters band on the curve is faster than a younger one', () => {
+    const curved = RACES.filter((race) => baseTimeOf(race).standing === 'curve');
+    const faster = curved.filter((race) => {
+        const younger = baseTimeOf({
+            ...race,
+            ageKey: AGES_OF.Masters[AGES_OF.Masters.indexOf(race.ageKey) - 1] ?? race.ageKey
+        });
+        return baseTimeOf(race).hundredths < younger.hundredths;
+    });
+    expect([curved.length > 1000, faster]).toEqual([true, []]);
+});
+
+test('Power Points exist for USA Youth and Open in SCY and LCM alone', () => {
+    const withCurve = RACES.filter((race) => powerPointsIn(race, 6500) !== null);
+    const kinds = new Set(withCurve.map(({ source, pool }) => `${source} ${pool}`));
+    expect([...kinds].sort()).toEqual(['USA LCM', 'USA SCY']);
+    expect(new Set(withCurve.map(({ ageKey }) => ageKey))).toEqual(new Set([...AGES_OF.Youth, 'open']));
+});
+
+test('on every base time, a target earns its points and one hundredth slower does not', () => {
+    const misses = (points) =>
+        RACES.filter((race) => {
+            const time = timeIn(race, points);
+            if (time === null) return pointsIn(race, MAX_HUNDREDTHS + 1) < points;
+            return pointsIn(race, time) < points || pointsIn(race, time + 1) >= points;
+        });
+    fc.assert(
+        fc.property(fc.integer({ min: 1, max: 1500 }), (points) => misses(points).length === 0),
+        { numRuns: 30, examples: [[1], [216], [1000], [1500]] }
+    );
+});
+
+test('every swim on the scale has a next mark, which its gap reaches and a hundredth less does not', () => {
+    fc.assert(
+        fc.property(fc.constantFrom(...RACES), fc.integer({ min: 88, max: 1200 }), (race, percent) => {
+            const time = Math.min(MAX_HUNDREDTHS, Math.round((baseTimeOf(race).hundredths * percent) / 100));
+            fc.pre(pointsIn(race, time) <= 1500);
+            const { name, gap } = progressOf(race, time).next;
+            const reaches = (each) =>
+                LETTERS.includes(name) ? progressOf(race, each).letter === name : pointsIn(race, each) >= name;
+            return gap > 0 && reaches(time - gap) && !reaches(time - gap + 1);
+        }),
+        { numRuns: 3000 }
+    );
+});
+
+test('equivalents, typed back into their own tables, earn at least the points that they stood for', () => {
+    fc.assert(
+        fc.property(fc.constantFrom(...RACES), fc.integer({ min: 50, max: 400 }), (race, percent) => {
+            const level = { race, hundredths: Math.round((baseTimeOf(race).hundredths * percent) / 100) };
+            const found = equivalents(level, RACES).filter(({ hundredths }) => hundredths !== null);
+            expect(found.length).toBeGreaterThan(3000);
+            return found.every((equivalent) => pointsIn(equivalent.race, equivalent.hundredths) >= pointsOf(level));
+        }),
+        { numRuns: 20 }
+    );
+});
