@@ -1,7 +1,8 @@
-import { openSession } from '../src/storage/openSession';
-import { textReplaced } from '../src/store/selectionSlice';
-import { selectEntries, selectWorksheets } from '../src/store/worksheetSelectors';
-import { loadWorksheet, saveSwim } from '../src/store/worksheetThunks';
+import { openSession } from '../src/session';
+import { textReplaced } from '../src/store/selection/slice';
+import { saveSwim } from '../src/store/worksheets/saving';
+import { selectEntries, selectWorksheets } from '../src/store/worksheets/selectors';
+import { loadWorksheets } from '../src/store/worksheets/thunks';
 
 import { MemoryStorage } from './MemoryStorage';
 
@@ -14,8 +15,9 @@ export async function launch(storage = new MemoryStorage()) {
     const notices = [];
     let shown = null;
     subscribe(() => {
-        const { notice } = getState().feedback;
-        if (notice !== shown) notices.push((shown = notice).text);
+        const { notice } = getState();
+        if (notice && notice !== shown) notices.push(notice.text);
+        shown = notice;
     });
     await settle();
 
@@ -32,8 +34,8 @@ export async function launch(storage = new MemoryStorage()) {
 
     /** The times in each worksheet, by its name. */
     async function times() {
+        await Promise.all(selectWorksheets(getState()).map(({ id }) => dispatch(loadWorksheets([id]))));
         const worksheets = selectWorksheets(getState());
-        await Promise.all(worksheets.map(({ id }) => dispatch(loadWorksheet(id))));
         return Object.fromEntries(
             worksheets.map(({ id, name }) => [name, selectEntries(getState(), id).map((entry) => entry.timeHundredths)])
         );

@@ -25,6 +25,12 @@ describe('a release', () => {
         expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
     });
 
+    test('has the scene manifest that iOS 27 needs in order to launch it', () => {
+        const scenes =
+            ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+        expect(scenes).toEqual([expect.objectContaining({ UISceneDelegateClassName: expect.any(String) })]);
+    });
+
     test('has room on Android for every worksheet', () => {
         expect(android.gradleProperties).toContainEqual({
             type: 'property',

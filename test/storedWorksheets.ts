@@ -4,8 +4,10 @@ const CREATED = '2027-01-06T10:00:00.000Z';
 
 export const worksheetIdOf = (sheet: number): string => v5(`worksheet ${sheet}`, v5.URL);
 
-/** Stored keys for worksheets of the given sizes, the first of them active. Every entry is 799 points. */
-export function storedWorksheets(sizes: number[], changes: object = {}): Record<string, string> {
+type Changes = object | ((index: number, sheet: number) => object);
+
+/** Stored keys for worksheets of the given sizes, the first of them active. Unchanged, every entry is 799 points. */
+export function storedWorksheets(sizes: number[], changes: Changes = {}): Record<string, string> {
     const worksheets = sizes.map((_, sheet) => ({
         id: worksheetIdOf(sheet),
         name: `Meet ${sheet}`,
@@ -28,10 +30,47 @@ export function storedWorksheets(sizes: number[], changes: object = {}): Record<
             selected: false,
             note: '',
             createdAt: CREATED,
-            ...changes
+            ...(typeof changes === 'function' ? changes(index, sheet) : changes)
         }));
         return [`worksheets/${id}`, JSON.stringify({ format: 1, ...header, updatedAt: CREATED, entries })];
     });
     const list = worksheets.map((worksheet, sheet) => ({ ...worksheet, activeFlag: sheet === 0 }));
     return { worksheets: JSON.stringify({ format: 1, worksheets: list }), ...Object.fromEntries(contents) };
+}
+
+const LANES = [
+    'Lane 1',
+    'Lane 2',
+    'Lane 3',
+    'Lane 4',
+    'Lane 5',
+    'Lane 6',
+    'Lane 7',
+    'Lane 8',
+    'Lane 9',
+    'Lane 10',
+    'Relay A',
+    'Relay B'
+];
+const SQUAD_EVENTS = [
+    { stroke: 'FR', distance: 50, timeHundredths: 2900 },
+    { stroke: 'FR', distance: 500, timeHundredths: 37500 },
+    { stroke: 'BK', distance: 100, timeHundredths: 7300 }
+];
+
+/** Changes that make a squad of twelve, named by their notes, who swim three yards events in turn. */
+export function squad(index: number, sheet: number): object {
+    const event = SQUAD_EVENTS[Math.floor(index / LANES.length) % SQUAD_EVENTS.length];
+    return {
+        source: 'USA',
+        category: 'Youth',
+        ageKey: index % 2 ? '13' : '12',
+        gender: 'F',
+        pool: 'SCY',
+        ...event,
+        timeHundredths: Math.round((event?.timeHundredths ?? 0) * (0.92 + ((index * 7 + sheet * 3) % 25) / 100)),
+        points: 400,
+        tableVersion: 'usa-youth-2026',
+        note: LANES[index % LANES.length]
+    };
 }

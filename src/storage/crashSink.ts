@@ -1,10 +1,11 @@
-import { crashRecorded } from '../store/crashesSlice';
+import { crashRecorded } from '../store/crashes';
 import { newId } from '../store/newId';
 import { now } from '../store/now';
+import type { Settings } from '../store/settings';
 import type { AppStore } from '../store/store';
 
-import type { Documents } from './Documents';
-import type { Saver } from './Saver';
+import type { StoredCrashes } from './formats';
+import type { StoredDocument } from './StoredDocument';
 
 const MAX_TEXT = 2000;
 
@@ -14,12 +15,16 @@ export interface CrashSink {
 }
 
 /** A capped log on the device. Nothing is sent anywhere. */
-export function createCrashSink(store: AppStore, documents: Documents, saver: Saver): CrashSink {
+export function createCrashSink(
+    store: AppStore,
+    settings: StoredDocument<Settings>,
+    log: StoredDocument<StoredCrashes>
+): CrashSink {
     return {
         async record(error) {
             // Until the settings are read, the user may have opted out.
-            await documents.settings.load();
-            if (documents.settings.status !== 'ready' || !store.getState().settings.crashReports) return;
+            await settings.load();
+            if (settings.status !== 'ready' || !store.getState().settings.crashReports) return;
             store.dispatch(
                 crashRecorded({
                     id: newId(),
@@ -28,7 +33,7 @@ export function createCrashSink(store: AppStore, documents: Documents, saver: Sa
                     stack: error instanceof Error ? (error.stack ?? '').slice(0, MAX_TEXT) : ''
                 })
             );
-            await saver.areSaved([documents.crashes]);
+            await log.save();
         }
     };
 }

@@ -3,18 +3,20 @@ import * as fc from 'fast-check';
 import { launch } from '../../test/launch';
 import { MemoryStorage } from '../../test/MemoryStorage';
 import { storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
-import { selectFieldText } from '../store/converterSelectors';
 import { now } from '../store/now';
-import { keyTyped, poolChosen } from '../store/selectionSlice';
-import { settingsChanged } from '../store/settingsSlice';
-import { selectEntries, selectEntryIds } from '../store/worksheetSelectors';
-import { entryDeleted, worksheetDeleted } from '../store/worksheetsSlice';
-import { createWorksheet } from '../store/worksheetThunks';
+import { selectFieldText } from '../store/selection/selectors';
+import { keyTyped, raceChosen } from '../store/selection/slice';
+import { settingsChanged } from '../store/settings';
+import { saveSwim } from '../store/worksheets/saving';
+import { selectEntries, selectEntryIds, selectReadStatus, selectTotals } from '../store/worksheets/selectors';
+import { entryDeleted, entryToggled } from '../store/worksheets/slice';
+import { createWorksheet, deleteWorksheet, SAVE_FAILED } from '../store/worksheets/thunks';
 
-import { DAMAGE_NOTICE } from './Documents';
-import { READ_FAILED } from './openSession';
+import { READ_FAILED } from './attachStorage';
+import { decode } from './codec';
+import { DAMAGE_NOTICE } from './damageNotices';
+import { WORKSHEET_FORMAT } from './formats';
 import sample from './samples/format-1.json';
-import { SAVE_FAILED } from './Saver';
 
 jest.useFakeTimers();
 
@@ -51,11 +53,101 @@ describe('a rejected write', () => {
         expect(await timesAfterRelaunch(app)).toEqual(WITH_NEW_SWIM);
     });
 
-    test('of the list does not keep a deletion from freeing storage', async () => {
-        const app = await launch(storageWith({}, (operation, key) => operation === 'write' && key === 'worksheets'));
-        await app.act(worksheetDeleted(FIRST));
+    test('is tried again by itself, and its toast gives way to "Saved"', async () => {
+        const app = await launch(storageWith({}, (operation) => operation === 'write'));
+        await app.save('23100');
+        app.storage.fault = () => false;
+        await jest.advanceTimersByTimeAsync(3000);
+        expect(app.getState().notice.text).toBe('Saved to Meet 0');
+        expect(await timesAfterRelaunch(app)).toEqual(WITH_NEW_SWIM);
+    });
+
+    test('of a tick has its toast withdrawn once it lands', async () => {
+        const app = await launch(storageWith({}, (operation) => operation === 'write'));
+        await app.act(entryToggled(selectEntries(app.getState(), FIRST)[0]));
+        expect(app.getState().notice.text).toBe(SAVE_FAILED);
+        app.storage.fault = () => false;
+        await jest.advanceTimersByTimeAsync(3000);
+        expect(app.getState().notice).toBeNull();
+    });
+
+    test('of the selection is reported once, so that it does not hide "Saved"', async () => {
+        const app = await launch(storageWith({}, (operation, key) => operation === 'write' && key === 'selection'));
+        for (const key of '231') await app.act(keyTyped(key));
+        await app.save('23100');
+        expect(app.notices).toEqual([SAVE_FAILED, 'Saved to Meet 0']);
+    });
+});
+
+describe('full storage', () => {
+    test('keeps a swim once however often Save is tapped, out of the totals, until a deletion makes room', async () => {
+        const app = await launch(storageWith().fill());
+        await app.save('23100');
+        await app.act(saveSwim());
+        await app.act(saveSwim());
+        expect(selectTotals(app.getState(), FIRST)).toMatchObject({ all: { count: 2, points: 2 * 799 }, unsaved: 1 });
+        expect(app.notices.at(-1)).toBe(SAVE_FAILED);
+
+        await app.act(deleteWorksheet(worksheetIdOf(1)));
+        expect(app.getState().notice.text).toBe('Saved to Meet 0');
+        expect(selectTotals(app.getState(), FIRST).unsaved).toBe(0);
+        expect(await timesAfterRelaunch(app)).toEqual({ 'Meet 0': WITH_NEW_SWIM['Meet 0'] });
+    });
+
+    test('does not list a new worksheet whose key it refused', async () => {
+        const app = await launch(storageWith().fill());
+        await app.act(createWorksheet('New'));
+        const next = await app.relaunch();
+        expect([await next.times(), next.notices]).toEqual([UNTOUCHED, []]);
+    });
+});
+
+describe('a deletion', () => {
+    test('with writes refused leaves the worksheet gone, never emptied', async () => {
+        const app = await launch(storageWith({}, (operation) => operation === 'write'));
+        await app.act(deleteWorksheet(FIRST));
+        expect(await timesAfterRelaunch(app)).toEqual({ 'Meet 1': [5000] });
+    });
+
+    test('that is refused leaves it whole, on screen too, and says so', async () => {
+        const app = await launch(storageWith({}, (operation) => operation !== 'read'));
+        await app.act(deleteWorksheet(FIRST));
+        expect([await app.times(), await timesAfterRelaunch(app)]).toEqual([UNTOUCHED, UNTOUCHED]);
+        expect(app.notices).toEqual([expect.stringContaining('was not deleted')]);
+    });
+
+    test.each(['with room', 'with none'])('of a damaged worksheet takes its copy too, %s', async (room) => {
+        const storage = storageWith({ [FIRST_KEY]: '{"for' });
+        const app = await launch(room === 'with none' ? storage.fill() : storage);
+        await app.act(deleteWorksheet(FIRST));
+        expect([...storage.map.keys()].filter((key) => key.includes(FIRST))).toEqual([]);
+        const next = await app.relaunch();
+        expect([await next.times(), next.notices]).toEqual([{ 'Meet 1': [5000] }, []]);
+    });
+
+    test('is not undone by a refused write that is tried again', async () => {
+        const app = await launch(storageWith({}, (operation) => operation === 'write'));
+        await app.save('23100');
+        app.storage.fault = () => false;
+        await app.act(deleteWorksheet(FIRST));
+        await jest.advanceTimersByTimeAsync(5000);
         expect(app.storage.map.has(FIRST_KEY)).toBe(false);
     });
+});
+
+test('a listed worksheet whose key is missing is named in a notice, not shown as empty', async () => {
+    const storage = storageWith();
+    storage.map.delete(`worksheets/${worksheetIdOf(1)}`);
+    const app = await launch(storage);
+    expect(app.notices).toEqual([expect.stringContaining('“Meet 1” is no longer in storage')]);
+    expect(await app.times()).toEqual({ 'Meet 0': [5000, 5000] });
+});
+
+test.each(['constructor', '__proto__', 'toString'])('a worksheet with the id %s is set aside', async (id) => {
+    const rename = (text) => text.replaceAll(worksheetIdOf(1), id);
+    const app = await launch(new MemoryStorage(JSON.parse(rename(JSON.stringify(STORED)))));
+    expect([await app.times(), app.notices]).toEqual([{ 'Meet 0': [5000, 5000] }, [DAMAGE_NOTICE]]);
+    expect(app.storage.map.get(`worksheets/${id}`)).toBe(rename(STORED[`worksheets/${worksheetIdOf(1)}`]));
 });
 
 describe('a read that fails or is slow', () => {
@@ -66,9 +158,25 @@ describe('a read that fails or is slow', () => {
 
         app.storage.fault = () => false;
         await app.act(keyTyped('1'));
-        const times = await timesAfterRelaunch(app);
-        // With the list unread, the active worksheet is unknown.
-        expect(times).toEqual(failing === 'worksheets' ? { ...UNTOUCHED, 'My swims': [15100] } : WITH_NEW_SWIM);
+        expect(await timesAfterRelaunch(app)).toEqual(WITH_NEW_SWIM);
+    });
+
+    test('holds a swim back until it is known which worksheet is active', async () => {
+        const app = await launch(storageWith({}, (operation) => operation === 'read'));
+        await app.save('23100');
+        expect(await app.times()).toEqual({});
+        app.storage.fault = () => false;
+        await app.save('23200');
+        expect(await timesAfterRelaunch(app)).toEqual({ ...UNTOUCHED, 'Meet 0': [5000, 5000, 15100, 15200] });
+    });
+
+    test('of one worksheet is still known after a Save to it', async () => {
+        const app = await launch(storageWith({}, (operation, key) => operation === 'read' && key === FIRST_KEY));
+        await app.save('23100');
+        expect([selectReadStatus(app.getState(), FIRST), selectTotals(app.getState(), FIRST).unsaved]).toEqual([
+            'failed',
+            1
+        ]);
     });
 
     test('is reported, and a Save that it blocks is not called saved', async () => {
@@ -113,7 +221,9 @@ describe('damaged text', () => {
         test.each(Object.keys(DAMAGE))('%s is copied before anything is written, and reported once', async (kind) => {
             const text = DAMAGE[kind](STORED[key]);
             const app = await launch(storageWith({ [key]: text }));
-            expect(app.notices).toEqual([DAMAGE_NOTICE]);
+            expect(app.notices).toEqual([
+                key === FIRST_KEY ? expect.stringMatching(/^“Meet 0” .* 0 swims restored/) : DAMAGE_NOTICE
+            ]);
             expect(copiesOf(app, key)).toEqual([text]);
 
             const next = await app.relaunch();
@@ -132,6 +242,38 @@ describe('damaged text', () => {
     test('torn in its last entry keeps the entries before it', async () => {
         const app = await launch(storageWith({ [FIRST_KEY]: STORED[FIRST_KEY].slice(0, -20) }));
         expect(await timesAfterRelaunch(app)).toEqual({ ...UNTOUCHED, 'Meet 0': [5000] });
+    });
+
+    test('in entry 499 of 500 costs that swim alone, and says so', async () => {
+        const stored = storedWorksheets([500]);
+        const text = stored[FIRST_KEY].replace('0498"', "0498'");
+        const app = await launch(new MemoryStorage({ ...stored, [FIRST_KEY]: text }));
+        expect(app.notices).toEqual([expect.stringContaining('499 swims restored, and 1 could not be read')]);
+        expect(copiesOf(app, FIRST_KEY)).toEqual([text]);
+        expect((await timesAfterRelaunch(app))['Meet 0']).toHaveLength(499);
+    });
+
+    test('at any one position of a worksheet costs at most the two entries that touch it', () => {
+        const notes = ['', 'a "quoted" },{"id": note', '[\\', 'Zoë 🏊', '}]}', '{'];
+        const text = storedWorksheets([notes.length], (index) => ({ note: notes[index] }))[FIRST_KEY];
+        const { entries } = JSON.parse(text);
+        const startOf = (entry) => text.indexOf(JSON.stringify(entry));
+        const touches = (entry, at) => at >= startOf(entry) - 1 && at <= startOf(entry) + JSON.stringify(entry).length;
+        // From after the format's number, since a higher one cannot be told from a later release's.
+        const position = fc.integer({ min: '{"format":1,'.length, max: text.length - 1 });
+        const character = fc.oneof(fc.constantFrom('', ...'"\\{}[],:0 '), fc.string({ unit: 'binary', maxLength: 1 }));
+        fc.assert(
+            fc.property(position, character, fc.nat(1), (at, inserted, removed) => {
+                const { value } = decode(WORKSHEET_FORMAT, text.slice(0, at) + inserted + text.slice(at + removed));
+                expect(value.entries).toEqual(expect.arrayContaining(entries.filter((entry) => !touches(entry, at))));
+            }),
+            { numRuns: 4000 }
+        );
+    });
+
+    test('in the settings costs only its own field', async () => {
+        const app = await launch(storageWith({ settings: STORED.settings.replace('"defaultPool"', '"defaultPool') }));
+        expect(app.getState().settings).toMatchObject({ defaultPool: 'LCM', defaultGender: 'F', keypadSide: 'left' });
     });
 
     test('that appears while the app runs is repaired from memory', async () => {
@@ -167,14 +309,14 @@ describe('damaged text', () => {
 });
 
 test.each(KEYS)('a newer format under %s is never written to', async (key) => {
-    const text = '{"format":2,"anything":"else"}';
+    const text = '{"format":99,"anything":"else"}';
     const app = await launch(storageWith({ [key]: text }));
     await app.crashSink.record(new Error('fault'));
     await app.act(settingsChanged({ crashReports: true, keypadSide: 'right', decimalSeparator: ',' }));
     await app.crashSink.record(new Error('fault'));
-    await app.act(poolChosen('SCM'));
+    await app.act(raceChosen({ stroke: 'FR' }));
     await app.save('23100');
-    await app.act(worksheetDeleted(FIRST));
+    await app.act(deleteWorksheet(FIRST));
     expect(app.storage.map.get(key)).toBe(text);
     expect(app.notices).toContain(SAVE_FAILED);
 });
@@ -206,8 +348,8 @@ describe.each([0, 1, 2, 3, 4, EVERY_WRITE])('a kill after %i writes', (writes) =
     });
 
     test('of a deletion leaves the worksheet whole or gone', async () => {
-        const { times } = await killedDuring(STORED, (app) => app.act(worksheetDeleted(FIRST)));
-        expect(times).toEqual(writes < 2 ? UNTOUCHED : { 'Meet 1': [5000] });
+        const { times } = await killedDuring(STORED, (app) => app.act(deleteWorksheet(FIRST)));
+        expect(times).toEqual(writes < 1 ? UNTOUCHED : { 'Meet 1': [5000] });
     });
 
     test('of an entry’s deletion keeps the others', async () => {
@@ -241,7 +383,7 @@ test('through any mix of refusals and delays, storage ends up holding what the a
                 const expected = new Set();
                 for (const [index, name] of steps.entries()) {
                     if (name === 'create') await app.act(createWorksheet(`New ${index}`));
-                    if (name === 'delete') await app.act(worksheetDeleted(worksheetIdOf(1)));
+                    if (name === 'delete') await app.act(deleteWorksheet(worksheetIdOf(1)));
                     if (name !== 'save') continue;
                     await app.save(`23${index}00`);
                     expected.add(15000 + index * 100);

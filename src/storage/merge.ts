@@ -9,7 +9,7 @@ export function mergeFields<Value extends object>(base: Value, mine: Value, thei
     return { ...theirs, ...Object.fromEntries(changes) };
 }
 
-/** Keeps what either side added. A deletion holds unless the other side has changed the item since. */
+/** Keeps what either side added, and drops what either side deleted. */
 export function mergeItems<Item extends { id: string }>(base: Item[], mine: Item[], theirs: Item[]): Item[] {
     const [baseById, mineById, theirsById] = [base, mine, theirs].map(
         (items) => new Map(items.map((item) => [item.id, item]))
@@ -17,8 +17,7 @@ export function mergeItems<Item extends { id: string }>(base: Item[], mine: Item
     const ids = new Set([...theirs, ...mine].map(({ id }) => id));
     return [...ids].flatMap((id) => {
         const [before, my, their] = [baseById?.get(id), mineById?.get(id), theirsById?.get(id)];
-        if (my && their) return before ? mergeFields(before, my, their) : my;
-        const survivor = my ?? their;
-        return survivor && !isEqual(survivor, before) ? survivor : [];
+        if (!before) return my ?? their ?? [];
+        return my && their ? mergeFields(before, my, their) : [];
     });
 }

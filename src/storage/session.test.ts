@@ -1,31 +1,43 @@
 import { launch, settle } from '../../test/launch';
 import { MemoryStorage } from '../../test/MemoryStorage';
 import { storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
-import { crashesCleared, MAX_CRASH_REPORTS } from '../store/crashesSlice';
+import { crashesCleared, MAX_CRASH_REPORTS } from '../store/crashes';
 import { now } from '../store/now';
-import { keyTyped, poolChosen } from '../store/selectionSlice';
-import { settingsChanged } from '../store/settingsSlice';
-import { selectEntries, selectEntryIds, selectTotals, selectWorksheets } from '../store/worksheetSelectors';
+import { columnToggled, fieldLocked, keyTyped, raceChosen } from '../store/selection/slice';
+import { changeSettings } from '../store/selection/thunks';
+import { settingsChanged } from '../store/settings';
+import { saveSwim } from '../store/worksheets/saving';
+import {
+    selectEntries,
+    selectEntryIds,
+    selectRecentNotes,
+    selectTotals,
+    selectWorksheets
+} from '../store/worksheets/selectors';
 import {
     entryDeleted,
     entryNoted,
     entryToggled,
     everyEntrySelected,
     worksheetActivated,
-    worksheetDeleted,
     worksheetRenamed
-} from '../store/worksheetsSlice';
-import { createWorksheet, loadWorksheet } from '../store/worksheetThunks';
+} from '../store/worksheets/slice';
+import { createWorksheet, deleteEntry, deleteWorksheet, loadWorksheets, openEntry } from '../store/worksheets/thunks';
 
 import sample from './samples/format-1.json';
+import secondSample from './samples/format-2.json';
 
 jest.useFakeTimers();
 
 const FIRST = worksheetIdOf(0);
 
+const storageOf = (documents) =>
+    new MemoryStorage(
+        Object.fromEntries(Object.entries(documents).map(([key, value]) => [key, JSON.stringify(value)]))
+    );
+
 test('the sample of format 1 opens whole, as it must in every later release', async () => {
-    const texts = Object.entries(sample).map(([key, value]) => [key, JSON.stringify(value)]);
-    const app = await launch(new MemoryStorage(Object.fromEntries(texts)));
+    const app = await launch(storageOf(sample));
     const id = sample.selection.openWorksheetId;
 
     expect(await app.times()).toEqual({ 'My swims': [], 'Été "A" 🏊 <b>': [6500, 5000] });
@@ -45,7 +57,105 @@ test('the sample of format 1 opens whole, as it must in every later release', as
     expect(app.storage.writes).toEqual([]);
 });
 
+test('format 1 is migrated with no set-aside copy, and only the selection’s format has moved', async () => {
+    const app = await launch(storageOf(sample));
+    await app.save('23100');
+    const formats = [...app.storage.map].map(([key, text]) => [key, JSON.parse(text).format]);
+    expect(formats).toEqual(Object.keys(sample).map((key) => [key, key === 'selection' ? 2 : 1]));
+    expect((await app.relaunch()).notices).toEqual([]);
+});
+
+test('the sample of the selection’s format 2 opens whole', async () => {
+    const app = await launch(storageOf({ ...sample, ...secondSample }));
+    expect(app.getState().selection).toMatchObject({
+        race: { stroke: 'FR', distance: 100 },
+        input: { anchor: 'points', focus: 'points', text: '479', swim: { hundredths: 6500 } },
+        compare: { view: 'saved', scope: 'all', order: 'event', note: 'heat 3' }
+    });
+    expect([app.notices, app.storage.writes]).toEqual([[], []]);
+});
+
+test('a restart keeps the swim behind locked points, the chosen distance, and the focus on the anchor', async () => {
+    const app = await launch();
+    for (const action of [raceChosen({ distance: 1500 }), ...[...'250010'].map((key) => keyTyped(key))])
+        await app.act(action);
+    await app.act(fieldLocked('points'));
+    await app.act(raceChosen({ stroke: 'BK' }));
+
+    const next = await app.relaunch();
+    await next.act(raceChosen({ stroke: 'FR' }));
+    await next.act(saveSwim());
+    expect(await next.times()).toEqual({ 'My swims': [150010] });
+    for (const key of '750') await next.act(keyTyped(key));
+    expect(next.getState().selection.input).toMatchObject({ anchor: 'points', text: '750' });
+});
+
+describe('a worksheet', () => {
+    test('that is deleted hands Save to the one last changed', async () => {
+        const app = await launch(new MemoryStorage(storedWorksheets([1, 1, 1])));
+        await app.act(worksheetRenamed({ id: worksheetIdOf(1), name: 'Latest', at: '2030-01-01T00:00:00.000Z' }));
+        const next = await app.relaunch();
+        await next.act(deleteWorksheet(FIRST));
+        expect(next.getState().worksheets.activeId).toBe(worksheetIdOf(1));
+        await next.save('5100');
+        expect(await (await next.relaunch()).times()).toEqual({ Latest: [5000, 5100], 'Meet 2': [5000] });
+    });
+
+    test('gets a deleted swim back by Undo, with its note, tick and place', async () => {
+        const stored = storedWorksheets([3], (index) => ({ note: `Lane ${index}`, selected: index === 1 }));
+        const app = await launch(new MemoryStorage(stored));
+        const before = selectEntries(app.getState(), FIRST);
+        await app.act(deleteEntry(before[1]));
+        expect(await (await app.relaunch()).times()).toEqual({ 'Meet 0': [5000, 5000] });
+        await app.act(app.getState().notice.undo);
+        expect(selectEntries((await app.relaunch()).getState(), FIRST)).toEqual(before);
+    });
+
+    test('that is deleted takes the offer to undo with it', async () => {
+        const app = await launch(new MemoryStorage(storedWorksheets([1])));
+        await app.act(deleteEntry(selectEntries(app.getState(), FIRST)[0]));
+        await app.act(deleteWorksheet(FIRST));
+        expect(app.getState().notice).toBeNull();
+    });
+
+    test('sums all its swims, and the ticked ones’ points and time', async () => {
+        const stored = storedWorksheets([3], (index) => ({ timeHundredths: 5000 + index, selected: index > 0 }));
+        const { all, ticked } = selectTotals((await launch(new MemoryStorage(stored))).getState(), FIRST);
+        expect([all.points, ticked]).toEqual([3 * 799, { count: 2, points: 2 * 799, hundredths: 10003 }]);
+    });
+
+    test('offers its notes newest first, each once', async () => {
+        const notes = ['Lane 1', 'lane 2', '', 'Lane 2', 'Lane 3'];
+        const app = await launch(new MemoryStorage(storedWorksheets([5], (index) => ({ note: notes[index] }))));
+        expect(selectRecentNotes(app.getState(), FIRST)).toEqual(['Lane 3', 'Lane 2', 'Lane 1']);
+    });
+
+    test('opens a swim in the Converter', async () => {
+        const app = await launch(new MemoryStorage(storedWorksheets([1], { stroke: 'BK', timeHundredths: 6000 })));
+        await app.act(openEntry(selectEntries(app.getState(), FIRST)[0]));
+        expect(app.getState().selection).toMatchObject({
+            race: { stroke: 'BK' },
+            input: { anchor: 'time', text: '1:00.00' }
+        });
+    });
+});
+
 describe('saving', () => {
+    test('a score over 1500 is saved with the hint in its toast', async () => {
+        const app = await launch();
+        await app.save('3000');
+        expect(app.notices).toEqual(['Saved to My swims. Over 1500: check the time and event']);
+    });
+
+    test('a second Save of the same value adds nothing, even before the first has landed', async () => {
+        const app = await launch();
+        for (const key of '5000') app.store.dispatch(keyTyped(key));
+        app.store.dispatch(saveSwim());
+        await app.act(saveSwim());
+        await app.act(saveSwim());
+        expect(await app.times()).toEqual({ 'My swims': [5000] });
+    });
+
     test('the first Save makes "My swims", and stores what is on screen, unselected', async () => {
         const app = await launch();
         await app.save('5000');
@@ -64,7 +174,7 @@ describe('saving', () => {
         expect(next.notices).toEqual([]);
     });
 
-    test.each(['', '1:75.00', '1.00'])('"%s" has no result to save', async (text) => {
+    test.each(['', '1:75.00', '1.00', '28:45'])('"%s" has no result to save', async (text) => {
         const app = await launch();
         await app.save(text);
         expect(await app.times()).toEqual({});
@@ -72,7 +182,7 @@ describe('saving', () => {
 
     test('Save goes to the worksheet last created or chosen, never to one that was only opened', async () => {
         const app = await launch(new MemoryStorage(storedWorksheets([0, 0])));
-        await app.act(loadWorksheet(worksheetIdOf(1)));
+        await app.act(loadWorksheets([worksheetIdOf(1)]));
         await app.save('5100');
         await app.act(createWorksheet('Relay'));
         await app.save('5200');
@@ -101,8 +211,8 @@ describe('saving', () => {
 
     test('a relaunch restores the last state, and uses the defaults only without one', async () => {
         const app = await launch();
-        await app.act(settingsChanged({ defaultPool: 'SCM' }));
-        await app.act(poolChosen('LCM'));
+        await app.act(changeSettings({ defaultPool: 'SCM' }));
+        await app.act(raceChosen({ pool: 'LCM' }));
         expect((await app.relaunch()).getState().selection.race.pool).toBe('LCM');
         app.storage.map.delete('selection');
         expect((await app.relaunch()).getState().selection.race.pool).toBe('SCM');
@@ -120,7 +230,7 @@ describe('at the limits', () => {
         await app.act(everyEntrySelected({ worksheetId: FIRST, selected: true }));
 
         expect(app.storage.writes.filter((key) => key !== 'selection')).toEqual(Array(3).fill(`worksheets/${FIRST}`));
-        expect(selectTotals(app.getState(), FIRST)).toEqual({ count: 500, points: 499 * 799 + 753 });
+        expect(selectTotals(app.getState(), FIRST).ticked).toMatchObject({ count: 500, points: 499 * 799 + 753 });
         expect(Math.max(...[...app.storage.map.values()].map((text) => Buffer.byteLength(text)))).toBeLessThan(1e6);
     });
 
@@ -179,11 +289,29 @@ describe('two windows that do not hear each other', () => {
         expect(entries).toMatchObject([{ id: kept, note: 'Final', selected: true }]);
     });
 
-    test('keep a swim saved to a worksheet that the other has deleted', async () => {
+    test('each keep their own Converter and columns', async () => {
+        const [one, other] = await twoWindows({});
+        await one.act(columnToggled({ gender: 'F', ageKey: '13' }));
+        await other.act(keyTyped('5'));
+        expect(other.getState().selection.compare.columns).toEqual([]);
+    });
+
+    test('leave a worksheet deleted, though the other still had a refused swim for it', async () => {
+        const [one, other] = await twoWindows(storedWorksheets([1, 1]));
+        one.storage.fault = (operation) => operation === 'write';
+        await one.save('5100');
+        one.storage.fault = () => false;
+        await other.act(deleteWorksheet(FIRST));
+        await one.act(keyTyped('1'));
+        expect(await one.times()).toEqual({ 'Meet 1': [5000] });
+        expect(await (await one.relaunch()).times()).toEqual({ 'Meet 1': [5000] });
+    });
+
+    test('keep a swim saved after the other has deleted its worksheet', async () => {
         const [one, other] = await twoWindows(storedWorksheets([1]));
-        await one.act(worksheetDeleted(FIRST));
+        await one.act(deleteWorksheet(FIRST));
         await other.save('5100');
-        expect(await (await one.relaunch()).times()).toEqual({ 'Meet 0': [5000, 5100] });
+        expect(await (await one.relaunch()).times()).toEqual({ 'My swims': [5100] });
     });
 });
 

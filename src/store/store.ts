@@ -9,26 +9,26 @@ import {
     type UnknownAction
 } from '@reduxjs/toolkit';
 
-import { crashesSlice } from './crashesSlice';
-import { feedbackSlice, noticeRaised } from './feedbackSlice';
-import { noticeOfChange } from './raceNotices';
-import { selectionSlice } from './selectionSlice';
-import { settingsSlice } from './settingsSlice';
-import { worksheetsSlice } from './worksheetsSlice';
+import { crashesSlice } from './crashes';
+import { noticeSlice } from './notices';
+import { selectionSlice } from './selection/slice';
+import { settingsSlice } from './settings';
+import { worksheetsSlice } from './worksheets/slice';
 
-/** What the store asks of storage. None of these rejects: storage reports its own faults. */
+/** What the store asks of storage. None of these rejects: each that can fail says whether it succeeded. */
 export interface Persistence {
-    loadList: () => Promise<void>;
+    loadList: () => Promise<boolean>;
     loadWorksheet: (id: string) => Promise<void>;
-    /** Waits for the writes under way, and says whether the worksheet is now stored. */
-    isSaved: (id: string) => Promise<boolean>;
+    removeWorksheet: (id: string) => Promise<boolean>;
+    /** Tries again every write that was refused. */
+    retry: () => Promise<void>;
 }
 
-const reducer = combineSlices(selectionSlice, settingsSlice, worksheetsSlice, crashesSlice, feedbackSlice);
+const reducer = combineSlices(selectionSlice, settingsSlice, worksheetsSlice, crashesSlice, noticeSlice);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Persistence, UnknownAction>;
-export type AppThunk<Result> = ThunkAction<Result, RootState, Persistence, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, Persistence, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type Listen = TypedStartListening<RootState, AppDispatch>;
 
@@ -43,14 +43,6 @@ export function createStore(persistence: Persistence): { store: AppStore; listen
                 immutableCheck: false,
                 serializableCheck: false
             }).prepend(listeners.middleware)
-    });
-
-    listeners.startListening({
-        predicate: (_, after, before) => after.selection.race !== before.selection.race,
-        effect(action, { dispatch, getState, getOriginalState }) {
-            const text = noticeOfChange(action, getOriginalState().selection.race, getState().selection.race);
-            if (text) dispatch(noticeRaised({ tone: 'info', text }));
-        }
     });
     return { store, listen: listeners.startListening };
 }

@@ -1,51 +1,114 @@
-import { baseTimeOf, type DecimalSeparator, formatTime, powerPoints, type Race, tableIdOf } from '../scoring';
+import {
+    type BaseTime,
+    baseTimeOf,
+    categoryOf,
+    type DecimalSeparator,
+    formatTime,
+    letterOf,
+    LETTERS,
+    MAX_POINTS,
+    type Pool,
+    powerPointsIn,
+    progressOf,
+    type Race,
+    standardsOf
+} from '../scoring';
 
-import { raceName } from './names';
-import { DERIVATIONS, editionOf, ESTIMATE, NO_TABLE, whyNoTable } from './provenance';
+import { progressSentences, standardsName } from './marks';
+import { counted, eventName, groupName } from './names';
+import { DERIVATIONS, editionOf, NO_TABLE, whyNoTable } from './provenance';
 
 export interface Passage {
     heading: string;
     text: string;
 }
 
-const GENERAL: Passage[] = [
-    {
-        heading: 'Comparing ages',
-        text: 'On every table, 1000 points is at or near record level for that age. Equal points are the same level, not a forecast. They do not say what a swimmer will do at another age, and across pools they are not a meet’s entry-time conversion.'
-    },
-    {
-        heading: 'Pools',
-        text: 'SCY is short course yards, a 25-yard pool. SCM is short course metres, a 25-metre pool. LCM is long course metres, a 50-metre pool.'
-    },
-    {
-        heading: 'Masters age',
-        text: 'In yards, use the age on the day of the swim. In metres, use the age on 31 December of that year.'
-    }
-];
+/** A race, and its time and points where there are any. */
+export interface Score {
+    race: Race;
+    hundredths: number | null;
+    points: number | null;
+}
 
-const POWER_POINTS: Passage = {
-    heading: 'Why Power Points differ',
-    text: 'This app scores every age with one formula, so that ages compare. USA Swimming’s Power Points use another curve: close to this score above 500, and well below it for slower swims. The figure shown is fitted to published results, and is usually within one point.'
+interface Subject extends Score {
+    base: BaseTime;
+    separator: DecimalSeparator;
+}
+
+const POOL_SIZES: Record<Pool, string> = { SCY: '25-yard', SCM: '25-metre', LCM: '50-metre' };
+
+function sentences(...parts: (string | false | null | undefined)[]): string {
+    return parts.filter(Boolean).join(' ');
+}
+
+function meaning({ race, base, hundredths, points, separator }: Subject): Passage {
+    const swim = `${groupName(race)} ${eventName(race)} in a ${POOL_SIZES[race.pool]} pool`;
+    const yardstick = `${formatTime(base.hundredths, separator)}, which is about record level for ${swim}`;
+    if (hundredths === null || points === null || points > MAX_POINTS) {
+        return { heading: 'What points mean', text: `Points say how near a swim is to ${yardstick} and scores 1000.` };
+    }
+    const percent = Math.round((100 * Math.abs(hundredths - base.hundredths)) / base.hundredths);
+    const gap = percent === 0 ? 'within 1% of' : `${percent}% ${points < 1000 ? 'slower' : 'faster'} than`;
+    return {
+        heading: `What ${counted(points, 'point')} means`,
+        text: sentences(
+            `${formatTime(hundredths, separator)} is ${gap} ${yardstick} and scores 1000.`,
+            ...progressSentences(progressOf(race, hundredths), separator)
+        )
+    };
+}
+
+function standards({ race, hundredths, points, separator }: Subject): Passage[] {
+    return standardsOf(race).map((each) => {
+        const times = each.times.map((time, index) => `${LETTERS[index]}\u00a0${formatTime(time, separator)}`);
+        const isScored = hundredths !== null && points !== null && points <= MAX_POINTS;
+        const verdict = isScored && `: ${letterOf(each, hundredths) ?? 'not yet a B'}`;
+        return {
+            heading: `USA Swimming’s ${standardsName(each)} standards${verdict || ''}`,
+            text: sentences(`${times.join(', ')}.`, each.group && 'Most meets print these age-group standards.')
+        };
+    });
+}
+
+function masters({ race, base, separator }: Subject): Passage[] {
+    if (categoryOf(race.ageKey) !== 'Masters') return [];
+    const age = `Use the swimmer’s age ${race.pool === 'SCY' ? 'on the day' : 'on 31 December'}.`;
+    if (race.source === 'WA') {
+        const text = `A meet may print other points: some freeze the records each year, and some use Open or national tables. ${age} Swimmers of 19 to 24 use Open.`;
+        return [{ heading: 'At a Masters meet', text }];
+    }
+    const curve = `The curve through all the bands’ records gives ${formatTime(base.hundredths, separator)}, so that one great swimmer does not make a band harder than a younger one.`;
+    const heading = `The record is ${formatTime(base.record ?? base.hundredths, separator)}`;
+    return [{ heading, text: sentences(base.record ? curve : 'At this age it is the base time itself.', age) }];
+}
+
+function formula({ base, separator }: Subject): Passage {
+    return {
+        heading: `1000 points = ${formatTime(base.hundredths, separator)}`,
+        text: sentences(
+            editionOf(base)?.origin,
+            ...base.derivations.map((rule) => DERIVATIONS[rule]),
+            'Points are 1000 × (this base time ÷ the swim’s time)³, rounded down.'
+        )
+    };
+}
+
+function powerPoints({ race, base }: Subject): Passage[] {
+    if (powerPointsIn(race, base.hundredths) === null) return [];
+    const text =
+        'USA Swimming’s Power Points are another scale, which weighs events differently. They can be above or below this score by 150 or more, and are usually well below it for slower swims. The figure shown is fitted to published results.';
+    return [{ heading: 'Why Power Points differ', text }];
+}
+
+const COMPARING: Passage = {
+    heading: 'Other ages and pools',
+    text: 'Equal points are the same level, not a forecast. They do not say what a swimmer will do at another age, and across pools they are not a meet’s entry-time conversion.'
 };
 
-/** What stands behind the score of a race, in plain words. */
-export function explainScore(race: Race, separator: DecimalSeparator): Passage[] {
-    const base = baseTimeOf(race);
-    if (!base) return [{ heading: NO_TABLE, text: `${whyNoTable(race)}.` }, ...GENERAL];
-
-    const standing = [
-        editionOf(base)?.origin,
-        ...base.derivations.map((rule) => DERIVATIONS[rule]),
-        base.standing === 'estimate' && ESTIMATE
-    ];
-    const hasPowerPoints = powerPoints(tableIdOf(race), race.stroke, race.distance, base.hundredths) !== null;
-    return [
-        {
-            heading: `1000 points = ${formatTime(base.hundredths, separator)}`,
-            text: `That is the base time for ${raceName(race)}. Points are 1000 × (base time ÷ your time)³, rounded down.`
-        },
-        { heading: `Edition ${base.version}: ${base.standing}`, text: standing.filter(Boolean).join(' ') },
-        ...(hasPowerPoints ? [POWER_POINTS] : []),
-        ...GENERAL
-    ];
+/** What a score means and stands on, in plain words, and only what concerns its race. */
+export function explainScore(score: Score, separator: DecimalSeparator): Passage[] {
+    const base = baseTimeOf(score.race);
+    if (!base) return [{ heading: NO_TABLE, text: `${whyNoTable(score.race)}.` }, COMPARING];
+    const subject = { ...score, base, separator };
+    return [meaning, standards, masters, formula, powerPoints].flatMap((write) => write(subject)).concat(COMPARING);
 }

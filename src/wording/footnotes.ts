@@ -1,53 +1,65 @@
-import { categoryOf, type Derivation, type Equivalent } from '../scoring';
+import { categoryOf, type Equivalent, groupKey, type Source } from '../scoring';
 
-import { ageName, DASH } from './names';
-import { CAVEAT_SIGNS, DERIVATIONS, ESTIMATE, whyNoTable } from './provenance';
+import { counted, DASH, eventName, groupName, SOURCE_NAMES } from './names';
+import { CAVEAT_SIGNS, caveatOf, DERIVATIONS, whyNoTime } from './provenance';
 
-/** The youngest band that an older one beats, among those that pass `isOfInterest`. */
-function fasterOlderBand(curve: Equivalent[], isOfInterest: (band: Equivalent) => boolean): string[] {
-    const bands = curve.filter(({ race }) => categoryOf(race.ageKey) === 'Masters');
-    for (const [index, older] of bands.entries()) {
-        const younger = bands[index - 1];
-        if (!younger?.base || !older.base || older.base.hundredths >= younger.base.hundredths) continue;
-        if (!isOfInterest(older) && !isOfInterest(younger)) continue;
-        return [`${ageName(older.race.ageKey)} is faster than ${ageName(younger.race.ageKey)} because its record is.`];
-    }
-    return [];
-}
+/** One age's figures: a column of the grid, with the current event first, or a single stop on the curve. */
+export type AgeFigures = Equivalent[];
 
-function derivedNote(rule: Derivation): string {
-    return `${CAVEAT_SIGNS.derived} ${DERIVATIONS[rule]}`;
-}
+const eventsOf = (figures: Equivalent[]): string[] => figures.map(({ race }) => eventName(race));
 
-function caveatNotes(equivalents: Equivalent[]): string[] {
-    return equivalents.flatMap(({ base, hundredths }) => {
-        if (!base || hundredths === null) return [];
-        const notes = base.derivations.map(derivedNote);
-        return base.standing === 'estimate' ? [...notes, `${CAVEAT_SIGNS.estimate} ${ESTIMATE}`] : notes;
+function caveatNotes(figures: AgeFigures): string[] {
+    return figures.flatMap(({ base, hundredths }) => {
+        const caveat = hundredths === null ? null : caveatOf(base);
+        return base && caveat ? base.derivations.map((rule) => `${CAVEAT_SIGNS[caveat]} ${DERIVATIONS[rule]}`) : [];
     });
 }
 
-function dashNotes(equivalents: Equivalent[]): string[] {
-    const withoutTable = equivalents.find(({ base }) => !base);
-    const outOfRange = equivalents.some(({ base, hundredths }) => base && hundredths === null);
-    return [
-        ...(withoutTable ? [`${DASH} ${whyNoTable(withoutTable.race)}.`] : []),
-        ...(outOfRange ? [`${DASH} At this level, some times would pass an hour.`] : [])
-    ];
+function dashNotes(figures: AgeFigures): string[] {
+    const dashes = figures.filter(({ hundredths }) => hundredths === null);
+    return [dashes.filter(({ base }) => !base), dashes.filter(({ base }) => base)].flatMap((kind) =>
+        kind[0] ? `${DASH} ${whyNoTime(kind[0], eventsOf(kind))}.` : []
+    );
 }
 
-/** Why the figures on Compare may surprise. What concerns the grid's columns comes before what only the curve shows. */
-export function footnotesFor(cells: Equivalent[], curve: Equivalent[]): string[] {
-    const agesInGrid = new Set(cells.map(({ race }) => race.ageKey));
-    const inGrid = fasterOlderBand(curve, ({ race }) => agesInGrid.has(race.ageKey));
+/** Where a Masters band beats the younger one beside it. The ages come youngest first. */
+function orderNotes(ages: AgeFigures[]): string[] {
+    const bands = ages.filter(([figure]) => figure && categoryOf(figure.race.ageKey) === 'Masters');
+    return bands.flatMap((older, index) => {
+        const younger = bands.slice(0, index).findLast(([figure]) => figure?.race.gender === older[0]?.race.gender);
+        const beaten = older.filter(
+            ({ hundredths }, row) => hundredths && hundredths < (younger?.[row]?.hundredths ?? 0)
+        );
+        if (!younger?.[0] || !beaten[0]) return [];
+        const others = beaten.length > 1 ? ` and ${counted(beaten.length - 1, 'other event')}` : '';
+        const where = `in ${eventName(beaten[0].race)}${others}`;
+        return `${groupName(beaten[0].race)} is faster than ${groupName(younger[0].race)} ${where}, as its record is.`;
+    });
+}
+
+function sourceNotes(source: Source, figures: Equivalent[]): string[] {
+    const { race } = figures.find((figure) => figure.race.source !== source) ?? {};
+    if (!race) return [];
+    return [`${categoryOf(race.ageKey)} ages use the ${race.source} tables, as ${SOURCE_NAMES[source]} has none.`];
+}
+
+/** Why the figures in view on Compare may surprise. The grid's notes come before the curve's. */
+export function footnotesFor(source: Source, columns: AgeFigures[], curve: Equivalent[]): string[] {
+    const inGrid = new Set(columns.flatMap(([figure]) => (figure ? groupKey(figure.race) : [])));
+    const stops = curve.map((stop) => [stop]);
+    const stopsOfTheirOwn = stops.filter(([stop]) => stop && !inGrid.has(groupKey(stop.race)));
+    const curveOrder = orderNotes(stops).filter(
+        (note) => !orderNotes(columns.map((column) => column.slice(0, 1))).includes(note)
+    );
     return [
         ...new Set([
-            ...(curve.some(({ base }) => base) ? [] : dashNotes(curve)),
-            ...caveatNotes(cells),
-            ...inGrid,
-            ...dashNotes(cells),
-            ...caveatNotes(curve),
-            ...(inGrid.length ? [] : fasterOlderBand(curve, () => true))
+            ...columns.flatMap(dashNotes),
+            ...columns.flatMap(caveatNotes),
+            ...orderNotes(columns),
+            ...stopsOfTheirOwn.flatMap(dashNotes),
+            ...stops.flatMap(caveatNotes),
+            ...curveOrder,
+            ...sourceNotes(source, [...columns.flat(), ...curve])
         ])
     ];
 }

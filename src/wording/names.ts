@@ -1,7 +1,6 @@
 import {
     type AgeGroup,
     type AgeKey,
-    categoryOf,
     type Gender,
     type Pool,
     type Race,
@@ -38,6 +37,11 @@ export function counted(count: number, noun: string): string {
     return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** `a, b and c`. */
+export function listed(items: string[]): string {
+    return [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
+}
+
 export function eventName({ stroke, distance }: SwimEvent): string {
     return `${distance} ${STROKE_NAMES[stroke]}`;
 }
@@ -52,10 +56,6 @@ export function groupName({ gender, ageKey }: AgeGroup): string {
 
 export function raceName(race: Race): string {
     return dotted(eventName(race), race.pool, groupName(race));
-}
-
-export function tableName({ source, ageKey }: Pick<Race, 'source' | 'ageKey'>): string {
-    return dotted(categoryOf(ageKey), source);
 }
 
 export function spokenDistance(distance: number, pool: Pool): string {
@@ -78,12 +78,17 @@ export function spokenRace(race: Race): string {
     return `${spokenEvent(race)}, ${SPOKEN_POOLS[race.pool]}, ${spokenGroup(race)}`;
 }
 
-let dateFormat: Intl.DateTimeFormat | undefined;
+const dateFormats = new Map<'numeric' | undefined, Intl.DateTimeFormat>();
 
+/** The year is left out while it is this one. */
 export function dateName(isoDate: string): string {
+    const date = new Date(Date.parse(isoDate) || 0);
+    const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
     // Building a format is slow, and start-up has no use for one.
-    dateFormat ??= new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
-    return dateFormat.format(Date.parse(isoDate) || 0);
+    const format =
+        dateFormats.get(year) ?? new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year });
+    dateFormats.set(year, format);
+    return format.format(date).replaceAll(' ', '\u00a0');
 }
 
 export function powerPointsLine(powerPoints: number): string {

@@ -1,31 +1,39 @@
 import {
     type BaseTime,
-    baseTimeOf,
     categoryOf,
     type Derivation,
     type Edition,
     EDITIONS,
+    type Equivalent,
     isSwumIn,
+    offersPool,
     type Race,
-    type Source
+    type Standing
 } from '../scoring';
 
-import { dotted, eventName, groupName } from './names';
+import { dotted, eventName, groupName, listed, SOURCE_NAMES } from './names';
 
 export const NO_TABLE = 'No table for this selection';
 
-export const DERIVATIONS: Record<Derivation, string> = {
-    age9: 'USA Swimming scores 8-and-under on the age 9 table.',
-    age18: 'USA Swimming scores Open on the age 18 table.',
-    yards: 'USA Youth and Open times in SCM are derived from yards.'
+const STANDINGS: Record<Standing, string> = {
+    official: 'official',
+    record: 'record',
+    standard: 'A is 500',
+    curve: 'record curve',
+    derived: 'derived',
+    estimate: 'estimate'
 };
 
-export const ESTIMATE = 'Estimated from neighbouring ages, perhaps a few percent off.';
-
-/** A base time that its source does not list is marked wherever it shows: by a word, or a sign where space is short. */
+/** A base time with no figure of its own is marked wherever it shows: by a word, or a sign where space is short. */
 export type Caveat = 'derived' | 'estimate';
 
 export const CAVEAT_SIGNS: Record<Caveat, string> = { derived: '*', estimate: '†' };
+
+export const DERIVATIONS: Record<Derivation, string> = {
+    under10: 'Ages 8 and 9 are estimated from age 10, to about 3%.',
+    age18: 'USA Swimming scores Open on the age 18 table.',
+    im100: 'From 13, the 100 IM has no standard, and is derived from the 200 IM.'
+};
 
 export function caveatOf(base: BaseTime | null): Caveat | null {
     return base?.standing === 'derived' || base?.standing === 'estimate' ? base.standing : null;
@@ -36,18 +44,28 @@ export function editionOf(base: BaseTime): Edition | undefined {
 }
 
 export function editionLine(base: BaseTime): string {
-    return dotted(editionOf(base)?.label, base.standing);
+    return dotted(editionOf(base)?.label, STANDINGS[base.standing]);
 }
 
-export function whyNoTable(race: Race): string {
+/** Names an edition that is no longer bundled, of which only the id is known. */
+export function pastEditionName(version: string): string {
+    const year = /\d{4}(-\d{4})?/.exec(version)?.[0];
+    return year ? `Earlier table (${year})` : 'Earlier table';
+}
+
+/** Why a race has no table. `events` names others that lack one for the same reason. */
+export function whyNoTable(race: Race, events = [eventName(race)]): string {
+    if (!offersPool(race.source, race.pool)) {
+        return `${SOURCE_NAMES[race.source]} has no ${race.pool === 'SCY' ? 'yards' : race.pool} table`;
+    }
     if (!isSwumIn(race.pool, race)) return `${eventName(race)} is not swum in ${race.pool}`;
-    if (race.source === 'WA' && race.pool === 'SCY') return 'World Aquatics has no yards table';
-    if (categoryOf(race.ageKey) === 'Youth') return `${eventName(race)} is not scored at age ${race.ageKey}`;
-    return `No ${groupName(race)} record is listed for ${eventName(race)}`;
+    if (categoryOf(race.ageKey) === 'Masters') return `No ${groupName(race)} record is listed for ${listed(events)}`;
+    return `${listed(events)} ${events.length > 1 ? 'are' : 'is'} not scored for ${groupName(race)}`;
 }
 
-/** The other source, if it has the base time that this race lacks. */
-export function otherSourceWithTable(race: Race): Source | null {
-    const source = race.source === 'WA' ? 'USA' : 'WA';
-    return !baseTimeOf(race) && baseTimeOf({ ...race, source }) ? source : null;
+/** Why a level has no time in a race. */
+export function whyNoTime({ race, base }: Equivalent, events = [eventName(race)]): string {
+    return base
+        ? `At this level, ${listed(events)} would pass an hour for ${groupName(race)}`
+        : whyNoTable(race, events);
 }

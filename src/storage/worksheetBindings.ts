@@ -1,0 +1,80 @@
+import { UNKNOWN_DATE } from '../store/fields';
+import type { AppStore } from '../store/store';
+import {
+    selectActiveId,
+    selectEntries,
+    selectIsUnstored,
+    selectUnstoredIds,
+    selectWorksheet,
+    selectWorksheets
+} from '../store/worksheets/selectors';
+import { contentsRead, listRead, readFinished, writeLanded } from '../store/worksheets/slice';
+
+import { reportDamage, worksheetDamage } from './damageNotices';
+import { LIST_FORMAT, RECOVERED_NAME, type StoredList, type StoredWorksheet, WORKSHEET_FORMAT } from './formats';
+import { mergeFields, mergeItems } from './merge';
+import type { Binding } from './StoredDocument';
+
+export const WORKSHEET_PREFIX = 'worksheets/';
+
+/** A worksheet joins the stored list only once its own key is written, so a listed one with no key is gone. */
+export function bindList({ getState, dispatch }: AppStore): Binding<StoredList> {
+    const isUnstored = ({ id }: { id: string }): boolean => selectIsUnstored(getState(), id);
+    return {
+        key: 'worksheets',
+        format: LIST_FORMAT,
+        current: () => ({
+            worksheets: selectWorksheets(getState())
+                .filter((worksheet) => !isUnstored(worksheet))
+                .map((worksheet) => ({ ...worksheet, activeFlag: worksheet.id === selectActiveId(getState()) }))
+        }),
+        adopt({ worksheets }) {
+            const unstored = selectWorksheets(getState()).filter(isUnstored);
+            // A merge can leave two flagged, and then this window's choice holds.
+            const flagged = worksheets.filter(({ activeFlag }) => activeFlag);
+            const active = [...unstored, ...flagged].find(({ id }) => id === selectActiveId(getState())) ?? flagged[0];
+            const listed = worksheets.map(({ id, name, createdAt }) => ({ id, name, createdAt }));
+            dispatch(listRead({ worksheets: [...listed, ...unstored], activeId: active?.id ?? null }));
+        },
+        merge: (base, mine, theirs) => ({
+            worksheets: mergeItems(base.worksheets, mine.worksheets, theirs.worksheets)
+        }),
+        onDamage: () => reportDamage(dispatch),
+        onStatus: (status) => dispatch(readFinished({ status }))
+    };
+}
+
+/** The name is kept here as well as in the list, so that a lost list can be rebuilt. */
+export function bindWorksheet({ getState, dispatch }: AppStore, id: string): Binding<StoredWorksheet> {
+    let unlisted = { name: RECOVERED_NAME, createdAt: UNKNOWN_DATE };
+    return {
+        key: WORKSHEET_PREFIX + id,
+        format: WORKSHEET_FORMAT,
+        isWanted: () => selectWorksheet(getState(), id) !== undefined,
+        current() {
+            const state = getState();
+            const { name, createdAt } = selectWorksheet(state, id) ?? unlisted;
+            const updatedAt = state.worksheets.contents[id]?.updatedAt ?? UNKNOWN_DATE;
+            return { name, createdAt, updatedAt, entries: selectEntries(state, id) };
+        },
+        adopt({ name, createdAt, updatedAt, entries }) {
+            unlisted = { name, createdAt };
+            // The key says where an entry is, and every change to the entry is addressed by its worksheet id.
+            const placed = entries.map((entry) => (entry.worksheetId === id ? entry : { ...entry, worksheetId: id }));
+            dispatch(contentsRead({ id, updatedAt, entries: placed }));
+        },
+        merge: (base, mine, theirs) => ({
+            ...mergeFields(base, mine, theirs),
+            updatedAt: mine.updatedAt > theirs.updatedAt ? mine.updatedAt : theirs.updatedAt,
+            entries: mergeItems(base.entries, mine.entries, theirs.entries)
+        }),
+        onDamage: (text, salvaged) => reportDamage(dispatch, worksheetDamage(text, salvaged)),
+        onStatus: (status) => dispatch(readFinished({ id, status })),
+        onStored({ entries }) {
+            const ids = selectUnstoredIds(getState()).filter(
+                (unstored) => unstored === id || entries.some((entry) => entry.id === unstored)
+            );
+            if (ids.length) dispatch(writeLanded({ worksheetId: id, ids }));
+        }
+    };
+}

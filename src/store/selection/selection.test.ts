@@ -1,0 +1,431 @@
+import * as fc from 'fast-check';
+
+import { launch, settle } from '../../../test/launch';
+import { after, DELETE, GIRL, run, SWAP, WAIT } from '../../../test/steps';
+import {
+    AGES,
+    CATEGORIES,
+    categoryOf,
+    DISTANCES,
+    formatTime,
+    isSwumIn,
+    parseTime,
+    pointsIn,
+    POOLS,
+    SOURCES,
+    STROKES,
+    timeIn
+} from '../../scoring';
+import { settingsChanged } from '../settings';
+import { saveSwim } from '../worksheets/saving';
+import { selectEntries } from '../worksheets/selectors';
+
+import { selectOtherAges, selectPoolsAndNextAge } from './otherRaces';
+import { selectPointsHint, selectProblem, selectProgress, selectResult } from './selectors';
+import {
+    categoryChosen,
+    columnToggled,
+    defaultsApplied,
+    fieldLocked,
+    inputSettled,
+    levelLoaded,
+    placeChanged,
+    raceChosen,
+    sourceChosen,
+    textReplaced
+} from './slice';
+import { TABS } from './state';
+import { changeSettings, openEquivalent } from './thunks';
+
+jest.useFakeTimers();
+
+const MILE = raceChosen({ distance: 1500 });
+const [LOCK_TIME, LOCK_POINTS] = [fieldLocked('time'), fieldLocked('points')];
+const pool = (value) => raceChosen({ pool: value });
+const stroke = (value) => raceChosen({ stroke: value });
+const go = (tab) => placeChanged({ tab });
+
+describe('typing', () => {
+    test.each([
+        ['digits fill from the right', ['5000'], ['50.00', '799']],
+        ['a separator shows the text as typed', ['50.'], ['50.', '799']],
+        ['leaving the field tidies it', ['62.3', SWAP], ['1:02.30', '413']],
+        ['a digit after a change of selection starts anew', ['5000', stroke('BK'), '6'], ['0.06', '']],
+        [
+            'a chip that is already selected changes nothing',
+            ['500', stroke('FR'), pool('LCM'), sourceChosen('WA'), '0'],
+            ['50.00', '799']
+        ],
+        ['delete edits a finished value', ['5001', WAIT, DELETE, '0'], ['50.00', '799']],
+        ['delete edits a settled value', ['5001', inputSettled(), DELETE, '0'], ['50.00', '799']],
+        ['delete edits a derived value', ['5000', SWAP, DELETE], ['1:48.13', '79']],
+        ['points give a time', [SWAP, '700'], ['52.25', '700']],
+        ['points are clamped', [SWAP, '200000'], ['40.53', '1500']],
+        ['one delete undoes the digit that was too many', [SWAP, '70000', DELETE], ['52.25', '700']],
+        ['a time past an hour is a dash', [MILE, SWAP, '1'], ['–', '1']],
+        ['a huge score reads 9999+', ['500'], ['5.00', '9999+']],
+        ['invalid text blanks the output', ['1:75.00'], ['1:75.00', '']],
+        ['no table borrows no number', ['5000', pool('SCY')], ['50.00', '']],
+        [
+            'the comma setting applies while typing',
+            [settingsChanged({ decimalSeparator: ',' }), '1:02.3'],
+            ['1:02,3', '413']
+        ]
+    ])('%s', (_, steps, fields) => {
+        expect(after(...steps).fields).toEqual(fields);
+    });
+
+    test.each([
+        ['1:2', [1000], 'Incomplete: type down to the hundredths'],
+        ['1:2', [SWAP], 'Incomplete: type down to the hundredths'],
+        ['1:2', [999], null],
+        ['', [WAIT, SWAP], null],
+        ['1:75', [], 'Seconds must be below 60'],
+        ['17500', [], null],
+        ['17500', [1000], 'Seconds must be below 60'],
+        ['1:05', [WAIT, '23'], 'The point before the hundredths is missing'],
+        ['102', [WAIT, '.34'], '1:02.34 or 1:42.34? Type it with the colon'],
+        ['102.34', [settingsChanged({ decimalSeparator: ',' })], '1:02,34 or 1:42,34? Type it with the colon']
+    ])('"%s" and then %j has the problem: %s', (keys, steps, problem) => {
+        expect(selectProblem(after(keys, steps).state)).toBe(problem);
+    });
+
+    test('a score over 1500 is hinted at after a pause, saves up to 9999, and clamps when locked', () => {
+        expect(selectPointsHint(after('3000').state)).toBeNull();
+        expect(selectPointsHint(after('3000', 1000).state)).toMatch('check the time and event');
+        expect(selectResult(after('3000').state).points).toBe(3699);
+        expect(selectResult(after('500').state)).toBeNull();
+        expect(after('3000', LOCK_POINTS).fields).toEqual(['40.53', '1500']);
+    });
+
+    test('0 points cannot be saved', () => {
+        const { fields, state } = after(raceChosen({ distance: 50 }), '28:45');
+        expect([fields[1], selectResult(state)]).toEqual(['0', null]);
+    });
+
+    test('no letter or mark shows on the way to a time', () => {
+        const marks = ['1', '10', '105', '1050', '10500'].map(
+            (keys) => selectProgress(after(GIRL, keys).state).next?.name
+        );
+        expect(marks).toEqual([undefined, undefined, undefined, undefined, 'A']);
+    });
+
+    test('a course letter sets the pool, with a notice', () => {
+        const { race, notice } = after(raceChosen({ distance: 400 }), textReplaced('4:32.73Y'));
+        expect(race).toMatchObject({ pool: 'SCY', distance: 500 });
+        expect(notice).toMatch('Pool set to SCY');
+    });
+
+    test('long text is not cut down to a valid time', () => {
+        expect(after(textReplaced(`50.00${' '.repeat(40)}1`)).fields[1]).toBe('');
+    });
+});
+
+describe('one value after another', () => {
+    test.each([
+        ['after a time with its separators', ['50.00', WAIT, '5123'], '51.23'],
+        ['after bare digits', ['5000', WAIT, '5123'], '51.23'],
+        ['after bare digits with no table', [pool('SCY'), '5000', WAIT, '5123'], '51.23'],
+        ['after an invalid but whole time', ['1:75.00', WAIT, '5123'], '51.23'],
+        ['after a change of screen', [stroke('BK'), '5900', go('compare'), go('converter'), '5850'], '58.50'],
+        ['with a leading zero', ['50.00', WAIT, '01:05.00'], '1:05.00'],
+        ['with no minutes', ['50.00', WAIT, '0:51.23', SWAP], '51.23'],
+        ['not before the pause is over', ['5000', 1400, '5'], '5:00.05'],
+        ['not for a 0', ['5000', WAIT, '0'], '5:00.00'],
+        ['not from tenths', ['50.1', WAIT, '2'], '50.12'],
+        ['not while dropped keys keep coming', ['50.00', 1000, '5', 1000, '123'], '50.00'],
+        ['a second point still spells minutes', ['1.05.23', SWAP], '1:05.23']
+    ])('%s', (_, steps, time) => {
+        expect(after(...steps).fields[0]).toBe(time);
+    });
+
+    test('points start anew above 150, and go on below', () => {
+        expect([after(SWAP, '700', WAIT, '750').fields[1], after(SWAP, '70', WAIT, '5').fields[1]]).toEqual([
+            '750',
+            '705'
+        ]);
+    });
+
+    test('ten results from a heat sheet each score right', async () => {
+        const { store } = await launch();
+        const heat = ['4987', '50.00', '5123', '1:02.34', '10500', '58.00', '6234', '1.10.05', '11999', '46.40'];
+        const shown = heat.map((keys) => run(store, keys, WAIT).fields.join(' '));
+        expect(shown).toEqual([
+            '49.87 805',
+            '50.00 799',
+            '51.23 742',
+            '1:02.34 412',
+            '1:05.00 363',
+            '58.00 512',
+            '1:02.34 412',
+            '1:10.05 290',
+            '1:19.99 195',
+            '46.40 1000'
+        ]);
+    });
+
+    test('a time typed at one key every two seconds is not cut in two', () => {
+        const race = after().race;
+        fc.assert(
+            fc.property(
+                fc.constantFrom(50, 100, 400, 1500),
+                fc.integer({ min: 20, max: 1500 }),
+                fc.boolean(),
+                (distance, points, isBare) => {
+                    const time = formatTime(timeIn({ ...race, distance }, points));
+                    const keys = [...(isBare ? time.replace(/\D/g, '') : time)];
+                    expect(
+                        after(
+                            raceChosen({ distance }),
+                            keys.map((key) => [key, 2000])
+                        ).fields[0]
+                    ).toBe(time);
+                }
+            )
+        );
+    });
+});
+
+describe('the anchor', () => {
+    test('moves on an edit or a lock, never with the focus or to an empty field', () => {
+        expect(after('5000', SWAP).anchor).toBe('time');
+        expect(after('5000', SWAP, '6').anchor).toBe('points');
+        expect(after('5000', LOCK_POINTS)).toMatchObject({ anchor: 'points', focus: 'points', text: '799' });
+        expect(after('1:75', SWAP, DELETE, LOCK_POINTS)).toMatchObject({ anchor: 'time', text: '1:75' });
+    });
+
+    test.each([
+        ['locked and unlocked', [LOCK_POINTS, LOCK_TIME]],
+        ['left locked', [LOCK_POINTS]],
+        ['taken to another event', [LOCK_POINTS, raceChosen({ distance: 800 }), MILE]],
+        ['locked both ways there', [LOCK_POINTS, raceChosen({ distance: 800 }), LOCK_TIME, LOCK_POINTS, MILE]],
+        ['loaded from Compare', [levelLoaded({ ...after().race, distance: 800 }), MILE]]
+    ])('a swim whose points are %s keeps its time', (_, steps) => {
+        const { fields, state } = after(MILE, '250010', steps);
+        expect([fields, selectResult(state).timeHundredths]).toEqual([['25:00.10', '195'], 150010]);
+    });
+
+    test('an edit lets the swim go', () => {
+        expect(after(MILE, '250010', LOCK_POINTS, '195').fields).toEqual(['25:01.44', '195']);
+    });
+
+    test('the source toggle keeps the time and takes the focus there, and Youth keeps the anchor', () => {
+        expect(after(SWAP, '700', sourceChosen('USA'))).toMatchObject({ anchor: 'time', focus: 'time', text: '52.25' });
+        expect(after(SWAP, '700', categoryChosen('Youth'))).toMatchObject({
+            anchor: 'points',
+            race: { source: 'USA' }
+        });
+        expect(after(SWAP, '700', pool('SCY'), sourceChosen('USA'))).toMatchObject({ anchor: 'points', text: '700' });
+    });
+});
+
+describe('pickers', () => {
+    test('World Aquatics moves Youth to Open, and only switching straight back restores it', () => {
+        const away = [categoryChosen('Youth'), raceChosen({ ageKey: '15' }), sourceChosen('WA')];
+        expect(after(away)).toMatchObject({
+            race: { ageKey: 'open' },
+            notice: expect.stringContaining('Switched to Open')
+        });
+        expect(after(away, sourceChosen('USA'))).toMatchObject({ race: { ageKey: '15' }, notice: undefined });
+        expect(after(away, pool('SCM'), sourceChosen('USA')).race.ageKey).toBe('open');
+    });
+
+    test('Youth says why the source changed, and what World Aquatics does instead', () => {
+        expect(after(categoryChosen('Youth')).notice).toMatch(/^Switched to USA Swimming: .* Open at any age$/);
+    });
+
+    test('each category remembers its age', () => {
+        expect(after(categoryChosen('Masters')).race.ageKey).toBe('40-44');
+        const steps = [raceChosen({ ageKey: '70-74' }), categoryChosen('Youth')];
+        expect(after(steps).race.ageKey).toBe('12');
+        expect(after(steps, categoryChosen('Masters')).race.ageKey).toBe('70-74');
+    });
+
+    test('a distance moves to its pair, or else to the nearest, and returns when it can', () => {
+        const distance = (...steps) => after(...steps).race.distance;
+        expect([400, 800, 1500].map((each) => distance(raceChosen({ distance: each }), pool('SCY')))).toEqual([
+            500, 1000, 1650
+        ]);
+        expect(
+            [500, 1000, 1650].map((each) => distance(pool('SCY'), raceChosen({ distance: each }), pool('LCM')))
+        ).toEqual([400, 800, 1500]);
+        expect(distance(MILE, stroke('BK'))).toBe(200);
+        expect(distance(MILE, stroke('BK'), stroke('FR'))).toBe(1500);
+        expect(distance(MILE, stroke('BK'), raceChosen({ distance: 200 }), stroke('FR'))).toBe(200);
+        expect(distance(pool('SCM'), stroke('IM'), pool('LCM'))).toBe(200);
+        expect(distance(pool('SCM'), stroke('IM'), pool('LCM'), pool('SCM'))).toBe(100);
+    });
+});
+
+describe('defaults', () => {
+    const [YOUTH, YARDS] = [changeSettings({ defaultCategory: 'Youth' }), changeSettings({ defaultPool: 'SCY' })];
+    const source = (defaultSource) => changeSettings({ defaultSource });
+
+    test.each([
+        [[YOUTH], 'USA Youth LCM'],
+        [[YOUTH, source('WA')], 'WA Open LCM'],
+        [[YOUTH, source('WA'), source('USA')], 'USA Open LCM'],
+        [[YARDS], 'USA Open SCY'],
+        [[YARDS, source('WA')], 'WA Open LCM'],
+        [[source('USA'), GIRL, source('WA')], 'WA Open LCM']
+    ])('always have a table, and the Converter shows what Settings does: %#', (steps, expected) => {
+        const { race, state } = after(steps);
+        const { defaultSource, defaultCategory, defaultPool } = state.settings;
+        expect([defaultSource, defaultCategory, defaultPool].join(' ')).toBe(expected);
+        expect([race.source, categoryOf(race.ageKey), race.pool].join(' ')).toBe(expected);
+    });
+
+    test('one default leaves the rest of the Converter alone, and a reset applies them all', () => {
+        expect(after(GIRL, changeSettings({ keypadSide: 'left' })).race).toEqual(after(GIRL).race);
+        expect(after(GIRL, changeSettings({ defaultPool: 'SCM' })).race).toEqual({ ...after(GIRL).race, pool: 'SCM' });
+        expect(after(GIRL, defaultsApplied({ defaults: after().state.settings })).race).toEqual(after().race);
+    });
+});
+
+describe('the cards', () => {
+    const ages = (...steps) =>
+        selectOtherAges(after(...steps).state)
+            .map(({ ageKey }) => ageKey)
+            .join(' ');
+
+    test.each([
+        ['12', '13 14 16 open'],
+        ['17', '18 open'],
+        ['18', 'open'],
+        ['open', '12 16 40-44 60-64'],
+        ['25-29', '30-34 open'],
+        ['70-74', '75-79 25-29 open'],
+        ['105-109', '25-29 open']
+    ])('at %s suggest %s', (ageKey, expected) => {
+        expect(ages(raceChosen({ ageKey }))).toBe(expected);
+    });
+
+    test('show the first four chosen ages but the swimmer’s own, and one card holds both pools and the next age', () => {
+        const chosen = ['16', '12', '8', '9', 'open', '10'].map((ageKey) => columnToggled({ gender: 'F', ageKey }));
+        expect(ages(GIRL, chosen)).toBe('16 8 9 open');
+        expect(selectPoolsAndNextAge(after(GIRL).state).map((race) => race.pool + race.ageKey)).toEqual([
+            'SCM12',
+            'LCM12',
+            'SCY13'
+        ]);
+    });
+
+    test('load the figure that is tapped', () => {
+        expect(after(GIRL, '10500', openEquivalent({ ...after(GIRL).race, ageKey: '13' })).fields).toEqual([
+            '1:02.99',
+            '479'
+        ]);
+    });
+});
+
+describe('any run of keys, pauses, locks, chips and screens', () => {
+    const pick = (values, action) => fc.constantFrom(...values).map((value) => action(value));
+    const chip = fc.oneof(
+        pick(SOURCES, sourceChosen),
+        pick(CATEGORIES, categoryChosen),
+        pick(POOLS, pool),
+        pick(STROKES, stroke),
+        pick(DISTANCES, (distance) => raceChosen({ distance })),
+        pick([50, 200, 800], (distance) => levelLoaded({ ...after().race, distance })),
+        pick(TABS, go),
+        fc.constantFrom(LOCK_TIME, LOCK_POINTS, SWAP, 500, WAIT)
+    );
+
+    test('leaves a valid race, and figures that are real', () => {
+        const step = fc.oneof(
+            { weight: 3, arbitrary: fc.constantFrom(...'0123456789:.', DELETE) },
+            chip,
+            pick(AGES, (ageKey) => raceChosen({ ageKey }))
+        );
+        fc.assert(
+            fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
+                const { race, fields, anchor } = after(steps);
+                expect(isSwumIn(race.pool, race)).toBe(true);
+                expect(race.source === 'WA' && categoryOf(race.ageKey) === 'Youth').toBe(false);
+                expect(fields[anchor === 'time' ? 1 : 0]).toMatch(
+                    /^(|–|\d{1,4}\+?|([1-5]?\d:[0-5]\d|[1-5]?\d)\.\d\d)$/
+                );
+            }),
+            { numRuns: 300 }
+        );
+    });
+
+    test('saves only a time that was typed as one value, or the target for points that were typed or locked', async () => {
+        const value = fc.record({
+            points: fc.integer({ min: 151, max: 1400 }),
+            slower: fc.nat(9),
+            isBare: fc.boolean(),
+            gap: fc.constantFrom(0, 300, 2000)
+        });
+        const step = fc.oneof({ weight: 2, arbitrary: chip }, value, fc.constant('save'));
+        let saves = 0;
+        await fc.assert(
+            fc.asyncProperty(fc.array(step, { maxLength: 25, size: 'max' }), async (steps) => {
+                const { store, getState } = await launch();
+                // What the user has meant since the last value: a time, in its race, and the points locked since.
+                let meant = { times: new Set(), swim: null, points: null };
+                for (const each of steps) {
+                    const before = run(store);
+                    if (each === 'save') {
+                        const result = selectResult(before.state);
+                        run(store, saveSwim());
+                        await settle();
+                        if (!result) continue;
+                        saves += 1;
+                        const entry = selectEntries(getState(), getState().worksheets.activeId).at(-1);
+                        const isOwnRace = meant.swim && JSON.stringify(meant.swim.race) === JSON.stringify(before.race);
+                        const allowed =
+                            before.anchor === 'time'
+                                ? [...meant.times]
+                                : [timeIn(before.race, meant.points), ...meant.times];
+                        expect(allowed).toContain(entry.timeHundredths);
+                        // Under its own points, a swim is never swapped for their target.
+                        if (
+                            isOwnRace &&
+                            pointsIn(before.race, meant.swim.hundredths) === meant.points &&
+                            before.anchor === 'points'
+                        ) {
+                            expect(meant.times).toContain(entry.timeHundredths);
+                        }
+                    } else if (each.points) {
+                        const target = timeIn(before.race, each.points);
+                        if (target === null || target + each.slower > 359999) continue;
+                        const time = formatTime(target + each.slower);
+                        const keys =
+                            before.focus === 'points'
+                                ? String(each.points)
+                                : each.isBare
+                                  ? time.replace(/\D/g, '')
+                                  : time;
+                        run(
+                            store,
+                            [...keys].map((key) => [each.gap, key]),
+                            WAIT
+                        );
+                        const swim =
+                            before.focus === 'time' ? { race: before.race, hundredths: target + each.slower } : null;
+                        meant = {
+                            times: new Set(swim ? [swim.hundredths] : []),
+                            swim,
+                            points: swim ? null : each.points
+                        };
+                    } else {
+                        const { anchor, fields } = run(store, each);
+                        if (anchor === 'points' && before.anchor === 'time') meant.points = Number(fields[1]);
+                        // Locking the time takes the one on show, which must be the target for the points.
+                        if (anchor === 'time' && before.anchor === 'points' && fields[0]) {
+                            const { hundredths } = parseTime(fields[0]);
+                            expect([timeIn(before.race, meant.points), ...meant.times]).toContain(hundredths);
+                            meant.times.add(hundredths);
+                        }
+                        // Above 1500, a loaded cell locks its equal time in place of the points.
+                        if (levelLoaded.match(each) && anchor === 'time' && fields[0])
+                            meant.times.add(parseTime(fields[0]).hundredths);
+                    }
+                }
+            }),
+            { numRuns: 200 }
+        );
+        expect(saves).toBeGreaterThan(100);
+    });
+});

@@ -1,0 +1,113 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
+import {
+    type AgeGroup,
+    formatPoints,
+    formatTime,
+    formatTypedTime,
+    type Level,
+    MAX_POINTS,
+    MAX_SHOWN_POINTS,
+    MIN_POINTS,
+    pointsOf,
+    powerPointsIn,
+    type Progress,
+    progressOf,
+    type Race
+} from '../../scoring';
+import { DASH } from '../../wording/names';
+import { whyNoTable } from '../../wording/provenance';
+import { selectSeparator } from '../settings';
+import type { RootState } from '../store';
+import type { Entry } from '../worksheets/model';
+
+import { type Conversion, convert } from './conversion';
+import { type Field, isComplete } from './state';
+
+export const selectRace = (state: RootState): Race => state.selection.race;
+export const selectAnchor = (state: RootState): Field => state.selection.input.anchor;
+export const selectFocus = (state: RootState): Field => state.selection.input.focus;
+export const selectIsTyping = (state: RootState): boolean => state.selection.input.phase === 'typing';
+export const selectColumns = (state: RootState): AgeGroup[] => state.selection.compare.columns;
+
+// Every key makes new text, so only the last of each result is worth keeping.
+const convertOnce = lruMemoize(convert);
+const pointsOnce = lruMemoize(pointsOf);
+const progressOnce = lruMemoize(progressOf);
+
+export function selectConversion({ selection: { race, input } }: RootState): Conversion {
+    return convertOnce(race, input.anchor, input.text, input.swim);
+}
+
+export const selectLevel = (state: RootState): Level | null => selectConversion(state).level;
+
+/** The points that equivalents stand on, if there are any. */
+export const selectLevelPoints = (state: RootState): number | null => pointsOnce(selectLevel(state));
+
+export const selectIsOffScale = (state: RootState): boolean => (selectConversion(state).points ?? 0) > MAX_POINTS;
+
+function selectTimeOnScale(state: RootState): number | null {
+    return selectIsOffScale(state) ? null : selectConversion(state).hundredths;
+}
+
+export const selectProgress = (state: RootState): Progress => progressOnce(selectRace(state), selectTimeOnScale(state));
+
+export function selectPowerPoints(state: RootState): number | null {
+    const hundredths = selectTimeOnScale(state);
+    return hundredths === null ? null : powerPointsIn(selectRace(state), hundredths);
+}
+
+export function selectFieldText(state: RootState, field: Field): string {
+    const { input } = state.selection;
+    const { base, hundredths, points } = selectConversion(state);
+    if (field === 'points') {
+        if (points !== null) return formatPoints(points);
+        return input.anchor === 'points' ? input.text : '';
+    }
+    const separator = selectSeparator(state);
+    if (input.anchor === 'time' && (!isComplete(input) || hundredths === null)) {
+        return formatTypedTime(input.text, separator);
+    }
+    if (hundredths !== null) return formatTime(hundredths, separator);
+    return base && points !== null ? DASH : '';
+}
+
+/** Why the anchor is red. Unfinished text is given a pause, or until the field is left. */
+export function selectProblem(state: RootState): string | null {
+    const { reading, reason } = selectConversion(state);
+    if (!reason || (reading === 'incomplete' && selectIsTyping(state))) return null;
+    return reason.replace(/\.(?=\d)/g, selectSeparator(state));
+}
+
+export const OFF_SCALE_HINT = `Over ${MAX_POINTS}: check the time and event`;
+
+/** What there is to say of points at or past the ends of the scale. */
+export function selectPointsHint(state: RootState): string | null {
+    const { clamped, points } = selectConversion(state);
+    if (clamped) return `Points run from ${MIN_POINTS} to ${MAX_POINTS}`;
+    if (selectIsTyping(state)) return null;
+    if (selectIsOffScale(state)) return OFF_SCALE_HINT;
+    return points === 0 ? 'Under 1 point: check the time and event' : null;
+}
+
+/** What Save would store, or `null` with no result. */
+export function selectResult(state: RootState): Pick<Entry, 'timeHundredths' | 'points' | 'tableVersion'> | null {
+    const { base, hundredths } = selectConversion(state);
+    const points = selectLevelPoints(state);
+    if (!base || hundredths === null || points === null) return null;
+    return { timeHundredths: hundredths, points, tableVersion: base.version };
+}
+
+/** Why the Converter has no level to compare, if it has none. */
+export function selectWhyNoLevel(state: RootState): string | null {
+    const { reading, points } = selectConversion(state);
+    if (selectLevelPoints(state) !== null) return null;
+    if (reading === 'empty') return 'Type a time or points on the Converter to compare it.';
+    if (reading !== 'valid') return 'What is typed on the Converter is not valid.';
+    if (points === null) {
+        const race = selectRace(state);
+        return `${whyNoTable(race)}, so ${selectFieldText(state, 'time')} in ${race.pool} has no equal times.`;
+    }
+    const score = points === 0 ? 'under 1 point' : `over ${MAX_SHOWN_POINTS} points`;
+    return `This time scores ${score}. Check the time and event.`;
+}

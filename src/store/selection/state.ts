@@ -1,0 +1,77 @@
+import type { AgeGroup, AgeKey, Gender, Pool, Race, Swim } from '../../scoring';
+
+export const FIELDS = ['time', 'points'] as const;
+export const TABS = ['converter', 'compare', 'worksheet'] as const;
+export const COMPARE_VIEWS = ['events', 'saved'] as const;
+export const SWIM_ORDERS = ['points', 'event'] as const;
+
+/** The scope of Saved swims that takes in every worksheet. */
+export const ALL_WORKSHEETS = 'all';
+
+export type Field = (typeof FIELDS)[number];
+export type Tab = (typeof TABS)[number];
+
+/**
+ * How far a value has come.
+ * - `typing`: keys are coming, so nothing that could flash is shown.
+ * - `paused`: none has come for a second, and hints show.
+ * - `finished`: it was left whole for longer, and the next digit but 0 starts another.
+ * - `settled`: the user has moved on, and any key starts another.
+ */
+export type Phase = 'typing' | 'paused' | 'finished' | 'settled';
+
+export interface Input {
+    anchor: Field;
+    focus: Field;
+    /** The keys typed into the anchor. The other field is always derived. */
+    text: string;
+    phase: Phase;
+    /** The swim whose points were locked, kept until a field is edited. */
+    swim: Swim | null;
+    /** The entry that this value was saved as. */
+    savedId: string | null;
+}
+
+export interface CompareState {
+    view: (typeof COMPARE_VIEWS)[number];
+    pool: Pool;
+    gender: Gender;
+    /** In the order that they were chosen. */
+    columns: AgeGroup[];
+    /** A worksheet's id, `ALL_WORKSHEETS`, or `null` for the active one. */
+    scope: string | null;
+    order: (typeof SWIM_ORDERS)[number];
+    /** The `noteKey` that the swims are narrowed to, or nothing. */
+    note: string;
+}
+
+export interface Place {
+    tab: Tab;
+    openWorksheetId: string | null;
+}
+
+export interface SelectionState {
+    race: Race;
+    /** The race has this distance whenever its stroke and pool allow, and otherwise the nearest. */
+    chosenDistance: number;
+    lastAges: { Youth: AgeKey; Masters: AgeKey };
+    /** World Aquatics has just pushed Youth to Open, and switching straight back undoes that. */
+    resumesYouth: boolean;
+    input: Input;
+    compare: CompareState;
+    place: Place;
+}
+
+export const INITIAL_SELECTION: SelectionState = {
+    race: { source: 'WA', ageKey: 'open', gender: 'M', pool: 'LCM', stroke: 'FR', distance: 100 },
+    chosenDistance: 100,
+    lastAges: { Youth: '12', Masters: '40-44' },
+    resumesYouth: false,
+    input: { anchor: 'time', focus: 'time', text: '', phase: 'settled', swim: null, savedId: null },
+    compare: { view: 'events', pool: 'LCM', gender: 'M', columns: [], scope: null, order: 'points', note: '' },
+    place: { tab: 'converter', openWorksheetId: null }
+};
+
+export function isComplete({ phase }: Input): boolean {
+    return phase === 'finished' || phase === 'settled';
+}

@@ -1,0 +1,79 @@
+import { squad, storedWorksheets } from './storedWorksheets';
+
+/** The parent's swimmer: a girl of 12 in 100 yards free. */
+export const GIRL = ['source-USA', 'category-Youth', 'gender-F', 'pool-SCY'];
+
+export const keyIdOf = (key) => `key-${{ ':': 'colon', '.': 'point' }[key] ?? key}`;
+
+const LONG_NAME = 'Spring_Invitational_2027_Girls_Relay';
+const hardest = (index, sheet) => ({ ...squad(index, sheet), ...(index === 13 && { note: 'W'.repeat(80) }) });
+
+function storedForTour() {
+    const keys = Object.entries(storedWorksheets([14, 0], hardest));
+    return Object.fromEntries(keys.map(([key, text]) => [key, text.replace('Meet 0', LONG_NAME)]));
+}
+
+/**
+ * Visits every screen, view, sheet and dialog with its hardest contents, in a browser or on the native tree, and calls
+ * `inspect` on each. `open` launches the app on stored keys. Where ids repeat, a tap goes to the last.
+ */
+export async function tour(open, inspect) {
+    let app = await open({});
+    const see = (name) => inspect(name, app);
+    await see('empty Converter');
+    await app.tap('tab-compare');
+    await see('empty Compare');
+    await app.tap('compare-view-saved');
+    await see('no saved swims');
+    await app.tap('tab-worksheet');
+    await see('no worksheets');
+
+    app = await open(storedForTour());
+    await app.type('102.34');
+    await see('invalid time');
+    await app.choose('pool-SCY');
+    await app.type('5000');
+    await see('no table');
+    await app.choose(...GIRL);
+    await app.type('10500');
+    await app.tap('save');
+    await see('saved, with its toast');
+    await app.tap('save');
+    await see('note dialog');
+    await app.tap('dialog-cancel', 'time-caption');
+    await see('explanation');
+    await app.tap('sheet-done');
+    await app.choose('age-13', 'distance-1650');
+    await app.type('232565');
+    await see('longest letter and gap');
+
+    await app.withPickers(async () => {
+        await app.tap('category-Masters', 'age-45-49', 'pool-SCM', 'distance-1500');
+        await see('pickers');
+    });
+    await app.type('595999');
+    await see('59:59.99');
+    await app.tap('key-compare', 'compare-age-11', 'compare-age-open', 'compare-age-100-104');
+    await see('Events');
+    await app.tap('compare-view-saved');
+    await see('Saved swims');
+    await app.tap('swim-scope');
+    await see('worksheet sheet');
+    await app.tap('sheet-done', 'tab-worksheet');
+    await see('worksheets');
+
+    await app.tap('worksheet-row', 'select-all');
+    await see('worksheet');
+    await app.tap('entry-edit');
+    await see('swim dialog');
+    await app.tap('dialog-delete');
+    await see('undo');
+    await app.tap('undo', 'rename-worksheet');
+    await app.fill('dialog-field', ' ');
+    await app.tap('dialog-confirm');
+    await see('refused name');
+    await app.tap('dialog-cancel', 'delete-worksheet');
+    await see('delete dialog');
+    await app.tap('dialog-cancel', 'open-settings');
+    await see('Settings');
+}
