@@ -5,10 +5,11 @@ import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { TapShield } from './src/components/shared/TapShield';
 import { CrashBoundary } from './src/components/shell/CrashBoundary';
 import { Notices } from './src/components/shell/Notices';
 import { Navigation } from './src/Navigation';
-import type { Session } from './src/storage/openSession';
+import type { Session } from './src/session';
 import { ColorsContext, PALETTES } from './src/theme';
 
 export function App({ session }: { session: Session }): ReactElement | null {
@@ -32,6 +33,7 @@ export function App({ session }: { session: Session }): ReactElement | null {
                         <Navigation />
                     </CrashBoundary>
                     <Notices />
+                    <TapShield />
                 </SafeAreaProvider>
             </ColorsContext>
         </Provider>

@@ -51,7 +51,11 @@ const config: ExpoConfig = {
     web: { output: 'single' },
     // Relative addresses let the web export run from any folder of any server.
     experiments: { baseUrl: process.env.WEB_BASE_URL },
-    plugins: [['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND_BLUE }]]
+    plugins: [
+        // Built with Xcode 27, an app without a scene manifest dies at launch on iOS 27.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+        ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND_BLUE }]
+    ]
 };
 
 export default withRoomForWorksheets(config);

@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier');
 
 // Each layer may import only the ones after it.
-const LAYERS = ['screens', 'components', 'hooks', 'storage', 'store', 'wording', 'scoring'];
+const LAYERS = ['screens', 'components', 'hooks', 'platform', 'storage', 'store', 'wording', 'scoring'];
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**'];
 
 module.exports = defineConfig([
@@ -55,5 +55,7 @@ module.exports = defineConfig([
             ]
         }
     },
-    { files: ['test/*.js'], languageOptions: { globals: { jest: 'readonly' } } }
+    { files: ['test/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+    // Each launch loads the app's modules afresh, which an import cannot.
+    { files: ['test/native/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } }
 ]);

@@ -3,11 +3,12 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 
 import { App } from './App';
-import { keepOffline } from './src/keepOffline';
-import { openDeviceSession } from './src/storage/deviceSession';
+import { listenToPlatform } from './src/platform/listenToPlatform';
+import { openSession } from './src/session';
+import { deviceStorage } from './src/storage/deviceStorage';
 
 preventAutoHideAsync();
-keepOffline();
 
-const session = openDeviceSession();
+const session = openSession(deviceStorage);
+listenToPlatform(session);
 registerRootComponent(() => createElement(App, { session }));

@@ -1,20 +1,20 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { tour } from '../test/tour';
+import { WINDOWS } from '../test/windows';
+
 import { expect, test } from './app';
-import { tour } from './tour';
+import { MAN, pointsFor } from './figures';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 for (const colorScheme of ['light', 'dark']) {
-    for (const viewport of [
-        { width: 1180, height: 820 },
-        { width: 360, height: 640 }
-    ]) {
-        test(`axe finds no fault anywhere: ${colorScheme}, ${viewport.width} wide`, async ({ app, page }) => {
+    for (const window of ['tablet', 'small phone']) {
+        test(`axe finds no fault anywhere: ${colorScheme}, ${window}`, async ({ app, page }) => {
             test.slow();
             await page.emulateMedia({ colorScheme });
-            await page.setViewportSize(viewport);
-            await tour(app, async (name) => {
+            await app.setWindow(WINDOWS[window]);
+            await tour(app.open, async (name) => {
                 // Sheets and toasts are judged at rest.
                 await page.waitForTimeout(500);
                 const { violations } = await new AxeBuilder({ page }).withTags(WCAG_22_AA).analyze();
@@ -32,7 +32,9 @@ for (const colorScheme of ['light', 'dark']) {
 test('events and results are spoken in words', async ({ app }) => {
     await app.choose('source-USA', 'pool-SCY');
     await app.type('5000');
-    await expect(app.id('spoken-result')).toHaveText(/^50.00 in 100 yards freestyle is \d+ points$/);
+    await expect(app.id('spoken-result')).toHaveText(
+        /^50.00 in 100 yards freestyle is \d+ points\. [\d.]+ faster is \d+ points\.$/
+    );
     await expect(app.id('spoken-result')).toHaveAttribute('aria-live', 'polite');
     await app.tap('save');
     await expect(app.toast.locator('..')).toHaveAttribute('aria-live', 'polite');
@@ -56,7 +58,7 @@ test('a keyboard alone converts, compares, saves, ticks and deletes', async ({ a
     await reach('compare-age-13');
     await expect(app.id('compare-age-13')).toBeChecked();
     for (const id of ['tab-worksheet', 'worksheet-row', 'entry-checkbox']) await reach(id);
-    await expect(app.id('selected-total')).toHaveText('636');
+    await expect(app.id('selected-total')).toHaveText(pointsFor({ ...MAN, stroke: 'BK' }, '1:00.00'));
     await reach('entry-edit');
     await reach('dialog-delete');
     await expect(app.id('entry-row')).toHaveCount(0);

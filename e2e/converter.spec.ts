@@ -1,23 +1,25 @@
 import { readChecks } from '../test/checks';
+import { GIRL } from '../test/tour';
 
-import { expect, GIRL, test } from './app';
+import { expect, test } from './app';
+import { DAUGHTER, equalTime, MAN, pointsFor, timeFor } from './figures';
 
 test('check 1: with no network, 50.00 gives points at once', async ({ app, context }) => {
     await context.setOffline(true);
     await app.choose('source-WA', 'category-Open', 'gender-M', 'pool-LCM', 'stroke-FR', 'distance-100');
     await app.type('50.00');
-    await expect(app.points).toHaveValue('799');
-    await expect(app.id('time-caption')).toContainText('1000 points = 46.40');
-    await expect(app.id('edition')).toHaveText('World Aquatics 2026 · official');
+    await expect(app.points).toHaveValue(pointsFor(MAN, '50.00'));
+    await expect(app.id('time-caption')).toContainText(`1000 points = ${timeFor(MAN, 1000)}`);
+    await expect(app.id('edition')).toHaveText(/^World Aquatics \d{4} · official$/);
 });
 
 test('check 2: 600 points gives a time that gives 600 back', async ({ app }) => {
     await app.points.click();
     await app.type('600');
-    await expect(app.time).toHaveValue('55.01');
+    await expect(app.time).toHaveValue(timeFor(MAN, 600));
     await expect(app.id('points-lock')).toBeChecked();
     await app.time.click();
-    await app.type('5501');
+    await app.type(timeFor(MAN, 600));
     await expect(app.id('time-lock')).toBeChecked();
     await expect(app.points).toHaveValue('600');
 });
@@ -26,11 +28,11 @@ test('check 3: a locked time stays as the stroke changes', async ({ app }) => {
     await app.type('5000');
     await app.choose('stroke-BK');
     await expect(app.time).toHaveValue('50.00');
-    await expect(app.points).toHaveValue('1099');
+    await expect(app.points).toHaveValue(pointsFor({ ...MAN, stroke: 'BK' }, '50.00'));
 });
 
 test('check 6: Youth switches World Aquatics to USA Swimming, with a notice', async ({ app }) => {
-    await app.withSelectors(async () => {
+    await app.withPickers(async () => {
         await app.tap('category-Youth');
         await expect(app.id('source-USA')).toBeChecked();
         await expect(app.toast).toContainText('Switched to USA Swimming');
@@ -39,7 +41,7 @@ test('check 6: Youth switches World Aquatics to USA Swimming, with a notice', as
 });
 
 test('check 7: yards enables its own distances', async ({ app }) => {
-    await app.withSelectors(async () => {
+    await app.withPickers(async () => {
         await app.tap('pool-SCY');
         for (const distance of [500, 1000, 1650]) await expect(app.id(`distance-${distance}`)).toBeEnabled();
         for (const distance of [400, 800, 1500])
@@ -78,7 +80,7 @@ test('a hardware keyboard types as the keypad does, also after a chip is clicked
     await app.type('0');
     await page.keyboard.type('.00');
     await expect(app.time).toHaveValue('2:50.00');
-    await expect(app.points).toHaveValue('216');
+    await expect(app.points).toHaveValue(pointsFor({ ...MAN, distance: 200 }, '2:50.00'));
 });
 
 test('a paste replaces the value, and its course letter sets the pool', async ({ app, page, context }) => {
@@ -86,7 +88,7 @@ test('a paste replaces the value, and its course letter sets the pool', async ({
     await app.type('5000');
     await page.evaluate(() => navigator.clipboard.writeText('x1:02.73S'));
     await page.keyboard.press('ControlOrMeta+v');
-    await expect(app.points).toHaveValue('365');
+    await expect(app.points).toHaveValue(pointsFor({ ...MAN, pool: 'SCM' }, '1:02.73'));
     await expect(app.toast).toContainText('Pool set to SCM');
 });
 
@@ -162,14 +164,14 @@ test('a missing table says why, and offers the other source', async ({ app, page
 test('the caption opens what the score stands on', async ({ app, page }) => {
     await app.choose(...GIRL);
     await app.type('10500');
-    await expect(app.id('points-caption')).toContainText('Power Points: about 395');
+    await expect(app.id('points-caption')).toContainText(/Power Points: about\s\d+/);
     await app.tap('points-caption');
     for (const words of [
-        '1000 points = 50.14',
-        'usa-youth-2026',
+        `What ${pointsFor(DAUGHTER, '1:05.00')} points means`,
+        'single-age standards',
+        '11-12 standards',
         'Why Power Points differ',
         '25-yard',
-        '31 December',
         'not a forecast'
     ]) {
         await expect(page.getByRole('dialog')).toContainText(words);
@@ -183,4 +185,68 @@ test('no key moves as the selection and the text change', async ({ app }) => {
     await app.choose(...GIRL, 'pool-SCM', 'category-Masters', 'age-105-109');
     await app.type('1:75');
     expect(await app.id('key-5').boundingBox()).toEqual(before);
+});
+
+test('one swim follows another after a pause, which the tile shows', async ({ app }) => {
+    for (const [keys, time] of [
+        ['50.00', '50.00'],
+        ['5123', '51.23'],
+        ['10500', '1:05.00']
+    ]) {
+        await app.type(keys);
+        await expect(app.id('time-finished')).toBeVisible();
+        await expect(app.time).toHaveValue(time);
+        await expect(app.points).toHaveValue(pointsFor(MAN, time));
+    }
+    await app.tap('clear');
+    await expect(app.time).toHaveValue('');
+    await expect(app.id('time-empty')).toHaveText('Type 10500 for 1:05.00');
+});
+
+test('the word "Points" takes the typing, and so does the anchor after a restart', async ({ app, page }) => {
+    await page.getByText('Points', { exact: true }).click();
+    await app.type('700');
+    await expect(app.time).toHaveValue(timeFor(MAN, 700));
+    await page.reload();
+    await app.type('750');
+    await expect(app.points).toHaveValue('750');
+});
+
+test('the letter and the next mark follow the keys, and nothing on the tile moves', async ({ app }) => {
+    await app.choose(...GIRL);
+    const boxes = () =>
+        Promise.all(['time-field', 'points-field', 'points-tile', 'time-lock'].map((id) => app.id(id).boundingBox()));
+    const before = await boxes();
+    for (const key of '10500') {
+        await expect(app.id('next-mark')).toHaveCount(0);
+        await app.type(key);
+        expect(await boxes()).toEqual(before);
+    }
+    await expect(app.id('standard')).toHaveText(/^(BB?|A+) single-age/);
+    await expect(app.id('next-mark')).toHaveText(/^\d\.\d\d faster is an? (BB?|A+)$/);
+});
+
+test('the source takes one tap, and the time and points stay in view beside the pickers', async ({ app }) => {
+    await app.type('5000');
+    await app.tap('source-USA');
+    await expect(app.points).toHaveValue(pointsFor({ ...MAN, source: 'USA' }, '50.00'));
+    await app.withPickers(async () => {
+        await app.tap('category-Open');
+        const pickers = await app.id('source-WA').boundingBox();
+        const done = (await app.id('sheet-done').count()) ? await app.id('sheet-done').boundingBox() : pickers;
+        for (const field of [app.time, app.points]) {
+            const { x, y, width, height } = await field.boundingBox();
+            expect(y + height <= done.y || x + width <= pickers.x).toBe(true);
+        }
+    });
+});
+
+test('a figure under the tiles loads when tapped', async ({ app, device }) => {
+    test.skip(device.height < 700, 'no card fits');
+    await app.choose(...GIRL);
+    await app.type('10500');
+    await expect(app.id('equivalent-SCM')).toBeInViewport();
+    await app.tap('equivalent-F-13');
+    await expect(app.id('race-heading')).toHaveText('100 Free · SCY · F 13');
+    await expect(app.time).toHaveValue(equalTime(DAUGHTER, '1:05.00', { ageKey: '13' }));
 });

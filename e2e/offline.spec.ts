@@ -8,6 +8,7 @@ import sirv from 'sirv';
 import { writeServiceWorker } from '../scripts/serviceWorker';
 
 import { drive } from './app';
+import { MAN, pointsFor } from './figures';
 
 /** Serves a copy of the export from a subfolder of a server of its own, and waits for it to be cached. */
 async function visitCopy(page, root) {
@@ -35,8 +36,16 @@ test('after one visit it works with the server stopped, and asks no other origin
     await page.goto(`${url}?from=home-screen`);
     const app = drive(page);
     await app.save('5000');
-    await app.tap('time-caption', 'sheet-done', 'tab-compare', 'tab-worksheet', 'worksheet-row', 'select-all');
-    await expect(app.id('selected-total')).toHaveText('799');
+    await app.tap(
+        'time-caption',
+        'sheet-done',
+        'tab-compare',
+        'compare-view-saved',
+        'tab-worksheet',
+        'worksheet-row',
+        'select-all'
+    );
+    await expect(app.id('selected-total')).toHaveText(pointsFor(MAN, '50.00'));
     await app.tap('open-settings');
     expect(await page.evaluate(() => [...document.fonts].map(({ status }) => status))).toEqual(['loaded']);
     expect(requests.length).toBeGreaterThan(2);

@@ -1,4 +1,5 @@
 import { version } from '../package.json';
+import { EDITIONS } from '../src/scoring';
 
 import { expect, test } from './app';
 
@@ -27,6 +28,8 @@ test('the decimal comma shows wherever a time does', async ({ app, page }) => {
     await expectCommasOnly(page.getByRole('dialog'));
     await app.tap('sheet-done', 'tab-compare', 'compare-age-13');
     await expectCommasOnly();
+    await app.tap('compare-view-saved');
+    await expectCommasOnly();
     await app.tap('tab-worksheet', 'worksheet-row');
     await expectCommasOnly();
 });
@@ -38,14 +41,7 @@ test('the keypad moves to the left', async ({ app }) => {
 
 test('About names the app’s version and each table’s', async ({ app }) => {
     await app.tap('open-settings');
-    await expect(app.id('about-row')).toContainText([
-        version,
-        'wa-lcm-2026',
-        'wa-scm-2026',
-        'wa-masters-2026-09-01',
-        'usa-youth-2026',
-        'usms-2026-08-28'
-    ]);
+    await expect(app.id('about-row')).toContainText([version, ...EDITIONS.map((edition) => edition.version)]);
 });
 
 test('uncaught errors are logged until the toggle is off, and the log can be cleared', async ({ app, page }) => {
@@ -59,7 +55,8 @@ test('uncaught errors are logged until the toggle is off, and the log can be cle
             await new Promise((resolve) => setTimeout(resolve, 50));
         });
     await crash();
-    await app.tap('open-settings', 'crash-reports');
+    await app.tap('open-settings');
+    await page.getByRole('switch', { name: 'Keep crash reports' }).click();
     await crash();
     await page.reload();
     await app.tap('open-settings');

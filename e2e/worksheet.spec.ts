@@ -1,21 +1,18 @@
-import { storedWorksheets } from '../test/storedWorksheets';
+import { squad, storedWorksheets } from '../test/storedWorksheets';
+import { GIRL } from '../test/tour';
+import { WINDOWS } from '../test/windows';
 
-import { drive, expect, GIRL, test } from './app';
+import { drive, expect, test } from './app';
+import { DAUGHTER, MAN, pointsFor } from './figures';
 
 const OPEN_SHEET = ['tab-worksheet', 'worksheet-row'];
 const EMPTY = 'No swims saved yet — tap Save on the Converter.';
 
+const sumOf = (...times) => String(times.reduce((sum, time) => sum + Number(pointsFor(MAN, time)), 0));
+
 async function answer(app, text) {
     await app.id('dialog-field').fill(text);
     await app.tap('dialog-confirm');
-}
-
-async function swipeWithMouse(page, row) {
-    const { x, y, width } = await row.boundingBox();
-    await page.mouse.move(x + width / 2, y + 20);
-    await page.mouse.down();
-    await page.mouse.move(x + width / 2 - 160, y + 20, { steps: 10 });
-    await page.mouse.up();
 }
 
 test('check 8: two of three swims are summed', async ({ app }) => {
@@ -25,9 +22,9 @@ test('check 8: two of three swims are summed', async ({ app }) => {
     await app.id('entry-checkbox').nth(0).click();
     await app.id('entry-checkbox').nth(2).click();
     await expect(app.id('selected-count')).toHaveText('2 selected');
-    await expect(app.id('selected-total')).toHaveText(String(799 + 753));
+    await expect(app.id('selected-total')).toHaveText(sumOf('50.00', '50.99'));
     await app.tap('select-all');
-    await expect(app.id('selected-total')).toHaveText(String(799 + 512 + 753));
+    await expect(app.id('selected-total')).toHaveText(sumOf('50.00', '58.00', '50.99'));
     await app.tap('clear-selection');
     await expect(app.id('selected-count')).toHaveText('0 selected');
 });
@@ -42,7 +39,7 @@ test('check 9: entries, ticks, the Converter and Compare come back after a resta
     await page.reload();
 
     await expect(app.id('entry-time')).toHaveText(['1:05.00', '1:04.00']);
-    await expect(app.id('selected-total')).toHaveText('459');
+    await expect(app.id('selected-total')).toHaveText(pointsFor(DAUGHTER, '1:05.00'));
     await app.tap('tab-compare');
     await expect(app.id('compare-pool-LCM')).toBeChecked();
     await expect(app.id('compare-age-16')).toBeChecked();
@@ -57,7 +54,7 @@ test('check 11: a swiped entry and a deleted worksheet stay gone', async ({ app,
     await app.save('5000', '5800');
     await app.tap(...OPEN_SHEET);
     await expect(app.id('entry-delete')).toHaveCount(0);
-    await swipeWithMouse(page, app.id('entry-row').first());
+    await app.swipeAside(app.id('entry-row').first());
     await expect(app.id('selected-count')).toHaveText('0 selected');
     await app.tap('entry-delete');
     await page.reload();
@@ -81,11 +78,14 @@ test('a finger scrolls the list up and down, and swipes a row aside', async ({ a
         }
         await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     }
-    await expect(app.id('entry-row').nth(8)).toBeVisible();
+    await expect(app.id('entry-row').last()).toBeInViewport();
+    await expect(app.id('tap-shield')).toHaveCount(0);
     await drag(-160, 0);
     await expect(app.id('entry-delete')).toBeInViewport();
-    await drag(0, -200);
-    await expect.poll(() => app.id('entry-list').evaluate((list) => list.scrollTop)).toBeGreaterThan(100);
+    const offset = () => app.id('entry-list').evaluate((list) => list.scrollTop);
+    const atEnd = await offset();
+    await drag(0, 200);
+    await expect.poll(offset).toBeLessThan(atEnd - 100);
     await expect(app.id('selected-count')).toHaveText('0 selected');
 });
 
@@ -116,8 +116,8 @@ test('an entry from another edition keeps its points and wears a badge', async (
     await app.open(storedWorksheets([1], { tableVersion: 'wa-lcm-2024', points: 823 }));
     await app.save('5000');
     await app.tap(...OPEN_SHEET);
-    await expect(app.id('entry-points')).toHaveText(['823 points', '799 points']);
-    await expect(app.id('version-badge')).toHaveText(['Table wa-lcm-2024']);
+    await expect(app.id('entry-points')).toHaveText(['823 points', `${sumOf('50.00')} points`]);
+    await expect(app.id('version-badge')).toHaveText(['Earlier table (2024)']);
 });
 
 test('a full worksheet refuses a swim, draws only the rows in view, and sums them all', async ({ app }) => {
@@ -141,17 +141,22 @@ test('a full browser shows the storage toast, and the swim is saved once there i
     });
     await app.tap('save');
     await expect(app.toast).toContainText("Couldn't save — storage full or unavailable");
-    await expect(app.points).toHaveValue('799');
+    await expect(app.points).toHaveValue(sumOf('50.00'));
+
+    await app.tap('save', 'save', ...OPEN_SHEET);
+    await expect(app.id('entry-unsaved')).toHaveCount(1);
+    await expect(app.id('worksheet-total')).toHaveText('0 swims · 0 points in all · 1 not saved yet');
 
     await page.evaluate(() => localStorage.removeItem('filler'));
-    await app.tap(...OPEN_SHEET);
+    await expect(app.id('entry-unsaved')).toHaveCount(0);
     await page.reload();
     await expect(app.id('entry-time')).toHaveText(['50.00']);
 });
 
 test('a second tab keeps the first one’s saves, and both see them all', async ({ app, context }) => {
-    const other = drive(await context.newPage());
-    await other.open();
+    const second = await context.newPage();
+    await second.goto('/');
+    const other = drive(second);
     await app.save('5000');
     await other.save('5800');
     await app.save('5099');
@@ -159,4 +164,72 @@ test('a second tab keeps the first one’s saves, and both see them all', async 
         await tab.tap(...OPEN_SHEET);
         await expect(tab.id('entry-time')).toHaveText(['50.00', '58.00', '50.99']);
     }
+});
+
+test('a swim is named in two taps, deleted and undone, and opened in the Converter', async ({ app }) => {
+    await app.open(storedWorksheets([2], squad));
+    await app.save('5000');
+    await expect(app.id('save')).toHaveText('Add note');
+    await app.tap('save', 'dialog-suggestion');
+    await app.type('58');
+    await expect(app.id('save')).toHaveText('Save');
+
+    await app.tap(...OPEN_SHEET);
+    await app.id('entry-edit').nth(1).click();
+    await app.tap('dialog-delete');
+    await expect(app.id('entry-note')).toHaveText(['Lane 1', 'Lane 1']);
+    await app.tap('undo');
+    await expect(app.id('entry-note')).toHaveText(['Lane 1', 'Lane 2', 'Lane 1']);
+    await expect(app.toast).toHaveCount(0);
+
+    await app.tap('entry-open');
+    await expect(app.time).toHaveValue('50.00');
+});
+
+for (const size of [12, 37, 500]) {
+    test(`a worksheet of ${size} opens at its newest swim, and scrolls back to its first`, async ({ app }) => {
+        await app.open(
+            storedWorksheets([size], (index) => ({ note: `${'A long note. '.repeat(index % 6)}Swim ${index}.` }))
+        );
+        await app.setWindow(WINDOWS.phone);
+        await app.tap(...OPEN_SHEET);
+        const list = app.id('entry-list');
+        await expect(list.getByText(`Swim ${size - 1}.`)).toBeInViewport();
+        await expect(app.id('worksheet-total')).toContainText(`${size * 799} points in all`);
+        await list.evaluate((element) => element.scrollTo({ top: 0 }));
+        await expect(list.getByText('Swim 0.')).toBeInViewport();
+    });
+}
+
+test('a swim that waits for an unreadable worksheet does not hide that the rest could not be read', async ({
+    app,
+    page
+}) => {
+    await page.addInitScript(() => {
+        const { getItem } = Storage.prototype;
+        Storage.prototype.getItem = function (key) {
+            if (key.startsWith('worksheets/') && !window.isMended) throw new Error('refused');
+            return getItem.call(this, key);
+        };
+    });
+    await app.open(storedWorksheets([2]));
+    await app.type('5800');
+    await app.tap('save', ...OPEN_SHEET);
+    await expect(page.getByText('Your saved swims could not be read')).toBeVisible();
+    await expect(app.id('entry-unsaved')).toHaveCount(1);
+    await page.evaluate(() => (window.isMended = true));
+    await expect(app.id('entry-time')).toHaveText(['50.00', '50.00', '58.00']);
+});
+
+test('the first Save, and nothing before it, asks the browser to keep the storage', async ({ app, page }) => {
+    await page.addInitScript(() => {
+        window.asked = 0;
+        navigator.storage.persist = async () => ++window.asked;
+    });
+    await app.open();
+    await app.type('5');
+    expect(await page.evaluate(() => window.asked)).toBe(0);
+    await app.tap('clear');
+    await app.save('5000', '5800');
+    expect(await page.evaluate(() => window.asked)).toBe(1);
 });

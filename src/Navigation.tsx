@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { TabHeader } from './components/shell/TabHeader';
-import { selectRoutes, type TabsParams, usePlaceRouting } from './hooks/usePlaceRouting';
+import { selectRoutes, type TabsParams, usePlaceRouting } from './components/shell/usePlaceRouting';
 import { CompareScreen } from './screens/CompareScreen';
 import { ConverterScreen } from './screens/ConverterScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
@@ -59,7 +59,8 @@ function TabScreens(): ReactElement {
             <Tabs.Screen
                 name="Worksheet"
                 component={WorksheetScreen}
-                options={{ animation: 'default', gestureEnabled: true }}
+                // From iOS 26 a swipe anywhere goes back, which is also how a row's Delete is put away.
+                options={{ animation: 'default', gestureEnabled: true, fullScreenGestureEnabled: false }}
             />
         </Tabs.Navigator>
     );

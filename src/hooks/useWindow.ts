@@ -3,8 +3,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HEADER_HEIGHT, MAX_CONTROL_FONT_SCALE, space } from '../theme';
 
-const NARROW_WIDTH = 660;
-const SHORT_HEIGHT = 480;
+/** Every size at which the room for a screen changes its layout. */
+const BREAKPOINTS = {
+    /** Under this width, a phone or a split view. */
+    narrow: 660,
+    /** Under this height, a phone on its side. */
+    short: 480,
+    /** Under this height, all the pickers and the keypad do not fit in one column. */
+    low: 620,
+    /** From this height, they fit in one column under the results. */
+    tall: 960,
+    /** From this width, they fit side by side next to the results. */
+    wide: 1100,
+    /** From this width, a window that is clearly wider than it is high has two columns. */
+    twoColumns: 560
+};
 
 export interface Window {
     /** The room for a screen: inside the safe area and under the header. */
@@ -12,10 +25,16 @@ export interface Window {
     height: number;
     isNarrow: boolean;
     isShort: boolean;
-    /** Narrow or short. */
+    isLow: boolean;
+    isTall: boolean;
+    isWide: boolean;
+    isLandscape: boolean;
+    /** Narrow or short: type and spacing are a size smaller. */
     isCompact: boolean;
     /** The margin around a screen. */
     gutter: number;
+    /** The space inside a card, and between cards. */
+    gap: number;
     fontScale: number;
 }
 
@@ -24,16 +43,21 @@ export function useWindow(): Window {
     const insets = useSafeAreaInsets();
     const width = window.width - insets.left - insets.right;
     const height = window.height - insets.top - insets.bottom - HEADER_HEIGHT;
-    const isNarrow = width < NARROW_WIDTH;
-    const isShort = height < SHORT_HEIGHT;
+    const isNarrow = width < BREAKPOINTS.narrow;
+    const isShort = height < BREAKPOINTS.short;
     const isCompact = isNarrow || isShort;
     return {
         width,
         height,
         isNarrow,
         isShort,
+        isLow: height < BREAKPOINTS.low,
+        isTall: height >= BREAKPOINTS.tall,
+        isWide: width >= BREAKPOINTS.wide,
+        isLandscape: width >= BREAKPOINTS.twoColumns && width > height + 2 * HEADER_HEIGHT,
         isCompact,
         gutter: isCompact ? space.sm : space.lg,
+        gap: isCompact ? space.sm : space.md,
         fontScale: Math.min(Math.max(window.fontScale, 1), MAX_CONTROL_FONT_SCALE)
     };
 }

@@ -1,39 +1,32 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ControlPanel } from '../components/converter/ControlPanel';
+import { placePickers } from '../components/converter/layout';
 import { Results } from '../components/converter/Results';
-import { layOutConverter } from '../hooks/converterLayout';
-import { useTypingPause } from '../hooks/useTypingPause';
 import { useWindow } from '../hooks/useWindow';
-import { selectIsLeftHanded } from '../store/converterSelectors';
 import { useAppSelector } from '../store/hooks';
-import { space } from '../theme';
+import { selectIsLeftHanded } from '../store/settings';
 
 export function ConverterScreen(): ReactElement {
     const window = useWindow();
-    const layout = layOutConverter(window);
+    const { isLandscape, gutter, gap } = window;
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
-    useTypingPause();
+    const [arePickersOpen, setArePickersOpen] = useState(false);
 
-    const { gutter, isCompact } = window;
     return (
         // It scrolls only in a window too small for any layout.
         <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="always"
+            testID="converter"
             contentContainerStyle={[
                 styles.screen,
-                layout.isBeside && (isLeftHanded ? styles.panelFirst : styles.panelLast),
-                {
-                    paddingHorizontal: gutter,
-                    paddingBottom: gutter,
-                    columnGap: gutter,
-                    rowGap: Math.min(gutter, space.md)
-                }
+                isLandscape && (isLeftHanded ? styles.panelFirst : styles.panelLast),
+                { paddingHorizontal: gutter, paddingBottom: gutter, columnGap: gutter, rowGap: gap }
             ]}>
-            <Results layout={layout} />
-            <ControlPanel layout={layout} isLeftHanded={isLeftHanded} isCompact={isCompact} />
+            <Results isUnderSheet={arePickersOpen && !isLandscape && placePickers(window) === 'folded'} />
+            <ControlPanel isOpen={arePickersOpen} setIsOpen={setArePickersOpen} />
         </ScrollView>
     );
 }

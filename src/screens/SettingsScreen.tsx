@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { About } from '../components/settings/About';
 import { CrashReports } from '../components/settings/CrashReports';
@@ -15,20 +15,28 @@ import { space } from '../theme';
 export function SettingsScreen(): ReactElement {
     const navigation = useNavigation();
     return (
-        <SafeAreaView role="main" style={styles.screen}>
-            <View style={styles.top} />
-            <Page>
-                <TitleBar title="Settings">
-                    <Button kind="primary" title="Done" onPress={() => navigation.goBack()} testID="close-settings" />
-                </TitleBar>
-                <ScrollView contentContainerStyle={styles.sections}>
-                    <Preferences />
-                    <CrashReports />
-                    <About />
-                </ScrollView>
-            </Page>
+        // A native modal is outside the app's provider, and would keep its insets after a turn.
+        <SafeAreaProvider>
+            <SafeAreaView role="main" style={styles.screen}>
+                <View style={styles.top} />
+                <Page>
+                    <TitleBar title="Settings">
+                        <Button
+                            kind="primary"
+                            title="Done"
+                            onPress={() => navigation.goBack()}
+                            testID="close-settings"
+                        />
+                    </TitleBar>
+                    <ScrollView contentContainerStyle={styles.sections}>
+                        <Preferences />
+                        <CrashReports />
+                        <About />
+                    </ScrollView>
+                </Page>
+            </SafeAreaView>
             <ToastOutlet />
-        </SafeAreaView>
+        </SafeAreaProvider>
     );
 }
 

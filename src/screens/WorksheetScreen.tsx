@@ -7,8 +7,8 @@ import { EntryList } from '../components/worksheet/EntryList';
 import { TotalsFooter } from '../components/worksheet/TotalsFooter';
 import { WorksheetBar } from '../components/worksheet/WorksheetBar';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectWorksheet } from '../store/worksheetSelectors';
-import { loadWorksheet } from '../store/worksheetThunks';
+import { selectWorksheet } from '../store/worksheets/selectors';
+import { loadWorksheets } from '../store/worksheets/thunks';
 
 interface Props {
     route: { params: { id: string } };
@@ -19,7 +19,7 @@ export function WorksheetScreen({ route }: Props): ReactElement | null {
     const dispatch = useAppDispatch();
     const worksheet = useAppSelector((state) => selectWorksheet(state, id));
     useEffect(() => {
-        dispatch(loadWorksheet(id));
+        dispatch(loadWorksheets([id]));
     }, [dispatch, id]);
 
     if (!worksheet) return null;

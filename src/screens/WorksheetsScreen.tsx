@@ -7,10 +7,11 @@ import { Page } from '../components/shared/Page';
 import { TitleBar } from '../components/shared/TitleBar';
 import { NameDialog } from '../components/worksheet/NameDialog';
 import { NothingListed } from '../components/worksheet/NothingListed';
+import { WaitingSwims } from '../components/worksheet/WaitingSwims';
 import { WorksheetRow } from '../components/worksheet/WorksheetRow';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectWorksheets } from '../store/worksheetSelectors';
-import { checkRoomForWorksheet, createWorksheet, loadList } from '../store/worksheetThunks';
+import { selectWorksheets } from '../store/worksheets/selectors';
+import { checkRoomForWorksheet, createWorksheet, loadList } from '../store/worksheets/thunks';
 
 export function WorksheetsScreen(): ReactElement {
     const dispatch = useAppDispatch();
@@ -28,6 +29,7 @@ export function WorksheetsScreen(): ReactElement {
                     renderItem={({ item }) => <WorksheetRow worksheet={item} />}
                     windowSize={3}
                     contentContainerStyle={styles.content}
+                    ListHeaderComponent={WaitingSwims}
                     ListEmptyComponent={<NothingListed status={status} onRetry={() => dispatch(loadList())} />}
                 />
             </Card>
@@ -35,7 +37,7 @@ export function WorksheetsScreen(): ReactElement {
                 kind="primary"
                 icon="add"
                 title="New worksheet"
-                disabled={status === 'loading'}
+                disabled={status !== 'ready'}
                 onPress={() => setIsNaming(dispatch(checkRoomForWorksheet()))}
                 testID="new-worksheet"
                 style={styles.create}

@@ -1,43 +1,48 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ConverterLayout } from '../../hooks/converterLayout';
-import { space } from '../../theme';
+import { useWindow } from '../../hooks/useWindow';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsLeftHanded } from '../../store/settings';
+import { MIN_TARGET, space } from '../../theme';
 import { Card } from '../shared/Card';
 
-import { FoldedSelectors } from './FoldedSelectors';
+import { FoldedPickers, type Folding } from './FoldedPickers';
 import { Keypad } from './Keypad';
-import { Selectors } from './Selectors';
+import { panelWidthOf, placePickers } from './layout';
+import { RacePickers } from './RacePickers';
 
-interface Props {
-    layout: ConverterLayout;
-    isLeftHanded: boolean;
-    isCompact: boolean;
-}
+export function ControlPanel(folding: Folding): ReactElement {
+    const window = useWindow();
+    const { isLandscape, isCompact, isShort, isLow, gap, gutter } = window;
+    const isLeftHanded = useAppSelector(selectIsLeftHanded);
+    const pickers = placePickers(window);
+    const isAside = pickers === 'aside';
+    const width = isLandscape ? panelWidthOf(window, pickers) : undefined;
+    const side = width ? ({ edge: isLeftHanded ? 'left' : 'right', width: width + gutter } as const) : undefined;
 
-export function ControlPanel({ layout, isLeftHanded, isCompact }: Props): ReactElement {
-    const { selectors, panelWidth, keyHeight } = layout;
-    const isAside = selectors === 'aside';
     return (
         <Card
-            style={[
-                isCompact ? styles.compact : styles.roomy,
-                isAside && (isLeftHanded ? styles.keypadFirst : styles.keypadLast),
-                { width: panelWidth }
-            ]}>
+            style={[{ width, padding: gap, gap }, isAside && (isLeftHanded ? styles.keypadFirst : styles.keypadLast)]}>
             <View style={isAside && styles.half}>
-                {selectors === 'folded' ? <FoldedSelectors /> : <Selectors gap={isCompact ? space.xs : space.sm} />}
+                {pickers === 'folded' ? (
+                    <FoldedPickers {...folding} side={side} />
+                ) : (
+                    <RacePickers gap={isCompact ? space.xs : space.sm} />
+                )}
             </View>
             <View style={isAside ? styles.half : styles.rest}>
-                <Keypad keyHeight={keyHeight} isLeftHanded={isLeftHanded} />
+                <Keypad
+                    leastKeyHeight={isLow || isLandscape ? MIN_TARGET : MIN_TARGET + space.sm}
+                    gap={isShort || (isLow && isCompact) ? space.xs : space.sm}
+                    isLeftHanded={isLeftHanded}
+                />
             </View>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    compact: { padding: space.sm, gap: space.sm },
-    roomy: { padding: space.md, gap: space.md },
     keypadLast: { flexDirection: 'row' },
     keypadFirst: { flexDirection: 'row-reverse' },
     half: { flex: 1 },

@@ -1,60 +1,53 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { baseTimeOf, formatTime, groupKey, isSwumIn, type Race } from '../../scoring';
-import {
-    selectEquivalent,
-    selectLevelPoints,
-    selectOtherAges,
-    selectOtherPools,
-    selectRace,
-    selectSeparator
-} from '../../store/converterSelectors';
-import { useAppSelector } from '../../store/hooks';
+import { baseTimeOf, equivalentIn, formatTime, groupKey, isSwumIn, type Race } from '../../scoring';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectOtherAges, selectOtherPools, selectPoolsAndNextAge } from '../../store/selection/otherRaces';
+import { selectConversion, selectLevel, selectLevelPoints, selectRace } from '../../store/selection/selectors';
+import { openEquivalent } from '../../store/selection/thunks';
+import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
-import { MAX_CONTROL_FONT_SCALE, space } from '../../theme';
-import { counted, DASH, dotted, eventName, groupName } from '../../wording/names';
+import { MIN_TARGET, space } from '../../theme';
+import { counted, DASH, dotted, eventName, groupName, listed } from '../../wording/names';
 import { caveatOf } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { StoreText } from '../shared/StoreText';
+import { Tap } from '../shared/Tap';
 
 interface Props {
     across: keyof typeof KINDS;
-    isCompact: boolean;
+    isLarge: boolean;
 }
 
 const KINDS = {
-    pools: {
-        selectRaces: selectOtherPools,
-        where: 'in the other pools',
-        nameOf: (race: Race) => dotted(eventName(race), race.pool),
-        idOf: (race: Race) => race.pool
-    },
-    ages: {
-        selectRaces: selectOtherAges,
-        where: 'at other ages',
-        nameOf: groupName,
-        idOf: groupKey
-    }
+    pools: { selectRaces: selectOtherPools, where: 'in the other pools' },
+    ages: { selectRaces: selectOtherAges, where: 'at other ages' },
+    both: { selectRaces: selectPoolsAndNextAge, where: 'in other pools and ages' }
 };
 
 function selectTime(state: RootState, race: Race): string {
-    const hundredths = selectEquivalent(state, race)?.hundredths;
+    const { hundredths } = equivalentIn(selectLevel(state), race);
     return hundredths ? formatTime(hundredths, selectSeparator(state)) : DASH;
 }
 
-function remarkOn(race: Race): string | null {
+/** Names what sets a race apart from the swimmer's own. */
+function nameOf(race: Race, own: Race, isLarge: boolean): string {
     const base = baseTimeOf(race);
-    if (base) return caveatOf(base);
-    return isSwumIn(race.pool, race) ? 'no table' : 'not swum';
+    const lack = isSwumIn(race.pool, race) ? 'no table' : 'not swum';
+    const event = (isLarge || race.distance !== own.distance) && eventName(race);
+    const name = race.pool === own.pool ? groupName(race) : dotted(event, race.pool);
+    return dotted(name, race.source !== own.source && race.source, base ? caveatOf(base) : lack);
 }
 
-/** The Converter's level in the other pools or at other ages. A key redraws only the figures. */
-export const EquivalentsCard = memo(function EquivalentsCard({ across, isCompact }: Props): ReactElement {
-    const { selectRaces, where, nameOf, idOf } = KINDS[across];
+/** The Converter's level in other pools or at other ages. A key redraws only the figures, and a tap loads one. */
+export const EquivalentsCard = memo(function EquivalentsCard({ across, isLarge }: Props): ReactElement {
+    const dispatch = useAppDispatch();
+    const { selectRaces, where } = KINDS[across];
     const races = useAppSelector(selectRaces);
-    const source = useAppSelector((state) => selectRace(state).source);
+    const own = useAppSelector(selectRace);
+    const isEmpty = useAppSelector((state) => selectConversion(state).reading === 'empty');
 
     function selectTitle(state: RootState): string {
         const points = selectLevelPoints(state);
@@ -62,32 +55,50 @@ export const EquivalentsCard = memo(function EquivalentsCard({ across, isCompact
     }
 
     return (
-        <Card style={[styles.card, isCompact && styles.compact]}>
+        <Card style={isLarge ? styles.largeCard : styles.card}>
             <StoreText select={selectTitle} variant="caption" tone="secondary" bold fitted />
-            <View role="list" style={styles.items}>
-                {races.map((race, index) => (
-                    <View key={index} role="listitem" style={styles.item}>
-                        <StoreText
-                            select={(state) => selectTime(state, race)}
-                            bold
-                            fitted
-                            testID={`equivalent-${idOf(race)}`}
-                            style={!isCompact && styles.large}
-                        />
-                        <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
-                            {dotted(nameOf(race), race.source !== source && race.source, remarkOn(race))}
+            <View>
+                {/* Unseen until there is something typed, but in place, so that the card keeps its height. */}
+                <View role="list" aria-hidden={isEmpty} style={[styles.items, isEmpty && styles.unseen]}>
+                    {races.map((race, index) => (
+                        <View key={index} role="listitem" style={styles.item}>
+                            <Tap
+                                disabled={isEmpty}
+                                onPress={() => dispatch(openEquivalent(race))}
+                                style={styles.figure}>
+                                <StoreText
+                                    select={(state) => selectTime(state, race)}
+                                    bold
+                                    fitted
+                                    testID={`equivalent-${race.pool === own.pool ? groupKey(race) : race.pool}`}
+                                    style={isLarge && styles.large}
+                                />
+                                <AppText variant="caption" tone="secondary" capped>
+                                    {nameOf(race, own, isLarge)}
+                                </AppText>
+                            </Tap>
+                        </View>
+                    ))}
+                </View>
+                {isEmpty && (
+                    <View style={styles.promise}>
+                        <AppText variant={isLarge ? 'body' : 'caption'} tone="secondary" capped>
+                            {`Equal times for ${listed(races.map((race) => (race.pool === own.pool ? groupName(race) : race.pool)))} show here.`}
                         </AppText>
                     </View>
-                ))}
+                )}
             </View>
         </Card>
     );
 });
 
 const styles = StyleSheet.create({
-    card: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xs },
-    compact: { paddingHorizontal: space.md, paddingVertical: space.sm },
+    card: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.xs },
+    largeCard: { paddingHorizontal: space.xl, paddingVertical: space.md, gap: space.xs },
     items: { flexDirection: 'row', gap: space.xs },
-    item: { flex: 1, gap: 2 },
-    large: { fontSize: 28, fontWeight: '700' }
+    unseen: { opacity: 0 },
+    item: { flex: 1 },
+    figure: { flexGrow: 1, minHeight: MIN_TARGET, paddingTop: 2 },
+    large: { fontSize: 28, fontWeight: '700' },
+    promise: { position: 'absolute', inset: 0, justifyContent: 'center' }
 });

@@ -1,48 +1,46 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { memo, type ReactElement, type RefObject, useCallback, useEffect } from 'react';
 import { TextInput } from 'react-native';
 
-import type { Edit } from '../../hooks/readEdit';
-import { useFieldBinding } from '../../hooks/useFieldBinding';
 import { formatTime } from '../../scoring';
-import {
-    selectAnchor,
-    selectFieldText,
-    selectFocus,
-    selectIsOffScale,
-    selectSeparator
-} from '../../store/converterSelectors';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { fieldFocused, inputSettled, keyDeleted, keyTyped, textReplaced } from '../../store/selectionSlice';
-import type { Field } from '../../store/selectionState';
-import type { RootState } from '../../store/store';
-import { themedStyles, useColors } from '../../theme';
+import { selectAnchor, selectFieldText, selectFocus, selectIsOffScale } from '../../store/selection/selectors';
+import { fieldFocused, inputSettled, keyDeleted, keyTyped, textReplaced } from '../../store/selection/slice';
+import { type Field, isComplete } from '../../store/selection/state';
+import { selectSeparator } from '../../store/settings';
+import { MIN_TARGET, themedStyles, useColors } from '../../theme';
+
+import { emsOf } from './numerals';
+import { type Edit, readEdit } from './readEdit';
+import { useCaret } from './useCaret';
 
 interface Props {
     field: Field;
     label: string;
+    inputRef: RefObject<TextInput | null>;
     hasFocus: boolean;
     isInvalid: boolean;
-    numeralSize: number;
+    width: number;
+    /** Text too long for the width shrinks from this. */
+    fontSize: number;
+    onPress: () => void;
 }
 
-/** Longer text than this shrinks to fit. */
-const FULL_SIZE_LENGTH = { time: 8, points: 5 };
+const LINE_HEIGHT = 1.2;
+const LEAST_FONT_SIZE = 14;
 
 export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
-    const { field, label, hasFocus, isInvalid, numeralSize } = props;
+    const { field, label, inputRef, hasFocus, isInvalid, width, fontSize, onPress } = props;
     const styles = useStyles();
     const colors = useColors();
     const store = useAppStore();
+    const text = useAppSelector((state) => selectFieldText(state, field));
     const isMuted = useAppSelector((state) => field === 'points' && selectIsOffScale(state));
     // Only on the anchor: in the other field, a zero would read as a result.
     const placeholder = useAppSelector((state) => {
         if (selectAnchor(state) !== field) return undefined;
         return field === 'time' ? formatTime(0, selectSeparator(state)) : '0';
     });
-
-    const selectText = useCallback((state: RootState) => selectFieldText(state, field), [field]);
-    const shrinkage = useAppSelector((state) => Math.min(1, FULL_SIZE_LENGTH[field] / selectText(state).length));
 
     const onEdit = useCallback(
         (edit: Edit) => {
@@ -53,35 +51,42 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
         [store, field]
     );
 
-    const inputRef = useRef<TextInput>(null);
     const isActive = useIsFocused() && hasFocus;
-    const binding = useFieldBinding({ inputRef, isActive, selectText, onEdit });
+    const { rangeBefore, onSelectionChange } = useCaret({ inputRef, text, isActive, onEdit });
     useEffect(() => {
         if (isActive) inputRef.current?.focus();
-    }, [isActive]);
+    }, [inputRef, isActive]);
 
-    const fontSize = Math.max(14, Math.round(numeralSize * shrinkage));
+    const fitted = Math.max(LEAST_FONT_SIZE, Math.min(fontSize, Math.floor(width / emsOf(text))));
+    const height = Math.max(MIN_TARGET, Math.round(fontSize * LINE_HEIGHT));
     return (
         <TextInput
             ref={inputRef}
             testID={`${field}-field`}
             aria-label={label}
             aria-invalid={isInvalid}
-            {...binding}
+            value={text}
             placeholder={placeholder}
-            placeholderTextColor={colors.onFillMuted}
+            placeholderTextColor={colors.onFillFaint}
             selectionColor={colors.onFillMuted}
             inputMode="none"
             showSoftInputOnFocus={false}
+            // Either would bring up an iPad's shortcut bar, over the keypad's last row.
+            disableKeyboardShortcuts
+            spellCheck={false}
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}
             allowFontScaling={false}
             blurOnSubmit={false}
+            onChangeText={(after) =>
+                onEdit(readEdit(text, rangeBefore(after), after, isComplete(store.getState().selection.input)))
+            }
+            onSelectionChange={onSelectionChange}
+            onPress={onPress}
             onFocus={() => store.dispatch(fieldFocused(field))}
-            onBlur={() => store.dispatch(inputSettled())}
             onSubmitEditing={() => store.dispatch(inputSettled())}
-            style={[styles.input, isMuted && styles.muted, { fontSize }]}
+            style={[styles.input, isMuted && styles.muted, { width, height, marginTop: -height / 2, fontSize: fitted }]}
         />
     );
 });
@@ -90,12 +95,11 @@ const useStyles = themedStyles((colors) => ({
     // Out of the flow, so that new text never lays out the screen again. The tile's ring shows the focus.
     input: {
         position: 'absolute',
-        width: '100%',
-        height: '100%',
+        top: '50%',
         padding: 0,
         outlineWidth: 0,
         outlineStyle: 'solid',
-        textAlign: 'center',
+        includeFontPadding: false,
         fontWeight: '700',
         fontVariant: ['tabular-nums'],
         color: colors.onFill

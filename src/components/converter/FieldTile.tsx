@@ -1,97 +1,112 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, useCallback, useRef } from 'react';
+import { Pressable, type TextInput, View } from 'react-native';
 
-import { LINE_HEIGHT, TIME_TILE_SHARE } from '../../hooks/converterLayout';
-import { selectAnchor, selectConversion, selectFocus, selectProblem } from '../../store/converterSelectors';
+import { useSize } from '../../hooks/useSize';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { fieldLocked } from '../../store/selectionSlice';
-import type { Field } from '../../store/selectionState';
-import { MAX_CONTROL_FONT_SCALE, MIN_TARGET, radius, space, themedStyles } from '../../theme';
-import { NO_TABLE } from '../../wording/provenance';
-import { AppText } from '../shared/AppText';
-import { Icon } from '../shared/Icon';
-import { Tap } from '../shared/Tap';
+import { selectAnchor, selectConversion, selectFocus, selectProblem } from '../../store/selection/selectors';
+import { fieldFocused, inputSettled } from '../../store/selection/slice';
+import type { Field } from '../../store/selection/state';
+import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 
 import { FieldInput } from './FieldInput';
+import { Ladder } from './Ladder';
+import { NextMark } from './NextMark';
+import { NoTable } from './NoTable';
+import { fitNumerals } from './numerals';
+import { TileActions } from './TileActions';
 import { TileCaption } from './TileCaption';
+import { FIELD_NAMES, TileLabel } from './TileLabel';
 
 interface Props {
     field: Field;
-    numeralSize: number;
-    isCompact: boolean;
-    isStacked: boolean;
+    /** `brief` is the name and the number alone. */
+    form: 'large' | 'small' | 'brief';
+    hasLadder: boolean;
     onExplain: () => void;
 }
 
-const LABELS: Record<Field, string> = { time: 'Time', points: 'Points' };
+/** How much of their row the points may take. The letter and the next mark have the rest. */
+const POINTS_SHARE = 0.48;
 
-export function FieldTile({ field, numeralSize, isCompact, isStacked, onExplain }: Props): ReactElement {
+export const FieldTile = memo(function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const isAnchor = useAppSelector((state) => selectAnchor(state) === field);
     const hasFocus = useAppSelector((state) => selectFocus(state) === field);
     const isInvalid = useAppSelector((state) => isAnchor && selectProblem(state) !== null);
-    const lacksTable = useAppSelector((state) => !isAnchor && selectConversion(state).base === null);
+    const hasTable = useAppSelector((state) => selectConversion(state).base !== null);
+    const [box, measured] = useSize();
+    const inputRef = useRef<TextInput>(null);
 
+    const startAnew = useCallback(() => {
+        dispatch(fieldFocused(field));
+        dispatch(inputSettled());
+        inputRef.current?.focus();
+    }, [dispatch, field]);
+
+    const [isLarge, isBrief] = [form === 'large', form === 'brief'];
+    const hasMarks = field === 'points' && hasTable && !isBrief;
+    const numerals = box && fitNumerals(field, box, hasMarks ? POINTS_SHARE : 1);
+    // In a small tile the actions stand in a column of their own, beside everything else.
+    const besideActions = form === 'small' && styles.besideActions;
     return (
-        <View style={[styles.ring, isStacked ? styles.stacked : styles[`${field}Share`], hasFocus && styles.focused]}>
-            <View style={[styles.tile, styles[field], isInvalid && styles.invalid, !isCompact && styles.roomy]}>
-                <View style={styles.head}>
-                    <AppText tone="onFill" bold fitted>
-                        {LABELS[field]}
-                    </AppText>
-                    <Tap
-                        role="switch"
-                        label={`Lock ${field}`}
-                        isOn={isAnchor}
-                        isKey
-                        onPress={() => dispatch(fieldLocked(field))}
-                        testID={`${field}-lock`}
-                        style={styles.lock}>
-                        <Icon
-                            name={isAnchor ? 'lock-closed' : 'lock-open-outline'}
-                            tone={isAnchor ? 'onFill' : 'onFillMuted'}
+        <View
+            style={[
+                styles.ring,
+                hasFocus && styles.focused,
+                field === 'points' && hasLadder && styles.laddered,
+                field === 'time' && isBrief && styles.longer
+            ]}>
+            {/* The field is how a keyboard or a screen reader gets here. */}
+            <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={startAnew}
+                testID={`${field}-tile`}
+                style={[styles.tile, styles[field], isInvalid && styles.invalid, isLarge && styles.large]}>
+                <TileLabel field={field} isLarge={isLarge} hasStatus={!isBrief} style={besideActions} />
+                <View {...measured} style={[styles.value, besideActions]}>
+                    {numerals && (
+                        <FieldInput
+                            {...numerals}
+                            field={field}
+                            label={FIELD_NAMES[field]}
+                            inputRef={inputRef}
+                            hasFocus={hasFocus}
+                            isInvalid={isInvalid}
+                            onPress={startAnew}
                         />
-                    </Tap>
-                </View>
-                <View style={[styles.value, { minHeight: Math.max(MIN_TARGET, numeralSize * LINE_HEIGHT) }]}>
-                    {lacksTable && (
-                        <AppText
-                            variant={isCompact ? 'label' : 'title'}
-                            tone="onFill"
-                            bold
-                            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-                            style={styles.noTable}>
-                            {NO_TABLE}
-                        </AppText>
                     )}
-                    <FieldInput
-                        field={field}
-                        label={LABELS[field]}
-                        hasFocus={hasFocus}
-                        isInvalid={isInvalid}
-                        numeralSize={numeralSize}
-                    />
+                    {numerals && hasMarks && <NextMark isLarge={isLarge} left={numerals.width} />}
+                    {!hasTable && !isAnchor && <NoTable isLarge={isLarge} hasOffer={!isBrief} />}
                 </View>
-                <TileCaption field={field} isCompact={isCompact} onExplain={onExplain} />
-            </View>
+                {hasMarks && hasLadder && <Ladder />}
+                {!isBrief && (
+                    <TileCaption field={field} isLarge={isLarge} onExplain={onExplain} style={besideActions} />
+                )}
+                {!isBrief && <TileActions field={field} isLarge={isLarge} />}
+            </Pressable>
         </View>
     );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
-    ring: { padding: 2, borderWidth: 3, borderColor: colors.background, borderRadius: radius.card + 5 },
+    ring: { flex: 1, padding: 2, borderWidth: 3, borderColor: colors.background, borderRadius: radius.card + 5 },
     focused: { borderColor: colors.link },
-    stacked: { flexGrow: 1 },
-    timeShare: { flex: TIME_TILE_SHARE },
-    pointsShare: { flex: 1 - TIME_TILE_SHARE },
-    tile: { flexGrow: 1, paddingBottom: space.xs, borderRadius: radius.card },
-    roomy: { padding: space.sm, paddingBottom: space.sm },
+    laddered: { flex: 1.4 },
+    longer: { flex: 1.5 },
+    tile: {
+        flex: 1,
+        paddingHorizontal: space.md,
+        paddingTop: space.sm,
+        borderRadius: radius.card,
+        outlineWidth: 0,
+        outlineStyle: 'solid'
+    },
+    large: { paddingHorizontal: space.xl, paddingTop: space.md },
     time: { backgroundColor: colors.timeTile },
     points: { backgroundColor: colors.pointsTile },
     invalid: { backgroundColor: colors.invalidTile },
-    head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: space.md },
-    lock: { width: MIN_TARGET, height: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
-    value: { flexGrow: 1, justifyContent: 'center' },
-    noTable: { paddingHorizontal: space.sm, textAlign: 'center' }
+    besideActions: { marginRight: MIN_TARGET },
+    value: { flex: 1, justifyContent: 'center' }
 }));

@@ -14,12 +14,14 @@ interface Props {
     icon?: IconName;
     label?: string;
     isPrimary?: boolean;
+    /** It leads to another screen or turns into another key, so a double tap must act once. */
+    movesOn?: boolean;
     disabled?: boolean;
     onPress: () => void;
     onLongPress?: () => void;
 }
 
-export function Key({ title = '', icon, isPrimary, onPress, ...props }: Props): ReactElement {
+export function Key({ title = '', icon, isPrimary, movesOn, onPress, ...props }: Props): ReactElement {
     const styles = useStyles();
     const isFilled = isPrimary && !props.disabled;
     const isWord = title.length > 1;
@@ -34,6 +36,7 @@ export function Key({ title = '', icon, isPrimary, onPress, ...props }: Props): 
         <Tap
             {...props}
             isKey
+            repeats={!movesOn}
             onPress={press}
             style={[styles.key, (isWord || icon) && styles.action, isFilled && styles.filled]}>
             {icon ? (

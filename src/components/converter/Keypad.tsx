@@ -1,16 +1,18 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { selectFocus, selectResult, selectSeparator } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { focusSwapped, keyDeleted, keyTyped, placeChanged, textReplaced } from '../../store/selectionSlice';
-import { saveSwim } from '../../store/worksheetThunks';
-import { space } from '../../theme';
+import { selectFocus } from '../../store/selection/selectors';
+import { focusSwapped, keyDeleted, keyTyped, placeChanged, textReplaced } from '../../store/selection/slice';
+import { selectSeparator } from '../../store/settings';
 
 import { Key } from './Key';
+import { SaveKey } from './SaveKey';
 
 interface Props {
-    keyHeight: number;
+    /** The keys grow to fill any more room. */
+    leastKeyHeight: number;
+    gap: number;
     /** Puts the column of actions on the left, nearest that thumb. */
     isLeftHanded: boolean;
 }
@@ -30,13 +32,7 @@ function SeparatorKey({ kind }: { kind: 'colon' | 'point' }): ReactElement {
     );
 }
 
-function SaveKey(): ReactElement {
-    const dispatch = useAppDispatch();
-    const disabled = useAppSelector((state) => selectResult(state) === null);
-    return <Key testID="save" title="Save" isPrimary disabled={disabled} onPress={() => dispatch(saveSwim())} />;
-}
-
-export const Keypad = memo(function Keypad({ keyHeight, isLeftHanded }: Props): ReactElement {
+export const Keypad = memo(function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const digit = (key: string): ReactElement => (
         <Key key={key} testID={`key-${key}`} title={key} onPress={() => dispatch(keyTyped(key))} />
@@ -58,7 +54,7 @@ export const Keypad = memo(function Keypad({ keyHeight, isLeftHanded }: Props): 
             <Key
                 key="swap"
                 testID="key-swap"
-                icon="swap-horizontal"
+                icon="swap-vertical"
                 label="Switch between time and points"
                 onPress={() => dispatch(focusSwapped())}
             />
@@ -69,6 +65,7 @@ export const Keypad = memo(function Keypad({ keyHeight, isLeftHanded }: Props): 
                 key="compare"
                 testID="key-compare"
                 title="Compare"
+                movesOn
                 onPress={() => dispatch(placeChanged({ tab: 'compare' }))}
             />
         ],
@@ -80,9 +77,9 @@ export const Keypad = memo(function Keypad({ keyHeight, isLeftHanded }: Props): 
         ]
     ];
     return (
-        <View role="group" aria-label="Keypad" style={styles.keypad}>
+        <View role="group" aria-label="Keypad" style={[styles.keypad, { gap }]}>
             {rows.map((keys, index) => (
-                <View key={index} style={[styles.row, { minHeight: keyHeight }]}>
+                <View key={index} style={[styles.row, { minHeight: leastKeyHeight, gap }]}>
                     {isLeftHanded ? [...keys.slice(-1), ...keys.slice(0, -1)] : keys}
                 </View>
             ))}
@@ -91,6 +88,6 @@ export const Keypad = memo(function Keypad({ keyHeight, isLeftHanded }: Props): 
 });
 
 const styles = StyleSheet.create({
-    keypad: { flexGrow: 1, gap: space.sm },
-    row: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', gap: space.sm }
+    keypad: { flexGrow: 1 },
+    row: { flexGrow: 1, flexBasis: 0, flexDirection: 'row' }
 });

@@ -2,28 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { baseTimeOf } from '../../scoring';
-import { selectRace } from '../../store/converterSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectRace } from '../../store/selection/selectors';
 import { space } from '../../theme';
 import { raceName, SOURCE_NAMES, spokenRace } from '../../wording/names';
 import { editionLine } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 
-export function RaceHeading({ isCompact }: { isCompact: boolean }): ReactElement {
+export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
     const race = useAppSelector(selectRace);
     const base = baseTimeOf(race);
     return (
-        <View style={[styles.heading, !isCompact && styles.oneLine]}>
+        <View style={[styles.heading, isLarge && styles.oneLine]}>
             <AppText
                 role="heading"
                 aria-label={spokenRace(race)}
-                variant={isCompact ? 'body' : 'title'}
-                bold={isCompact}
+                variant={isLarge ? 'title' : 'body'}
+                bold={!isLarge}
                 fitted
                 testID="race-heading">
                 {raceName(race)}
             </AppText>
-            <AppText variant={isCompact ? 'caption' : 'label'} tone="secondary" fitted testID="edition">
+            <AppText variant={isLarge ? 'label' : 'caption'} tone="secondary" fitted testID="edition">
                 {base ? editionLine(base) : SOURCE_NAMES[race.source]}
             </AppText>
         </View>
@@ -32,5 +32,11 @@ export function RaceHeading({ isCompact }: { isCompact: boolean }): ReactElement
 
 const styles = StyleSheet.create({
     heading: { paddingHorizontal: space.xs },
-    oneLine: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: space.md }
+    oneLine: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: space.md
+    }
 });

@@ -1,55 +1,64 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ConverterLayout } from '../../hooks/converterLayout';
-import type { Race } from '../../scoring';
-import { selectRace } from '../../store/converterSelectors';
-import { useAppStore } from '../../store/hooks';
-import { FIELDS } from '../../store/selectionState';
-import { space } from '../../theme';
+import { useSize } from '../../hooks/useSize';
+import { useWindow } from '../../hooks/useWindow';
+import { FIELDS } from '../../store/selection/state';
 import { ExplanationSheet } from '../shared/ExplanationSheet';
 
 import { EquivalentsCard } from './EquivalentsCard';
 import { FieldTile } from './FieldTile';
+import { layOutResults } from './layout';
 import { RaceHeading } from './RaceHeading';
 import { SpokenResult } from './SpokenResult';
 
-const COMPACT_WIDTH = 600;
+export const Results = memo(function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactElement {
+    const { gap, fontScale } = useWindow();
+    const [size, measured] = useSize();
+    const [isExplaining, setIsExplaining] = useState(false);
+    const explain = useCallback(() => setIsExplaining(true), []);
+    const close = useCallback(() => setIsExplaining(false), []);
 
-export function Results({ layout }: { layout: ConverterLayout }): ReactElement {
-    const { resultsWidth, stacksTiles, numeralSize, cards } = layout;
-    const isCompact = resultsWidth < COMPACT_WIDTH;
-    const store = useAppStore();
-    const [explained, setExplained] = useState<Race | null>(null);
-    const explain = useCallback(() => setExplained(selectRace(store.getState())), [store]);
-    const close = useCallback(() => setExplained(null), []);
+    const layout = size && layOutResults(size, fontScale);
+    const isLarge = layout?.hasLargeType ?? false;
+    // With no card to cover, the sheet would cover the points, so the tiles move up side by side.
+    const isBrief = isUnderSheet && layout?.cards === 0;
+    const restingForm = isLarge ? 'large' : 'small';
 
     return (
-        <View style={[styles.results, { width: resultsWidth, gap: isCompact ? space.sm : space.md }]}>
-            <RaceHeading isCompact={isCompact} />
-            <View style={[styles.tiles, !stacksTiles && styles.sideBySide]}>
-                {FIELDS.map((field) => (
-                    <FieldTile
-                        key={field}
-                        field={field}
-                        numeralSize={numeralSize}
-                        isCompact={isCompact}
-                        isStacked={stacksTiles}
-                        onExplain={explain}
-                    />
-                ))}
-            </View>
-            {cards > 1 && <EquivalentsCard across="pools" isCompact={isCompact} />}
-            {cards > 0 && <EquivalentsCard across="ages" isCompact={isCompact} />}
+        <View {...measured} style={[styles.results, { gap, minHeight: LEAST_HEIGHT * fontScale }]}>
+            {layout && (
+                <>
+                    <RaceHeading isLarge={isLarge} />
+                    <View style={[styles.tiles, isBrief ? styles.brief : styles.stacked]}>
+                        {FIELDS.map((field) => (
+                            <FieldTile
+                                key={field}
+                                field={field}
+                                form={isBrief ? 'brief' : restingForm}
+                                hasLadder={layout.hasLadder}
+                                onExplain={explain}
+                            />
+                        ))}
+                    </View>
+                    {layout.cards === 1 && <EquivalentsCard across="both" isLarge={isLarge} />}
+                    {layout.cards === 2 && <EquivalentsCard across="pools" isLarge={isLarge} />}
+                    {layout.cards === 2 && <EquivalentsCard across="ages" isLarge={isLarge} />}
+                </>
+            )}
             <SpokenResult />
-            {explained && <ExplanationSheet race={explained} onClose={close} />}
+            {isExplaining && <ExplanationSheet onClose={close} />}
         </View>
     );
-}
+});
+
+/** Any lower, and the screen scrolls instead. */
+const LEAST_HEIGHT = 250;
 
 const styles = StyleSheet.create({
-    results: { flexGrow: 1 },
+    results: { flex: 1 },
     // The focus rings hang outside, so that the tiles line up with the cards.
-    tiles: { flexGrow: 1, margin: -5 },
-    sideBySide: { flexDirection: 'row' }
+    tiles: { margin: -5 },
+    stacked: { flex: 1 },
+    brief: { height: 96, flexDirection: 'row' }
 });

@@ -1,25 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { selectFieldText, selectRace, selectResult } from '../../store/converterSelectors';
 import { useAppSelector } from '../../store/hooks';
+import {
+    selectFieldText,
+    selectIsTyping,
+    selectProgress,
+    selectRace,
+    selectResult
+} from '../../store/selection/selectors';
+import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
+import { progressSentences } from '../../wording/marks';
 import { spokenEvent } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 import { LiveRegion } from '../shared/LiveRegion';
 
-function selectSentence(state: RootState): string | null {
-    if (!state.feedback.paused || !selectResult(state)) return null;
+function selectSpeech(state: RootState): string | null {
+    if (selectIsTyping(state) || !selectResult(state)) return null;
     const [time, points] = [selectFieldText(state, 'time'), selectFieldText(state, 'points')];
-    return `${time} in ${spokenEvent(selectRace(state))} is ${points} points`;
+    const score = `${time} in ${spokenEvent(selectRace(state))} is ${points} points.`;
+    return [score, ...progressSentences(selectProgress(state), selectSeparator(state))].join(' ');
 }
 
 /** Speaks the result once typing pauses, since speaking every key's result would drown the keys. */
 export function SpokenResult(): ReactElement {
-    const sentence = useAppSelector(selectSentence);
+    const speech = useAppSelector(selectSpeech);
     return (
-        <LiveRegion text={sentence} testID="spoken-result" style={styles.unseen}>
-            <AppText>{sentence}</AppText>
+        <LiveRegion text={speech} testID="spoken-result" style={styles.unseen}>
+            <AppText>{speech}</AppText>
         </LiveRegion>
     );
 }

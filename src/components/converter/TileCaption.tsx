@@ -1,25 +1,24 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { formatTime } from '../../scoring';
+import { useAppSelector } from '../../store/hooks';
 import {
     selectAnchor,
     selectConversion,
+    selectIsTyping,
     selectPointsHint,
     selectPowerPoints,
     selectProblem,
-    selectRace,
-    selectSeparator
-} from '../../store/converterSelectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { sourceChosen } from '../../store/selectionSlice';
-import type { Field } from '../../store/selectionState';
+    selectRace
+} from '../../store/selection/selectors';
+import type { Field } from '../../store/selection/state';
+import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
-import { MAX_CONTROL_FONT_SCALE, MIN_TARGET, space } from '../../theme';
-import { dotted, powerPointsLine, SOURCE_NAMES } from '../../wording/names';
-import { caveatOf, otherSourceWithTable, whyNoTable } from '../../wording/provenance';
+import { MIN_TARGET, space } from '../../theme';
+import { dotted, powerPointsLine } from '../../wording/names';
+import { caveatOf, whyNoTable } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
 import { Icon } from '../shared/Icon';
 import { LiveRegion } from '../shared/LiveRegion';
 import { StoreText } from '../shared/StoreText';
@@ -27,8 +26,9 @@ import { Tap } from '../shared/Tap';
 
 interface Props {
     field: Field;
-    isCompact: boolean;
+    isLarge: boolean;
     onExplain: () => void;
+    style?: StyleProp<ViewStyle>;
 }
 
 function selectMessage(state: RootState, field: Field): string | null {
@@ -38,7 +38,7 @@ function selectMessage(state: RootState, field: Field): string | null {
         return selectProblem(state) ?? hint ?? (base ? null : whyNoTable(selectRace(state)));
     }
     const passesAnHour = base && points !== null && hundredths === null;
-    return passesAnHour && state.feedback.paused ? 'This time would pass an hour' : hint;
+    return passesAnHour && !selectIsTyping(state) ? 'This time would pass an hour' : hint;
 }
 
 const CAPTIONS: Record<Field, (state: RootState) => string> = {
@@ -50,58 +50,52 @@ const CAPTIONS: Record<Field, (state: RootState) => string> = {
     },
     points(state) {
         const powerPoints = selectPowerPoints(state);
-        return powerPoints === null ? 'How it is scored' : powerPointsLine(powerPoints);
+        return powerPoints === null ? 'What this score means' : powerPointsLine(powerPoints);
     }
 };
 
-/** The foot of a tile: what is wrong, the way out of a missing table, or else what the score stands on. */
-export const TileCaption = memo(function TileCaption({ field, isCompact, onExplain }: Props): ReactElement {
-    const dispatch = useAppDispatch();
+/** The foot of a tile: what is wrong, or else what the score stands on. */
+export const TileCaption = memo(function TileCaption({ field, isLarge, onExplain, style }: Props): ReactElement {
     const message = useAppSelector((state) => selectMessage(state, field));
     const hasTable = useAppSelector((state) => selectConversion(state).base !== null);
-    const offer = useAppSelector((state) => (hasTable ? null : otherSourceWithTable(selectRace(state))));
-    const text = {
-        variant: isCompact ? 'caption' : 'label',
-        tone: 'onFill',
-        maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE,
-        style: styles.text
-    } as const;
+    const text = { variant: isLarge ? 'label' : 'caption', tone: 'onFill', style: styles.text } as const;
 
     return (
-        <View style={styles.foot}>
+        <View style={[isLarge ? styles.largeFoot : styles.foot, style]}>
             <LiveRegion text={message}>
                 {message !== null && (
-                    <AppText {...text} bold testID={`${field}-message`}>
+                    <AppText {...text} bold capped testID={`${field}-message`}>
                         {message}
                     </AppText>
                 )}
             </LiveRegion>
             {message === null && hasTable && (
-                <Tap onPress={onExplain} testID={`${field}-caption`} style={styles.caption}>
-                    <StoreText {...text} select={CAPTIONS[field]} />
-                    <Icon name="information-circle-outline" size={isCompact ? 15 : 18} tone="onFill" />
+                <Tap
+                    onPress={onExplain}
+                    testID={`${field}-caption`}
+                    style={[styles.caption, !isLarge && styles.reachesUp]}>
+                    <Icon name="information-circle-outline" size={isLarge ? 18 : 15} tone="onFill" />
+                    <StoreText {...text} fitted select={CAPTIONS[field]} />
                 </Tap>
-            )}
-            {message === null && offer && (
-                <Button
-                    title={`Use ${isCompact ? offer : SOURCE_NAMES[offer]}`}
-                    label={`Use ${SOURCE_NAMES[offer]}`}
-                    onPress={() => dispatch(sourceChosen(offer))}
-                    testID="use-other-source"
-                />
             )}
         </View>
     );
 });
 
+const SMALL_FOOT = 34;
+
 const styles = StyleSheet.create({
-    foot: { minHeight: MIN_TARGET, justifyContent: 'center', paddingHorizontal: space.sm },
+    foot: { minHeight: SMALL_FOOT, justifyContent: 'center' },
+    largeFoot: { minHeight: MIN_TARGET, justifyContent: 'center' },
     caption: {
+        maxWidth: '100%',
         minHeight: MIN_TARGET,
+        alignSelf: 'flex-start',
         flexDirection: 'row',
         alignItems: 'center',
-        justifyContent: 'center',
         gap: space.xs
     },
-    text: { flexShrink: 1, textAlign: 'center' }
+    // The target keeps its size without taking the height from the numerals.
+    reachesUp: { marginTop: SMALL_FOOT - MIN_TARGET, paddingTop: MIN_TARGET - SMALL_FOOT },
+    text: { flexShrink: 1 }
 });

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { type Settings, settingsChanged } from '../../store/settingsSlice';
+import { changeSettings } from '../../store/selection/thunks';
+import type { Settings } from '../../store/settings';
 import { space } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { type Option, Segmented } from '../shared/Segmented';
@@ -28,7 +29,7 @@ export function ChoiceRow<Name extends Choice>({ label, setting, options }: Prop
                 idPrefix={setting}
                 options={options}
                 value={value}
-                onChange={(chosen) => chosen !== value && dispatch(settingsChanged({ [setting]: chosen }))}
+                onChange={(chosen) => chosen !== value && dispatch(changeSettings({ [setting]: chosen }))}
                 style={!isNarrow && styles.control}
             />
         </View>
@@ -37,6 +38,6 @@ export function ChoiceRow<Name extends Choice>({ label, setting, options }: Prop
 
 const styles = StyleSheet.create({
     stacked: { gap: space.sm, paddingVertical: space.xs },
-    inline: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
     control: { width: 340 }
 });

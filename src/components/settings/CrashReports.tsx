@@ -1,35 +1,35 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { crashesCleared } from '../../store/crashesSlice';
+import { crashesCleared } from '../../store/crashes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { settingsChanged } from '../../store/settingsSlice';
-import { MIN_TARGET, space, themedStyles } from '../../theme';
+import { settingsChanged } from '../../store/settings';
+import { MIN_TARGET, space, useColors } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
-import { Tap } from '../shared/Tap';
 
 import { Section } from './Section';
 
 export function CrashReports(): ReactElement {
-    const styles = useStyles();
+    const colors = useColors();
     const dispatch = useAppDispatch();
     const isOn = useAppSelector((state) => state.settings.crashReports);
     const reports = useAppSelector((state) => state.crashes);
 
     return (
         <Section title="Crash reports" footnote="Reports stay on this device. Nothing is sent anywhere.">
-            <Tap
-                role="switch"
-                isOn={isOn}
-                onPress={() => dispatch(settingsChanged({ crashReports: !isOn }))}
-                testID="crash-reports"
-                style={styles.toggle}>
+            <View style={styles.toggle}>
                 <AppText style={styles.label}>Keep crash reports</AppText>
-                <View style={[styles.track, isOn && styles.trackOn]}>
-                    <View style={styles.thumb} />
-                </View>
-            </Tap>
+                <Switch
+                    aria-label="Keep crash reports"
+                    value={isOn}
+                    onValueChange={(crashReports) => void dispatch(settingsChanged({ crashReports }))}
+                    trackColor={{ false: colors.disabled, true: colors.accent }}
+                    thumbColor={colors.onFill}
+                    {...{ activeThumbColor: colors.onFill }}
+                    testID="crash-reports"
+                />
+            </View>
             {[...reports].reverse().map(({ id, createdAt, message, stack }) => (
                 <View key={id} testID="crash-report" style={styles.report}>
                     <AppText variant="label" bold selectable>
@@ -54,11 +54,8 @@ export function CrashReports(): ReactElement {
     );
 }
 
-const useStyles = themedStyles((colors) => ({
-    toggle: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center' },
+const styles = StyleSheet.create({
+    toggle: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
     label: { flex: 1 },
-    track: { width: 52, padding: 3, borderRadius: 16, alignItems: 'flex-start', backgroundColor: colors.disabled },
-    trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
-    thumb: { width: 26, height: 26, borderRadius: 13, backgroundColor: colors.onFill },
     report: { gap: space.xs }
-}));
+});

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { DecimalSeparator } from '../../scoring';
-import { noticeRaised } from '../../store/feedbackSlice';
 import { useAppStore } from '../../store/hooks';
-import { defaultsApplied } from '../../store/selectionSlice';
-import type { Settings } from '../../store/settingsSlice';
+import { noticeRaised } from '../../store/notices';
+import { defaultsApplied } from '../../store/selection/slice';
+import type { Settings } from '../../store/settings';
 import { Button } from '../shared/Button';
 import { CATEGORY_OPTIONS, GENDER_OPTIONS, POOL_OPTIONS, SOURCE_OPTIONS } from '../shared/options';
 import type { Option } from '../shared/Segmented';
@@ -26,15 +26,15 @@ export function Preferences(): ReactElement {
     const store = useAppStore();
 
     function reset(): void {
-        store.dispatch(defaultsApplied(store.getState().settings));
-        store.dispatch(noticeRaised({ tone: 'success', text: 'The Converter is on your defaults' }));
+        store.dispatch(defaultsApplied({ defaults: store.getState().settings }));
+        store.dispatch(noticeRaised({ tone: 'success', text: 'The Converter is on your defaults', topic: 'race' }));
     }
 
     return (
         <>
             <Section
                 title="Converter defaults"
-                footnote="A change applies to the Converter at once. World Aquatics has no Youth table, so Youth goes with USA Swimming.">
+                footnote="A change applies to the Converter at once. World Aquatics has no Youth or yards table, so those go with USA Swimming.">
                 <ChoiceRow label="Source" setting="defaultSource" options={SOURCE_OPTIONS} />
                 <ChoiceRow label="Category" setting="defaultCategory" options={CATEGORY_OPTIONS} />
                 <ChoiceRow label="Pool" setting="defaultPool" options={POOL_OPTIONS} />

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { MAX_CONTROL_FONT_SCALE, themedStyles } from '../../theme';
@@ -6,34 +6,37 @@ import { MAX_CONTROL_FONT_SCALE, themedStyles } from '../../theme';
 export type Tone = keyof ReturnType<typeof useTones>;
 
 export interface AppTextProps extends TextProps {
-    ref?: Ref<Text>;
     variant?: keyof typeof variants;
     tone?: Tone;
     bold?: boolean;
     /** One line inside a control or table, which large text may grow only so far. */
     fitted?: boolean;
+    /** As `fitted`, but it may wrap. */
+    capped?: boolean;
+    /** One line of the user's own words, which ends in an ellipsis where it must. */
+    clipped?: boolean;
 }
 
-const FITTED: TextProps = {
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE
-};
+const CAPPED: TextProps = { maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
+const CLIPPED: TextProps = { ...CAPPED, numberOfLines: 1 };
+const FITTED: TextProps = { ...CLIPPED, adjustsFontSizeToFit: true };
 
 export function AppText({
     variant = 'body',
     tone = 'text',
     bold,
     fitted,
+    capped,
+    clipped,
     style,
     ...props
 }: AppTextProps): ReactElement {
     const tones = useTones();
     return (
         <Text
-            {...(fitted && FITTED)}
+            {...((fitted && FITTED) || (clipped && CLIPPED) || (capped && CAPPED))}
             {...props}
-            style={[styles.text, variants[variant], tones[tone], bold && styles.bold, style]}
+            style={[styles.text, variants[variant], tones[tone], bold && styles.bold, clipped && styles.clipped, style]}
         />
     );
 }
@@ -48,7 +51,8 @@ const variants = StyleSheet.create({
 const styles = StyleSheet.create({
     // On the web, text that is positioned or clipped is painted apart, which slows every key.
     text: { fontVariant: ['tabular-nums'], position: 'static', overflow: 'visible' },
-    bold: { fontWeight: '600' }
+    bold: { fontWeight: '600' },
+    clipped: { flexShrink: 1, overflow: 'hidden' }
 });
 
 const useTones = themedStyles((colors) => ({
@@ -58,6 +62,7 @@ const useTones = themedStyles((colors) => ({
     link: { color: colors.link },
     invalid: { color: colors.invalid },
     onFill: { color: colors.onFill },
+    onFillMuted: { color: colors.onFillMuted },
     onInverse: { color: colors.onInverse },
     Youth: { color: colors.Youth },
     Open: { color: colors.Open },

@@ -7,14 +7,15 @@ import { AppText } from './AppText';
 
 interface Props {
     text: string;
+    isWarning?: boolean;
     testID?: string;
 }
 
-export function Badge({ text, testID }: Props): ReactElement {
+export function Badge({ text, isWarning, testID }: Props): ReactElement {
     const styles = useStyles();
     return (
-        <View testID={testID} style={styles.badge}>
-            <AppText variant="caption" tone="link" bold>
+        <View testID={testID} style={[styles.badge, isWarning && styles.warning]}>
+            <AppText variant="caption" tone={isWarning ? 'onInverse' : 'link'} bold capped>
                 {text}
             </AppText>
         </View>
@@ -27,5 +28,6 @@ const useStyles = themedStyles((colors) => ({
         paddingVertical: space.xs,
         borderRadius: radius.control,
         backgroundColor: colors.highlight
-    }
+    },
+    warning: { backgroundColor: colors.inverse }
 }));

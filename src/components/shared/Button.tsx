@@ -4,18 +4,21 @@ import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Tap, type TapProps } from './Tap';
+import { Tap } from './Tap';
+import type { TapProps } from './tapGuard';
 
 interface Props extends Omit<TapProps, 'children'> {
     /** Without a title, `label` names the icon. */
     title?: string;
     icon?: IconName;
+    /** Stands after the title. */
+    endIcon?: IconName;
     kind?: keyof typeof TONES;
 }
 
 const TONES = { primary: 'onFill', secondary: 'link', plain: 'link', destructive: 'onInverse' } as const;
 
-export function Button({ title, icon, kind = 'secondary', style, ...props }: Props): ReactElement {
+export function Button({ title, icon, endIcon, kind = 'secondary', style, ...props }: Props): ReactElement {
     const styles = useStyles();
     const tone = props.disabled ? 'disabled' : TONES[kind];
     const fill = props.disabled && kind !== 'plain' ? styles.secondary : styles[kind];
@@ -23,10 +26,11 @@ export function Button({ title, icon, kind = 'secondary', style, ...props }: Pro
         <Tap {...props} style={[styles.button, fill, title !== undefined && styles.titled, style]}>
             {icon && <Icon name={icon} tone={tone} />}
             {title !== undefined && (
-                <AppText variant="label" tone={tone} bold fitted>
+                <AppText variant="label" tone={tone} bold fitted style={styles.title}>
                     {title}
                 </AppText>
             )}
+            {endIcon && <Icon name={endIcon} size={18} tone={tone} />}
         </Tap>
     );
 }
@@ -41,6 +45,7 @@ const useStyles = themedStyles((colors) => ({
         gap: space.xs,
         borderRadius: radius.control
     },
+    title: { flexShrink: 1 },
     titled: { paddingHorizontal: space.md },
     primary: { backgroundColor: colors.accent },
     secondary: { backgroundColor: colors.control },

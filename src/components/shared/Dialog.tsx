@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, themedStyles } from '../../theme';
 
@@ -14,23 +15,33 @@ interface Props {
     isDestructive?: boolean;
     onConfirm: () => void;
     onCancel: () => void;
-    /** Stands apart, under the two buttons. */
-    extraAction?: ReactNode;
+    onShow?: () => void;
+    /** Other things to do, beside the title and well away from the two buttons. */
+    actions?: ReactNode;
     children: ReactNode;
 }
 
 /** A question, open for as long as it is mounted. A tap outside does nothing, so typed text is not lost to a slip. */
 export function Dialog(props: Props): ReactElement {
-    const { title, confirmTitle, isDestructive, onConfirm, onCancel, extraAction, children } = props;
+    const { title, confirmTitle, isDestructive, onConfirm, onCancel, onShow, actions, children } = props;
     const styles = useStyles();
+    const { top, bottom } = useSafeAreaInsets();
     return (
-        <Overlay label={title} onClose={onCancel}>
+        <Overlay label={title} onShow={onShow} onClose={onCancel}>
             <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[
+                        styles.centre,
+                        { paddingTop: top + space.lg, paddingBottom: bottom + space.lg }
+                    ]}>
                     <Card style={styles.card}>
-                        <AppText role="heading" variant="title">
-                            {title}
-                        </AppText>
+                        <View style={styles.head}>
+                            <AppText role="heading" variant="title" capped style={styles.title}>
+                                {title}
+                            </AppText>
+                            {actions}
+                        </View>
                         {children}
                         <View style={styles.buttons}>
                             <Button title="Cancel" onPress={onCancel} testID="dialog-cancel" style={styles.button} />
@@ -42,7 +53,6 @@ export function Dialog(props: Props): ReactElement {
                                 style={styles.button}
                             />
                         </View>
-                        {extraAction}
                     </Card>
                 </ScrollView>
             </KeyboardAvoidingView>
@@ -52,8 +62,10 @@ export function Dialog(props: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
     scrim: { flex: 1, backgroundColor: colors.scrim },
-    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
     card: { width: '100%', maxWidth: 420, padding: space.xl, gap: space.lg },
+    head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    title: { flex: 1, minWidth: 0 },
     buttons: { flexDirection: 'row', gap: space.sm },
     button: { flex: 1 }
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '../../theme';
 
@@ -15,13 +15,13 @@ interface Props {
 
 export function EmptyState({ icon, text, children }: Props): ReactElement {
     return (
-        <View style={styles.empty}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
             <Icon name={icon} size={48} tone="secondary" />
             <AppText tone="secondary" style={styles.text}>
                 {text}
             </AppText>
             {children}
-        </View>
+        </ScrollView>
     );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Race } from '../../scoring';
-import { selectSeparator } from '../../store/converterSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectConversion, selectRace } from '../../store/selection/selectors';
+import { selectSeparator } from '../../store/settings';
 import { space } from '../../theme';
 import { explainScore } from '../../wording/explanation';
 
@@ -11,17 +11,19 @@ import { AppText } from './AppText';
 import { Sheet } from './Sheet';
 
 interface Props {
-    race: Race;
     /** Compare's footnotes, which come first. */
     notes?: string[];
     onClose: () => void;
 }
 
-export function ExplanationSheet({ race, notes = [], onClose }: Props): ReactElement {
+/** Explains the Converter's score. */
+export function ExplanationSheet({ notes = [], onClose }: Props): ReactElement {
+    const race = useAppSelector(selectRace);
+    const { hundredths, points } = useAppSelector(selectConversion);
     const separator = useAppSelector(selectSeparator);
     const passages = [
         ...(notes.length ? [{ heading: 'In this comparison', text: notes.join('\n') }] : []),
-        ...explainScore(race, separator)
+        ...explainScore({ race, hundredths, points }, separator)
     ];
     return (
         <Sheet title="About this score" onClose={onClose}>
@@ -40,6 +42,6 @@ export function ExplanationSheet({ race, notes = [], onClose }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-    passage: { gap: space.xs },
+    passage: { gap: space.xs, paddingHorizontal: space.xs },
     text: { lineHeight: 21 }
 });

@@ -5,7 +5,7 @@ interface Props extends ViewProps {
     /** What the children say. */
     text: string | null;
     /** Changes when the same text is to be spoken again. */
-    serial?: number;
+    serial?: unknown;
 }
 
 /** Has a screen reader speak its children as they change. iOS has no live regions, and is told directly. */
@@ -13,5 +13,6 @@ export function LiveRegion({ text, serial, ...props }: Props): ReactElement {
     useEffect(() => {
         if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
     }, [text, serial]);
-    return <View aria-live="polite" {...props} />;
+    // A view that only lays out is flattened away, and Android would then have no region to watch.
+    return <View aria-live="polite" collapsable={false} {...props} />;
 }

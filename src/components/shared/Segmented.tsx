@@ -23,12 +23,14 @@ interface Props<Value> {
     value: Value;
     onChange: (value: Value) => void;
     kind?: 'radio' | 'tab';
+    /** The titles are the user's own words. */
+    clipped?: boolean;
     style?: StyleProp<ViewStyle>;
     segmentStyle?: StyleProp<ViewStyle>;
 }
 
 function SegmentedControl<Value extends string | number>(props: Props<Value>): ReactElement {
-    const { label, idPrefix, options, value, onChange, kind = 'radio', style, segmentStyle } = props;
+    const { label, idPrefix, options, value, onChange, kind = 'radio', clipped, style, segmentStyle } = props;
     const styles = useStyles();
     return (
         <View role={kind === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
@@ -45,7 +47,12 @@ function SegmentedControl<Value extends string | number>(props: Props<Value>): R
                         onPress={() => onChange(option.value)}
                         testID={`${idPrefix}-${option.id ?? option.value}`}
                         style={[styles.segment, isOn && styles.selected, segmentStyle]}>
-                        <AppText variant="label" tone={isOn ? 'onFill' : restingTone} bold={isOn} fitted>
+                        <AppText
+                            variant="label"
+                            tone={isOn ? 'onFill' : restingTone}
+                            bold={isOn}
+                            fitted={!clipped}
+                            clipped={clipped}>
                             {option.title}
                         </AppText>
                     </Tap>

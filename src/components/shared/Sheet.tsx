@@ -8,12 +8,22 @@ import { HEADER_HEIGHT, radius, space, themedStyles } from '../../theme';
 
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { pressOnce, spotOf } from './tapGuard';
 import { TitleBar } from './TitleBar';
 import { ToastOutlet } from './ToastOutlet';
+
+export interface SheetSide {
+    edge: 'left' | 'right';
+    width: number;
+}
 
 interface Props {
     title: string;
     onClose: () => void;
+    /** Leaves the screen behind undimmed, for a sheet whose choices show there. */
+    isSheer?: boolean;
+    /** Keeps the sheet to one side of the window. */
+    side?: SheetSide;
     children: ReactNode;
 }
 
@@ -21,22 +31,27 @@ const MAX_WIDTH = 640;
 const SLIDE = { duration: 220 };
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, isSheer, side, children }: Props): ReactElement {
     const styles = useStyles();
     const { width } = useWindowDimensions();
     const insets = useSafeAreaInsets();
+    const sheetWidth = side ? side.width + insets[side.edge] : Math.min(width, MAX_WIDTH);
+    const spare = width - sheetWidth;
+    const marginLeft = side ? Number(side.edge === 'right') * spare : spare / 2;
+    const paddingLeft = space.md + Math.max(0, insets.left - marginLeft);
+    const paddingRight = space.md + Math.max(0, insets.right - (spare - marginLeft));
 
     // The library's own handle and background present themselves to screen readers as sliders.
     const Handle = useCallback(
         () => (
-            <View style={styles.handle}>
+            <View style={[styles.handle, { paddingLeft, paddingRight }]}>
                 <View style={styles.grip} />
                 <TitleBar title={title}>
                     <Button title="Done" kind="plain" onPress={onClose} testID="sheet-done" />
                 </TitleBar>
             </View>
         ),
-        [styles, title, onClose]
+        [styles, title, onClose, paddingLeft, paddingRight]
     );
 
     return (
@@ -45,24 +60,33 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
                 {/* Takes a browser's first focus, which would otherwise scroll to the sheet while it is still off screen. */}
                 <View
                     tabIndex={-1}
-                    style={styles.scrim}
+                    style={[styles.scrim, !isSheer && styles.dim]}
                     onStartShouldSetResponder={() => true}
-                    onResponderRelease={onClose}
+                    onResponderRelease={(event) => pressOnce({ onPress: onClose }, spotOf(event))}
                 />
                 <BottomSheet
                     accessible={false}
                     accessibilityRole="none"
                     accessibilityLabel={null}
+                    // Unclipped, or a browser scrolls to whatever takes the focus while the sheet is still rising.
+                    detached
+                    enableOverDrag={false}
                     enablePanDownToClose
                     enableContentPanningGesture={false}
                     animationConfigs={SLIDE}
-                    topInset={insets.top + HEADER_HEIGHT}
+                    topInset={insets.top + (side ? 0 : HEADER_HEIGHT)}
                     onClose={onClose}
                     handleComponent={Handle}
                     backgroundComponent={null}
-                    style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }]}>
+                    style={[styles.sheet, { marginLeft, marginRight: spare - marginLeft }]}>
                     <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="always">
-                        <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>{children}</View>
+                        <View
+                            style={[
+                                styles.content,
+                                { paddingLeft, paddingRight, paddingBottom: insets.bottom + space.sm }
+                            ]}>
+                            {children}
+                        </View>
                     </BottomSheetScrollView>
                 </BottomSheet>
                 <ToastOutlet />
@@ -72,9 +96,15 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-    scrim: { position: 'absolute', inset: 0, outlineWidth: 0, outlineStyle: 'solid', backgroundColor: colors.scrim },
-    sheet: { backgroundColor: colors.card, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-    handle: { paddingHorizontal: space.md, paddingVertical: space.sm },
+    scrim: { position: 'absolute', inset: 0, outlineWidth: 0, outlineStyle: 'solid' },
+    dim: { backgroundColor: colors.scrim },
+    sheet: {
+        backgroundColor: colors.card,
+        borderTopLeftRadius: radius.card,
+        borderTopRightRadius: radius.card,
+        boxShadow: `0 0 24px ${colors.scrim}`
+    },
+    handle: { paddingTop: space.sm },
     grip: { alignSelf: 'center', width: 36, height: 5, borderRadius: 3, backgroundColor: colors.disabled },
-    content: { paddingHorizontal: space.lg, gap: space.lg }
+    content: { gap: space.lg }
 }));

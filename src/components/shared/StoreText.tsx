@@ -5,11 +5,11 @@ import type { RootState } from '../../store/store';
 
 import { AppText, type AppTextProps } from './AppText';
 
-export interface StoreTextProps extends AppTextProps {
+interface Props extends AppTextProps {
     select: (state: RootState) => string;
 }
 
 /** Text that follows the store by itself, so that a key redraws it and nothing around it. */
-export function StoreText({ select, ...props }: StoreTextProps): ReactElement {
+export function StoreText({ select, ...props }: Props): ReactElement {
     return <AppText {...props}>{useAppSelector(select)}</AppText>;
 }

@@ -1,33 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
-export interface TapProps {
-    role?: 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
-    /** The spoken name, where the text inside is not enough. */
-    label?: string;
-    /** Checked or selected, as the role has it. */
-    isOn?: boolean;
-    disabled?: boolean;
-    /** Pressed in the course of typing: it leaves the focus in the field, and may be held. */
-    isKey?: boolean;
-    onPress: () => void;
-    onLongPress?: () => void;
-    testID?: string;
-    style?: StyleProp<ViewStyle>;
-    children: ReactNode;
-}
+import { pressOnce, spotOf, type TapProps } from './tapGuard';
 
-/** Everything that can be pressed, so that roles, states and feedback are set in one place. */
-export function Tap({ role = 'button', label, isOn, style, isKey: _, ...props }: TapProps): ReactElement {
+/** Everything that can be pressed, so that roles, states, feedback and the double-tap guard are set in one place. */
+export function Tap(props: TapProps): ReactElement {
+    const { role = 'button', label, isOn, disabled, onLongPress, testID, style, children } = props;
     return (
         <Pressable
             role={role}
             aria-label={label}
             aria-selected={role === 'tab' ? isOn : undefined}
             aria-checked={role === 'tab' ? undefined : isOn}
-            style={({ pressed }) => [style, pressed && styles.pressed]}
-            {...props}
-        />
+            disabled={disabled}
+            onPress={(event) => pressOnce(props, spotOf(event))}
+            onLongPress={onLongPress}
+            testID={testID}
+            style={({ pressed }) => [style, pressed && styles.pressed]}>
+            {children}
+        </Pressable>
     );
 }
 

@@ -1,8 +1,8 @@
-import type { DOMAttributes, ReactElement, SyntheticEvent } from 'react';
+import type { DOMAttributes, MouseEvent, ReactElement, SyntheticEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 
-import type { TapProps } from './Tap';
+import { pressOnce, type TapProps } from './tapGuard';
 
 const LONG_PRESS_MS = 500;
 
@@ -10,14 +10,18 @@ function preventDefault(event: SyntheticEvent): void {
     event.preventDefault();
 }
 
+/** A click from the keyboard has a `detail` of 0. */
+function click(props: TapProps, event: MouseEvent): void {
+    event.stopPropagation();
+    pressOnce(props, event.detail > 0 ? { x: event.clientX, y: event.clientY, at: event.timeStamp } : null);
+}
+
 /** The latest press on any key. It is spent once it has become a long press or a scroll. */
 const press = { timer: 0, isSpent: false };
 
-/**
- * A key acts as the finger lifts. Waiting for the browser's click would cost its imitation mouse events, and lose
- * taps that overlap.
- */
-function keyHandlers({ onPress, onLongPress }: TapProps): DOMAttributes<HTMLButtonElement> {
+/** A key acts as the finger lifts, since a browser sends no click for taps that overlap. */
+function keyHandlers(props: TapProps): DOMAttributes<HTMLButtonElement> {
+    const { onLongPress } = props;
     const release = (): void => clearTimeout(press.timer);
     function spend(): void {
         release();
@@ -40,19 +44,19 @@ function keyHandlers({ onPress, onLongPress }: TapProps): DOMAttributes<HTMLButt
         onTouchEnd(event) {
             if (!event.cancelable) return;
             event.preventDefault();
-            if (!press.isSpent) onPress();
+            const { clientX: x = 0, clientY: y = 0 } = event.changedTouches[0] ?? {};
+            if (!press.isSpent) pressOnce(props, { x, y, at: event.timeStamp });
         },
-        // A click from the keyboard has a `detail` of 0, and follows no press.
-        onClick: ({ detail }) => (detail > 0 && press.isSpent ? undefined : onPress())
+        onClick: (event) => (event.detail > 0 && press.isSpent ? undefined : click(props, event))
     };
 }
 
 /**
- * A real button. Pressable would render twice for each press and again for hover and focus; here the browser gives
- * the feedback (`public/index.html`), and Space and Enter work for every role.
+ * A real button, with its feedback in `public/index.html`. In a browser, Pressable ignores Space on a checkbox, takes
+ * the focus from the field, and drops a key when two fingers overlap.
  */
 export function Tap(props: TapProps): ReactElement {
-    const { role = 'button', label, isOn, disabled, isKey, onPress, testID, style, children } = props;
+    const { role = 'button', label, isOn, disabled, isKey, testID, style, children } = props;
     return createElement('button', {
         type: 'button',
         role,
@@ -60,7 +64,7 @@ export function Tap(props: TapProps): ReactElement {
         [role === 'tab' ? 'aria-selected' : 'aria-checked']: isOn,
         'aria-disabled': disabled,
         testID,
-        onClick: () => onPress(),
+        onClick: (event: MouseEvent) => click(props, event),
         ...(isKey && !disabled && keyHandlers(props)),
         style: [styles.button, style],
         children

@@ -16,7 +16,7 @@ export function TitleBar({ title, leading, children }: Props): ReactElement {
     return (
         <View style={styles.bar}>
             {leading}
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText role="heading" variant="title" capped style={styles.title}>
                 {title}
             </AppText>
             {children}
@@ -26,5 +26,6 @@ export function TitleBar({ title, leading, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
     bar: { minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    title: { flex: 1, paddingHorizontal: space.xs }
+    // Without a least width, a browser makes room for the longest word.
+    title: { flex: 1, minWidth: 0, paddingHorizontal: space.xs }
 });

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import type { Notice } from '../../store/feedbackSlice';
-import { HEADER_HEIGHT, MIN_TARGET, radius, space, themedStyles } from '../../theme';
+import { useWindow } from '../../hooks/useWindow';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { type Notice, noticeWithdrawn } from '../../store/notices';
+import { HEADER_HEIGHT, MIN_TARGET, radius, READING_WIDTH, space, themedStyles } from '../../theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { LiveRegion } from './LiveRegion';
+import { Tap } from './Tap';
 
 const ICONS: Record<Notice['tone'], IconName> = {
     info: 'information-circle',
@@ -16,48 +19,97 @@ const ICONS: Record<Notice['tone'], IconName> = {
     problem: 'warning'
 };
 
-function Bubble({ isVisible, text1 = '', type, props }: ToastConfigParams<{ serial?: number }>): ReactElement {
+export interface ToastProps {
+    notice: Notice;
+    /** Counts the notices, so that the same words are spoken again on a second Save. */
+    serial: number;
+}
+
+/** Only its Undo takes a tap. The rest lets taps through to the screen. */
+function Bubble({ notice, serial }: Partial<ToastProps>): ReactElement {
     const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const isTrue = useAppSelector((state) => state.notice === notice);
+    const shown = isTrue ? notice : undefined;
+
+    function undo(): void {
+        if (shown?.undo) dispatch(shown.undo);
+        dispatch(noticeWithdrawn());
+    }
+
     return (
-        // Keyed by serial, so that the same words are spoken again on a second Save.
-        <LiveRegion text={isVisible ? text1 : null} serial={props.serial} style={styles.region}>
-            {isVisible && (
-                <View key={props.serial} testID="toast" style={styles.bubble}>
-                    <Icon name={ICONS[type as Notice['tone']]} tone="onInverse" />
-                    <AppText variant="label" tone="onInverse" bold style={styles.text}>
-                        {text1}
-                    </AppText>
+        <LiveRegion text={shown?.text ?? null} serial={serial} style={styles.region}>
+            {shown && (
+                <View key={serial} testID="toast" style={styles.bubble}>
+                    <View style={styles.words}>
+                        <Icon name={ICONS[shown.tone]} tone="onInverse" />
+                        <AppText variant="label" tone="onInverse" bold capped style={styles.text}>
+                            {shown.text}
+                        </AppText>
+                    </View>
+                    {shown.undo && (
+                        <Tap onPress={undo} testID="undo" style={styles.undo}>
+                            <AppText variant="label" tone="link" bold fitted>
+                                Undo
+                            </AppText>
+                        </Tap>
+                    )}
                 </View>
             )}
         </LiveRegion>
     );
 }
 
-const renderBubble: ToastConfig[string] = (params) => <Bubble {...params} />;
-const CONFIG: ToastConfig = { info: renderBubble, success: renderBubble, problem: renderBubble };
+const CONFIG: ToastConfig = { success: ({ isVisible, props }) => <Bubble {...(isVisible && props)} /> };
 
 /** Where toasts show. A modal covers the app's outlet, so each brings its own; the newest one is used. */
 export function ToastOutlet(): ReactElement {
     const { top } = useSafeAreaInsets();
+    const hasUndo = useAppSelector((state) => state.notice?.undo !== undefined);
+    // On a phone, anywhere under the header is on top of the time. An Undo up there would be on top of a tab.
+    const offset = useWindow().isCompact && !hasUndo ? space.sm : HEADER_HEIGHT;
     return (
-        <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-            <Toast config={CONFIG} topOffset={top + HEADER_HEIGHT} swipeable={false} />
+        <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+            <Toast config={CONFIG} topOffset={top + offset} swipeable={false} />
         </View>
     );
 }
 
 const useStyles = themedStyles((colors) => ({
-    region: { minHeight: MIN_TARGET, maxWidth: '100%', paddingHorizontal: space.md, pointerEvents: 'none' },
-    bubble: {
+    region: {
         minHeight: MIN_TARGET,
+        width: '100%',
+        maxWidth: READING_WIDTH,
+        alignItems: 'center',
+        paddingHorizontal: space.sm,
+        pointerEvents: 'box-none'
+    },
+    bubble: {
+        maxWidth: '100%',
+        minHeight: MIN_TARGET,
+        flexDirection: 'row',
+        alignItems: 'center',
+        borderRadius: radius.card,
+        backgroundColor: colors.inverse,
+        boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
+        pointerEvents: 'box-none'
+    },
+    words: {
+        flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.sm,
         paddingHorizontal: space.lg,
         paddingVertical: space.sm,
-        borderRadius: radius.card,
-        backgroundColor: colors.inverse,
-        boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)'
+        pointerEvents: 'none'
     },
-    text: { flexShrink: 1 }
+    text: { flexShrink: 1, minWidth: 0 },
+    undo: {
+        minHeight: MIN_TARGET,
+        justifyContent: 'center',
+        margin: space.xs,
+        paddingHorizontal: space.lg,
+        borderRadius: radius.card - space.xs,
+        backgroundColor: colors.card
+    }
 }));

@@ -3,7 +3,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import type { CrashSink } from '../../storage/crashSink';
 import { useAppDispatch } from '../../store/hooks';
-import { placeChanged, textReplaced } from '../../store/selectionSlice';
+import { placeChanged, textReplaced } from '../../store/selection/slice';
 import { Button } from '../shared/Button';
 import { EmptyState } from '../shared/EmptyState';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { placeChanged } from '../../store/selectionSlice';
-import type { Tab } from '../../store/selectionState';
+import { inputSettled, placeChanged } from '../../store/selection/slice';
+import type { Tab } from '../../store/selection/state';
 import { HEADER_HEIGHT, MIN_TARGET, space } from '../../theme';
 import { Button } from '../shared/Button';
 import { type Option, Segmented } from '../shared/Segmented';
@@ -15,9 +15,19 @@ const TAB_OPTIONS: Option<Tab>[] = [
     { value: 'worksheet', title: 'Worksheet' }
 ];
 
+/** From iPadOS 26, a window smaller than the screen has buttons over its top corner, and no inset says so. */
+function hasWindowButtons(width: number): boolean {
+    return (
+        Platform.OS === 'ios' &&
+        Platform.isPad &&
+        parseInt(Platform.Version) >= 26 &&
+        width < Dimensions.get('screen').width
+    );
+}
+
 export function TabHeader({ onOpenSettings }: { onOpenSettings: () => void }): ReactElement {
     const dispatch = useAppDispatch();
-    const { gutter, isNarrow } = useWindow();
+    const { width, gutter, isNarrow } = useWindow();
     const tab = useAppSelector((state) => state.selection.place.tab);
 
     function choose(chosen: Tab): void {
@@ -26,9 +36,15 @@ export function TabHeader({ onOpenSettings }: { onOpenSettings: () => void }): R
         dispatch(placeChanged(isRepeat ? { openWorksheetId: null } : { tab: chosen }));
     }
 
+    function openSettings(): void {
+        dispatch(inputSettled());
+        onOpenSettings();
+    }
+
     return (
         <View role="banner" style={[styles.header, { paddingHorizontal: gutter }]}>
             {!isNarrow && <View style={styles.counterweight} />}
+            {isNarrow && hasWindowButtons(width) && <View testID="window-buttons" style={styles.windowButtons} />}
             <Segmented
                 kind="tab"
                 label="Screens"
@@ -42,7 +58,7 @@ export function TabHeader({ onOpenSettings }: { onOpenSettings: () => void }): R
                 kind="plain"
                 icon="settings-outline"
                 label="Settings"
-                onPress={onOpenSettings}
+                onPress={openSettings}
                 testID="open-settings"
             />
         </View>
@@ -58,5 +74,6 @@ const styles = StyleSheet.create({
         gap: space.xs
     },
     counterweight: { width: MIN_TARGET },
+    windowButtons: { width: 68 },
     tabs: { flex: 1, maxWidth: 460 }
 });

@@ -1,51 +1,76 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { baseTimeOf, formatTime } from '../../scoring';
-import { selectSeparator } from '../../store/converterSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { type Entry, isOnCurrentEdition } from '../../store/worksheet';
+import { selectSeparator } from '../../store/settings';
+import { isOnCurrentEdition, type WaitingEntry } from '../../store/worksheets/model';
 import { space } from '../../theme';
-import { counted, dotted, eventName, groupName } from '../../wording/names';
-import { caveatOf } from '../../wording/provenance';
+import { counted, dateName, dotted, eventName, groupName } from '../../wording/names';
+import { caveatOf, pastEditionName } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 
-function Details({ entry }: { entry: Entry }): ReactElement {
+/** The entry's fields one by one, without its tick, so that a tick alone does not redraw them. */
+type Props = Omit<WaitingEntry, 'selected'> & { isUnsaved: boolean };
+
+const LEAST_WORDS_WIDTH = 100;
+
+export const EntryDetails = memo(function EntryDetails({ isUnsaved, ...entry }: Props): ReactElement {
+    const { fontScale } = useWindowDimensions();
     const separator = useAppSelector(selectSeparator);
     const isCurrent = isOnCurrentEdition(entry);
     const category = entry.category !== 'Open' && entry.category;
+    const tone = isUnsaved ? 'secondary' : 'text';
     return (
-        <>
-            <View style={styles.words}>
-                <AppText bold>{dotted(eventName(entry), entry.pool)}</AppText>
-                <AppText variant="caption" tone="secondary">
-                    {dotted(entry.source, category, groupName(entry), isCurrent && caveatOf(baseTimeOf(entry)))}
+        <View style={styles.details}>
+            <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
+                <AppText tone={tone} bold>
+                    {dotted(eventName(entry), entry.pool)}
                 </AppText>
-                {entry.note !== '' && (
-                    <AppText variant="label" testID="entry-note" style={styles.note}>
-                        {entry.note}
-                    </AppText>
-                )}
-                {!isCurrent && <Badge text={`Table ${entry.tableVersion}`} testID="version-badge" />}
+                <AppText variant="caption" tone="secondary">
+                    {dotted(
+                        entry.source,
+                        category,
+                        groupName(entry),
+                        isCurrent && caveatOf(baseTimeOf(entry)),
+                        dateName(entry.createdAt)
+                    )}
+                </AppText>
+                <View style={styles.remarks}>
+                    {entry.note !== '' && (
+                        <AppText variant="label" testID="entry-note" style={styles.note}>
+                            {entry.note}
+                        </AppText>
+                    )}
+                    {!isCurrent && <Badge text={pastEditionName(entry.tableVersion)} testID="version-badge" />}
+                    {isUnsaved && <Badge text="Not saved yet" isWarning testID="entry-unsaved" />}
+                </View>
             </View>
             <View style={styles.figures}>
-                <AppText bold testID="entry-time">
+                <AppText tone={tone} bold capped testID="entry-time">
                     {formatTime(entry.timeHundredths, separator)}
                 </AppText>
-                <AppText variant="label" tone="secondary" testID="entry-points">
+                <AppText tone={tone} bold capped testID="entry-points">
                     {counted(entry.points, 'point')}
                 </AppText>
             </View>
-        </>
+        </View>
     );
-}
-
-/** Only its note can change what an entry says, so a tick does not redraw it. */
-export const EntryDetails = memo(Details, (before, after) => before.entry.note === after.entry.note);
+});
 
 const styles = StyleSheet.create({
-    words: { flex: 1, alignItems: 'flex-start', gap: 2 },
-    note: { maxWidth: '100%', paddingTop: 2 },
-    figures: { alignItems: 'flex-end', gap: 2, paddingLeft: space.xs }
+    // With large text the figures drop under the words, which would otherwise be squeezed to a sliver.
+    details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    words: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+    remarks: {
+        maxWidth: '100%',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: space.sm,
+        rowGap: 2
+    },
+    note: { maxWidth: '100%' },
+    figures: { alignItems: 'flex-end', gap: 2 }
 });

@@ -1,52 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { formatTime } from '../../scoring';
-import { selectSeparator } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { now } from '../../store/now';
-import { MAX_NOTE_LENGTH, noteProblem } from '../../store/worksheet';
-import { selectEntry } from '../../store/worksheetSelectors';
-import { entryDeleted, entryNoted } from '../../store/worksheetsSlice';
-import { dotted, eventName } from '../../wording/names';
+import { selectEntry } from '../../store/worksheets/selectors';
+import type { EntryPlace } from '../../store/worksheets/slice';
+import { deleteEntry } from '../../store/worksheets/thunks';
 import { Button } from '../shared/Button';
-import { TextDialog } from '../shared/TextDialog';
 
-interface Props {
-    worksheetId: string;
-    id: string;
-    onClose: () => void;
-}
+import { NoteDialog } from './NoteDialog';
 
 /** Edits an entry's note, and is how an entry is deleted without a swipe. */
-export function EntryDialog({ worksheetId, id, onClose }: Props): ReactElement | null {
+export function EntryDialog({ worksheetId, id, onClose }: EntryPlace & { onClose: () => void }): ReactElement | null {
     const dispatch = useAppDispatch();
     const entry = useAppSelector((state) => selectEntry(state, worksheetId, id));
-    const separator = useAppSelector(selectSeparator);
     if (!entry) return null;
 
     function remove(): void {
         onClose();
-        dispatch(entryDeleted({ worksheetId, id, at: now() }));
+        dispatch(deleteEntry({ worksheetId, id }));
     }
 
-    return (
-        <TextDialog
-            title={dotted(eventName(entry), formatTime(entry.timeHundredths, separator))}
-            label={`Note (up to ${MAX_NOTE_LENGTH} characters)`}
-            confirmTitle="Save note"
-            initialText={entry.note}
-            findProblem={noteProblem}
-            onSubmit={(note) => dispatch(entryNoted({ worksheetId, id, note, at: now() }))}
-            onClose={onClose}
-            extraAction={
-                <Button
-                    kind="plain"
-                    icon="trash-outline"
-                    title="Delete this swim"
-                    onPress={remove}
-                    testID="dialog-delete"
-                />
-            }
-        />
-    );
+    const actions = <Button icon="trash-outline" label="Delete this swim" onPress={remove} testID="dialog-delete" />;
+    return <NoteDialog entry={entry} onClose={onClose} actions={actions} />;
 }

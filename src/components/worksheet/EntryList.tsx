@@ -1,14 +1,45 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectEntryIds, selectReadStatus } from '../../store/worksheetSelectors';
-import { loadWorksheet } from '../../store/worksheetThunks';
+import { selectEntryIds, selectReadStatus } from '../../store/worksheets/selectors';
+import { loadWorksheets } from '../../store/worksheets/thunks';
 
 import { EntryDialog } from './EntryDialog';
 import { EntryRow } from './EntryRow';
 import { NothingListed } from './NothingListed';
+import { useOpeningAtEnd } from './useOpeningAtEnd';
+
+interface RowsProps {
+    worksheetId: string;
+    ids: string[];
+    onEdit: (id: string) => void;
+}
+
+/** Oldest first, and opened at the newest. */
+function Rows({ worksheetId, ids, onEdit }: RowsProps): ReactElement {
+    const { listProps, heights } = useOpeningAtEnd(ids);
+    const renderRow = useCallback(
+        ({ item }: { item: string }) => (
+            <View onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && heights.set(item, layout.height)}>
+                <EntryRow worksheetId={worksheetId} id={item} onEdit={onEdit} />
+            </View>
+        ),
+        [worksheetId, onEdit, heights]
+    );
+    return (
+        <FlatList
+            {...listProps}
+            testID="entry-list"
+            data={ids}
+            keyExtractor={(id) => id}
+            renderItem={renderRow}
+            maxToRenderPerBatch={4}
+            windowSize={3}
+        />
+    );
+}
 
 export function EntryList({ worksheetId }: { worksheetId: string }): ReactElement {
     const dispatch = useAppDispatch();
@@ -16,29 +47,14 @@ export function EntryList({ worksheetId }: { worksheetId: string }): ReactElemen
     const status = useAppSelector((state) => selectReadStatus(state, worksheetId));
     const [editedId, setEditedId] = useState<string | null>(null);
 
-    const renderRow = useCallback(
-        ({ item }: { item: string }) => <EntryRow worksheetId={worksheetId} id={item} onEdit={setEditedId} />,
-        [worksheetId]
-    );
-
     return (
         <GestureHandlerRootView>
-            <FlatList
-                testID="entry-list"
-                data={ids}
-                keyExtractor={(id) => id}
-                renderItem={renderRow}
-                initialNumToRender={12}
-                maxToRenderPerBatch={4}
-                windowSize={3}
-                contentContainerStyle={styles.content}
-                ListEmptyComponent={
-                    <NothingListed status={status} onRetry={() => dispatch(loadWorksheet(worksheetId))} />
-                }
-            />
+            {/* A swim that waits to be written must not hide that the others could not be read. */}
+            {(ids.length === 0 || status !== 'ready') && (
+                <NothingListed status={status} onRetry={() => dispatch(loadWorksheets([worksheetId]))} />
+            )}
+            {ids.length > 0 && <Rows key={status} worksheetId={worksheetId} ids={ids} onEdit={setEditedId} />}
             {editedId && <EntryDialog worksheetId={worksheetId} id={editedId} onClose={() => setEditedId(null)} />}
         </GestureHandlerRootView>
     );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

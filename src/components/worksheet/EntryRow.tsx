@@ -1,15 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useWindow } from '../../hooks/useWindow';
 import { formatTime } from '../../scoring';
-import { selectSeparator } from '../../store/converterSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { now } from '../../store/now';
-import { isOnCurrentEdition } from '../../store/worksheet';
-import { selectEntry } from '../../store/worksheetSelectors';
-import { entryDeleted, entryToggled } from '../../store/worksheetsSlice';
+import { selectSeparator } from '../../store/settings';
+import { isOnCurrentEdition } from '../../store/worksheets/model';
+import { selectEntry, selectIsUnstored } from '../../store/worksheets/selectors';
+import { type EntryPlace, entryToggled } from '../../store/worksheets/slice';
+import { deleteEntry, openEntry } from '../../store/worksheets/thunks';
 import { space, themedStyles } from '../../theme';
-import { counted, SOURCE_NAMES, spokenEvent, spokenRace } from '../../wording/names';
+import { counted, dateName, SOURCE_NAMES, spokenEvent, spokenRace } from '../../wording/names';
+import { pastEditionName } from '../../wording/provenance';
 import { Button } from '../shared/Button';
 import { Icon } from '../shared/Icon';
 import { Tap } from '../shared/Tap';
@@ -17,9 +19,7 @@ import { Tap } from '../shared/Tap';
 import { EntryDetails } from './EntryDetails';
 import { SwipeToDelete } from './SwipeToDelete';
 
-interface Props {
-    worksheetId: string;
-    id: string;
+interface Props extends EntryPlace {
     onEdit: (id: string) => void;
 }
 
@@ -31,42 +31,61 @@ function Content({ worksheetId, id, onEdit, unlessSwiped }: ContentProps): React
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const entry = useAppSelector((state) => selectEntry(state, worksheetId, id));
+    const isUnsaved = useAppSelector((state) => selectIsUnstored(state, id));
     const separator = useAppSelector(selectSeparator);
+    const { isNarrow, isShort } = useWindow();
     if (!entry) return null;
 
+    const { selected, ...details } = entry;
+    const isTicked = selected && !isUnsaved;
     const time = formatTime(entry.timeHundredths, separator);
     const spoken = [
+        isUnsaved && 'Not saved yet',
         spokenRace(entry),
         time,
         counted(entry.points, 'point'),
         SOURCE_NAMES[entry.source],
-        !isOnCurrentEdition(entry) && `table ${entry.tableVersion}`,
+        !isOnCurrentEdition(entry) && pastEditionName(entry.tableVersion),
+        dateName(entry.createdAt),
         entry.note
     ];
+    const swim = `${spokenEvent(entry)}, ${time}`;
+    const restingTone = isUnsaved ? 'disabled' : 'secondary';
     return (
         <View testID="entry-row" style={styles.row}>
             <Tap
                 role="checkbox"
-                isOn={entry.selected}
+                isOn={isTicked}
+                disabled={isUnsaved}
                 label={spoken.filter(Boolean).join(', ')}
                 onPress={() => unlessSwiped(() => dispatch(entryToggled({ worksheetId, id })))}
                 testID="entry-checkbox"
                 style={styles.swim}>
                 <Icon
-                    name={entry.selected ? 'checkbox' : 'square-outline'}
+                    name={isTicked ? 'checkbox' : 'square-outline'}
                     size={26}
-                    tone={entry.selected ? 'link' : 'secondary'}
+                    tone={isTicked ? 'link' : restingTone}
                 />
-                <EntryDetails entry={entry} />
+                <EntryDetails {...details} isUnsaved={isUnsaved} />
             </Tap>
-            <Button
-                kind="plain"
-                icon="create-outline"
-                label={`Edit note or delete: ${spokenEvent(entry)}, ${time}`}
-                onPress={() => unlessSwiped(() => onEdit(id))}
-                testID="entry-edit"
-                style={styles.edit}
-            />
+            <View style={isNarrow && !isShort ? styles.stacked : styles.sideBySide}>
+                <Button
+                    style={styles.button}
+                    kind="plain"
+                    icon="calculator-outline"
+                    label={`Open in the Converter: ${swim}`}
+                    onPress={() => unlessSwiped(() => dispatch(openEntry(entry)))}
+                    testID="entry-open"
+                />
+                <Button
+                    kind="plain"
+                    icon="create-outline"
+                    label={`Edit note or delete: ${swim}`}
+                    onPress={() => unlessSwiped(() => onEdit(id))}
+                    testID="entry-edit"
+                    style={styles.button}
+                />
+            </View>
         </View>
     );
 }
@@ -76,7 +95,7 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactElement {
     const dispatch = useAppDispatch();
     const { worksheetId, id } = props;
     return (
-        <SwipeToDelete onDelete={() => dispatch(entryDeleted({ worksheetId, id, at: now() }))}>
+        <SwipeToDelete onDelete={() => dispatch(deleteEntry({ worksheetId, id }))}>
             {(unlessSwiped) => <Content {...props} unlessSwiped={unlessSwiped} />}
         </SwipeToDelete>
     );
@@ -84,13 +103,15 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
     row: { flexDirection: 'row', backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.separator },
+    sideBySide: { flexDirection: 'row' },
+    stacked: { justifyContent: 'space-evenly' },
+    button: { width: 48 },
     swim: {
         flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
-        gap: space.md,
+        gap: space.sm,
         padding: space.md,
         paddingRight: space.xs
-    },
-    edit: { width: 52 }
+    }
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { MAX_NAME_LENGTH, nameProblem } from '../../store/worksheet';
+import { MAX_NAME_LENGTH, nameProblem } from '../../store/worksheets/model';
 import { TextDialog } from '../shared/TextDialog';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
-import { placeChanged } from '../../store/selectionSlice';
-import type { ReadStatus } from '../../store/worksheetsSlice';
+import { goTypeATime } from '../../store/selection/thunks';
+import type { ReadStatus } from '../../store/worksheets/slice';
 import { Button } from '../shared/Button';
 import { EmptyState } from '../shared/EmptyState';
 
@@ -35,7 +35,7 @@ export function NothingListed({ status, onRetry }: Props): ReactElement {
         case 'ready':
             return (
                 <EmptyState icon="stopwatch-outline" text="No swims saved yet — tap Save on the Converter.">
-                    <Button title="Open the Converter" onPress={() => dispatch(placeChanged({ tab: 'converter' }))} />
+                    <Button title="Open the Converter" onPress={() => dispatch(goTypeATime())} />
                 </EmptyState>
             );
     }

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
-import { selectIsLeftHanded } from '../../store/converterSelectors';
+import { formatTime } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectEntryIds, selectTotals } from '../../store/worksheetSelectors';
-import { everyEntrySelected } from '../../store/worksheetsSlice';
+import { selectIsLeftHanded, selectSeparator } from '../../store/settings';
+import { selectTotals } from '../../store/worksheets/selectors';
+import { everyEntrySelected } from '../../store/worksheets/slice';
 import { radius, space, themedStyles } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
@@ -14,15 +15,20 @@ import { LiveRegion } from '../shared/LiveRegion';
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const { isCompact } = useWindow();
-    const { count, points } = useAppSelector((state) => selectTotals(state, worksheetId));
-    const isEmpty = useAppSelector((state) => selectEntryIds(state, worksheetId).length === 0);
+    const { isCompact, isShort } = useWindow();
+    const { all, ticked } = useAppSelector((state) => selectTotals(state, worksheetId));
+    const { count, points } = ticked;
+    const isEmpty = all.count === 0;
+    const time = formatTime(ticked.hundredths, useAppSelector(selectSeparator));
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
     const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
 
     return (
         <View style={[styles.footer, isLeftHanded && styles.mirrored]}>
-            <LiveRegion text={`${count} selected, ${points} points`} aria-atomic style={styles.totals}>
+            <LiveRegion
+                text={`${count} selected, ${points} points, ${time} in all`}
+                aria-atomic
+                style={[styles.totals, isShort && styles.oneLine]}>
                 <AppText variant="label" tone="onFill" fitted testID="selected-count">
                     {`${count} selected`}
                 </AppText>
@@ -39,6 +45,9 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                         {points === 1 ? 'point' : 'points'}
                     </AppText>
                 </View>
+                <AppText variant="label" tone="onFill" capped testID="selected-time">
+                    {`Total time ${time}`}
+                </AppText>
             </LiveRegion>
             <Button
                 title="Clear"
@@ -63,6 +72,7 @@ const useStyles = themedStyles((colors) => ({
     },
     mirrored: { flexDirection: 'row-reverse' },
     totals: { flex: 1, paddingLeft: space.xs },
+    oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.lg },
     sum: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
     large: { fontSize: 44 }
 }));

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { now } from '../../store/now';
-import { placeChanged } from '../../store/selectionSlice';
-import type { Worksheet } from '../../store/worksheet';
-import { selectEntryIds, selectReadStatus } from '../../store/worksheetSelectors';
-import { worksheetActivated, worksheetDeleted, worksheetRenamed } from '../../store/worksheetsSlice';
-import { space } from '../../theme';
+import { placeChanged } from '../../store/selection/slice';
+import type { Worksheet } from '../../store/worksheets/model';
+import { selectEntryIds, selectReadStatus } from '../../store/worksheets/selectors';
+import { worksheetActivated, worksheetRenamed } from '../../store/worksheets/slice';
+import { deleteWorksheet } from '../../store/worksheets/thunks';
+import { MIN_TARGET, space } from '../../theme';
 import { counted } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
@@ -17,11 +18,13 @@ import { Dialog } from '../shared/Dialog';
 import { TitleBar } from '../shared/TitleBar';
 
 import { NameDialog } from './NameDialog';
+import { WorksheetSummary } from './WorksheetSummary';
 
 /** The worksheet's name, and what can be done to it as a whole. */
 export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet }): ReactElement {
     const dispatch = useAppDispatch();
-    const { isNarrow } = useWindow();
+    const { isNarrow, isShort } = useWindow();
+    const hasOwnRow = isNarrow && !isShort;
     const isActive = useAppSelector((state) => state.worksheets.activeId === id);
     const count = useAppSelector((state) => selectEntryIds(state, id).length);
     // What could not be read must not be changed or deleted unseen.
@@ -41,7 +44,8 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
                     testID="save-here"
                 />
             )}
-            <View style={styles.spacer} />
+            {/* In the title's row, a device would grow this until the name had no room. */}
+            {hasOwnRow && <View style={styles.spacer} />}
             <Button
                 title="Rename"
                 disabled={disabled}
@@ -70,9 +74,10 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
     return (
         <>
             <TitleBar title={name} leading={back}>
-                {!isNarrow && actions}
+                {!hasOwnRow && actions}
             </TitleBar>
-            {isNarrow && actions}
+            <WorksheetSummary id={id} testID="worksheet-total" style={styles.summary} />
+            {hasOwnRow && actions}
             {question === 'rename' && (
                 <NameDialog
                     name={name}
@@ -85,7 +90,10 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
                     title="Delete this worksheet?"
                     confirmTitle="Delete"
                     isDestructive
-                    onConfirm={() => dispatch(worksheetDeleted(id))}
+                    onConfirm={() => {
+                        close();
+                        dispatch(deleteWorksheet(id));
+                    }}
                     onCancel={close}>
                     <AppText tone="secondary">
                         “{name}”{count > 0 && ` and its ${counted(count, 'swim')}`} will be deleted. This cannot be
@@ -98,6 +106,7 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
 }
 
 const styles = StyleSheet.create({
-    actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+    summary: { marginTop: -space.sm, paddingLeft: MIN_TARGET + space.sm },
     spacer: { flexGrow: 1 }
 });

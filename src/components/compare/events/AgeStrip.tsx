@@ -1,0 +1,94 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWindow } from '../../../hooks/useWindow';
+import { AGES, isSameGroup } from '../../../scoring';
+import { selectCurve } from '../../../store/compare/grid';
+import { useAppSelector } from '../../../store/hooks';
+import { selectColumns, selectRace } from '../../../store/selection/selectors';
+import { selectSeparator } from '../../../store/settings';
+import { space } from '../../../theme';
+import { type RowView, ScrollRow } from '../../shared/ScrollRow';
+import type { Span } from '../../shared/snapping';
+import { layOutFrame } from '../CompareFrame';
+
+import { AgeStop, CHIP_HEIGHT } from './AgeStop';
+import { CurveDrawing } from './CurveDrawing';
+import { depthsOf } from './curveGeometry';
+import { describeTime } from './describe';
+
+/** Wide enough for `59:59.99*` and `100-104`. */
+const LEAST_STOP_WIDTH = 66;
+const TIME_HEIGHT = 16;
+const DOT_CLEARANCE = 8;
+
+function Curve({ first, end, itemWidth, height }: RowView): ReactElement {
+    const { fontScale } = useWindow();
+    const curve = useAppSelector(selectCurve);
+    const columns = useAppSelector(selectColumns);
+    const own = useAppSelector(selectRace);
+    const separator = useAppSelector(selectSeparator);
+
+    const chipHeight = Math.ceil(CHIP_HEIGHT * fontScale);
+    const drawingHeight = height - chipHeight - space.xs;
+    const [top, bottom] = [TIME_HEIGHT * fontScale + DOT_CLEARANCE + 2, drawingHeight - DOT_CLEARANCE];
+    const ys = depthsOf(
+        curve.map(({ hundredths }) => hundredths),
+        { first, end }
+    ).map((depth) => (depth === null ? null : Math.round(top + depth * Math.max(0, bottom - top))));
+
+    return (
+        <>
+            <CurveDrawing
+                curve={curve}
+                ys={ys}
+                own={own}
+                first={first}
+                end={end}
+                step={itemWidth}
+                height={drawingHeight}
+            />
+            <View role="list" aria-label="The same level by age" style={[styles.stops, { height }]}>
+                {curve.map((stop, index) => (
+                    <AgeStop
+                        key={stop.race.ageKey}
+                        {...describeTime(stop, separator)}
+                        points={stop.points}
+                        gender={stop.race.gender}
+                        ageKey={stop.race.ageKey}
+                        isOwn={isSameGroup(stop.race, own)}
+                        isChosen={columns.some((column) => isSameGroup(column, stop.race))}
+                        width={itemWidth}
+                        chipHeight={chipHeight}
+                        rise={space.xs + DOT_CLEARANCE + drawingHeight - (ys[index] ?? drawingHeight)}
+                    />
+                ))}
+            </View>
+        </>
+    );
+}
+
+/** Every age as a chip, under a curve of the current event's equal time. */
+export const AgeStrip = memo(function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactElement {
+    const window = useWindow();
+    const ownIndex = useAppSelector((state) => AGES.indexOf(selectRace(state).ageKey));
+    const curveHeight = window.isLow ? 42 : Math.min(200, Math.round(window.height * (window.isCompact ? 0.11 : 0.16)));
+    return (
+        <ScrollRow
+            label="ages"
+            count={AGES.length}
+            leastItemWidth={LEAST_STOP_WIDTH}
+            current={ownIndex}
+            onSpan={onSpan}
+            style={
+                layOutFrame(window).isBeside ? styles.fill : { height: curveHeight + CHIP_HEIGHT * window.fontScale }
+            }>
+            {(view) => <Curve {...view} />}
+        </ScrollRow>
+    );
+});
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    stops: { flexDirection: 'row' }
+});

@@ -1,0 +1,107 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { categoryOf } from '../../../scoring';
+import type { GridColumn } from '../../../store/compare/grid';
+import { useAppDispatch } from '../../../store/hooks';
+import { columnToggled } from '../../../store/selection/slice';
+import { space } from '../../../theme';
+import { dotted, groupName, SOURCE_NAMES, spokenGroup } from '../../../wording/names';
+import { AppText, type Tone } from '../../shared/AppText';
+import { Icon, type IconName } from '../../shared/Icon';
+import { Tap } from '../../shared/Tap';
+
+interface HeadingProps {
+    title: string;
+    /** On one line, or on a phone one under the other. */
+    details: string[];
+    isCompact: boolean;
+    tone?: Tone;
+    icon?: IconName;
+}
+
+function Heading({ title, details, isCompact, tone, icon }: HeadingProps): ReactElement {
+    const mark = icon && <Icon name={icon} size={15} tone="secondary" />;
+    return (
+        <>
+            <View style={styles.line}>
+                {!isCompact && mark}
+                <AppText variant={isCompact ? 'caption' : 'label'} tone={tone} bold fitted style={styles.words}>
+                    {title}
+                </AppText>
+            </View>
+            {(isCompact ? details : [dotted(...details)]).map((detail, index) => (
+                <View key={index} style={styles.line}>
+                    {isCompact && index === 0 && mark}
+                    <AppText variant="caption" tone="secondary" fitted style={styles.words}>
+                        {detail}
+                    </AppText>
+                </View>
+            ))}
+        </>
+    );
+}
+
+export function EventHeader({ width, ...heading }: Omit<HeadingProps, 'title'> & { width: number }): ReactElement {
+    return (
+        <View role="columnheader" style={[styles.header, styles.event, { width }]}>
+            <Heading title="Event" {...heading} />
+        </View>
+    );
+}
+
+interface Props {
+    column: GridColumn;
+    width: number;
+    isCompact: boolean;
+    isTimeLocked: boolean;
+}
+
+/** Every column of scores names the gender, age and source that they stand on. */
+export const ColumnHeader = memo(function ColumnHeader({
+    column,
+    width,
+    isCompact,
+    isTimeLocked
+}: Props): ReactElement {
+    const dispatch = useAppDispatch();
+    const { kind, race, key } = column;
+    const table = [groupName(race), race.source];
+    const headings: Record<GridColumn['kind'], Omit<HeadingProps, 'isCompact'>> = {
+        own: { title: isTimeLocked ? 'Equal time' : 'Time', details: table },
+        age: { title: groupName(race), details: [race.source], tone: categoryOf(race.ageKey), icon: 'close-circle' },
+        sameTime: { title: 'Same time', details: ['locked'], tone: 'secondary', icon: 'lock-closed' },
+        itsPoints: { title: 'Its points', details: table, tone: 'secondary' },
+        samePoints: { title: 'Points', details: ['locked'], tone: 'secondary', icon: 'lock-closed' }
+    };
+    const heading = <Heading {...headings[kind]} isCompact={isCompact} />;
+    return (
+        <View role="columnheader" style={[{ width }, kind !== 'age' && styles.header]}>
+            {kind === 'age' ? (
+                <Tap
+                    label={`${spokenGroup(race)}, ${SOURCE_NAMES[race.source]}: remove column`}
+                    onPress={() => dispatch(columnToggled(race))}
+                    testID={`compare-remove-${key}`}
+                    style={[styles.header, styles.button]}>
+                    {heading}
+                </Tap>
+            ) : (
+                heading
+            )}
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    button: { flexGrow: 1 },
+    header: {
+        minHeight: 52,
+        alignItems: 'flex-end',
+        justifyContent: 'center',
+        paddingRight: space.md,
+        paddingVertical: 2
+    },
+    event: { alignItems: 'flex-start', paddingLeft: space.md, paddingRight: 0 },
+    line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    words: { flexShrink: 1 }
+});

@@ -1,0 +1,152 @@
+import { memo, type ReactElement, useCallback } from 'react';
+import { View } from 'react-native';
+
+import { useWindow } from '../../../hooks/useWindow';
+import { eventKey, eventsOf, isSameEvent, type SwimEvent } from '../../../scoring';
+import {
+    cellOf,
+    type ColumnKind,
+    type GridColumn,
+    openCell,
+    selectGridColumns,
+    selectOwnColumn
+} from '../../../store/compare/grid';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectAnchor, selectLevel, selectLevelPoints } from '../../../store/selection/selectors';
+import { selectSeparator } from '../../../store/settings';
+import { counted, eventName, spokenEvent, spokenGroup } from '../../../wording/names';
+import { snapping } from '../../shared/snapping';
+
+import { ColumnHeader, EventHeader } from './ColumnHeader';
+import { describeCell } from './describe';
+import { GridCell } from './GridCell';
+import { GridFooter } from './GridFooter';
+import { measureGrid } from './gridMetrics';
+import { PinnedGrid } from './PinnedGrid';
+import type { PinnedRow } from './pinnedGridProps';
+import { useGridScrolling } from './useGridScrolling';
+
+/** Columns further than this from the view are not drawn. */
+const REACH = 2;
+/** Up to this many are all drawn, wherever the view is. */
+const FEW_COLUMNS = 8;
+
+const ID_PARTS: Record<ColumnKind, string> = {
+    own: 'equal',
+    age: 'cell',
+    sameTime: 'time',
+    itsPoints: 'points',
+    samePoints: 'points'
+};
+
+export const CompareGrid = memo(function CompareGrid({ width }: { width: number }): ReactElement {
+    const dispatch = useAppDispatch();
+    const own = useAppSelector(selectOwnColumn);
+    const columns = useAppSelector(selectGridColumns);
+    const level = useAppSelector(selectLevel);
+    const points = useAppSelector(selectLevelPoints);
+    const separator = useAppSelector(selectSeparator);
+    const isTimeLocked = useAppSelector(selectAnchor) === 'time';
+    const metrics = measureGrid(width, columns.length, useWindow());
+    const { columnWidth, eventWidth, isCompact } = metrics;
+
+    const { pool } = own.race;
+    const events = eventsOf(pool);
+    const currentRow = events.findIndex((event) => isSameEvent(event, own.race));
+    const { scroller, span, showFrom, ...handlers } = useGridScrolling(columns, currentRow, metrics);
+    const reach = columns.length <= FEW_COLUMNS ? FEW_COLUMNS : REACH;
+    const from = Math.max(0, span.first - reach);
+    const drawn = columns.slice(from, span.end + reach);
+    const open = useCallback((key: string, event: SwimEvent) => dispatch(openCell(key, event)), [dispatch]);
+
+    function layOutRow(event: SwimEvent, row: number): PinnedRow {
+        const [key, spoken, isCurrent] = [eventKey(event), spokenEvent({ ...event, pool }), row === currentRow];
+        const shared = { ...event, isCompact, onPress: open };
+
+        function drawCell(column: GridColumn): ReactElement {
+            const { kind, race } = column;
+            const cell = cellOf(level, column, event);
+            const described = describeCell(cell, kind, separator);
+            const isEqualTime = (kind === 'own' || kind === 'age') && cell.hundredths !== null;
+            const part = kind === 'own' && !isTimeLocked ? 'time' : ID_PARTS[kind];
+            return (
+                <GridCell
+                    {...shared}
+                    key={column.key}
+                    column={column.key}
+                    width={columnWidth}
+                    text={described.text}
+                    sign={described.sign}
+                    label={`${spoken}, ${kind === 'sameTime' ? 'the same time' : spokenGroup(race)}: ${described.spoken}`}
+                    isBold={isEqualTime && kind === 'own'}
+                    isMuted={!isEqualTime}
+                    testID={`compare-${part}-${key}${kind === 'age' ? `-${column.key}` : ''}`}
+                />
+            );
+        }
+
+        return {
+            key,
+            isCurrent,
+            pinned: (
+                <>
+                    <GridCell
+                        {...shared}
+                        isEvent
+                        isBold
+                        column={own.key}
+                        width={eventWidth}
+                        text={eventName(event)}
+                        label={spoken}
+                        testID={`compare-event-${key}`}
+                    />
+                    {drawCell(own)}
+                </>
+            ),
+            cells: (
+                <View
+                    style={{
+                        flexDirection: 'row',
+                        width: columns.length * columnWidth,
+                        paddingLeft: from * columnWidth
+                    }}>
+                    {drawn.map(drawCell)}
+                </View>
+            )
+        };
+    }
+
+    const heading = { width: columnWidth, isCompact, isTimeLocked };
+    const header = {
+        pinned: (
+            <>
+                <EventHeader
+                    width={eventWidth}
+                    isCompact={isCompact}
+                    details={points === null ? [pool] : [pool, counted(points, 'pt')]}
+                />
+                <ColumnHeader column={own} {...heading} />
+            </>
+        ),
+        // Every column keeps its place, for the scrolling to come to rest on.
+        cells: columns.map((column) => (
+            <View key={column.key} style={[snapping.item, { width: columnWidth, flexDirection: 'row' }]}>
+                {drawn.includes(column) && <ColumnHeader column={column} {...heading} />}
+            </View>
+        ))
+    };
+
+    return (
+        <>
+            <PinnedGrid
+                ref={scroller}
+                label="The same level in every event"
+                header={header}
+                rows={events.map(layOutRow)}
+                metrics={metrics}
+                {...handlers}
+            />
+            <GridFooter span={span} count={columns.length} onShowFrom={showFrom} />
+        </>
+    );
+});

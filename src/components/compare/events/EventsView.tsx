@@ -1,0 +1,69 @@
+import { type ReactElement, use, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useWindow } from '../../../hooks/useWindow';
+import { selectCompareGender, selectComparePool } from '../../../store/compare/grid';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectColumns } from '../../../store/selection/selectors';
+import { compareChanged } from '../../../store/selection/slice';
+import { space } from '../../../theme';
+import { AppText } from '../../shared/AppText';
+import { Button } from '../../shared/Button';
+import { GenderAndPool } from '../../shared/GenderAndPool';
+import { CompareFrame, layOutFrame } from '../CompareFrame';
+
+import { AgesInView } from './agesInView';
+import { AgeStrip } from './AgeStrip';
+import { CompareGrid } from './CompareGrid';
+import { CurveTitle } from './CurveTitle';
+
+/** One level in every event, and at every age. */
+export function EventsView(): ReactElement {
+    const dispatch = useAppDispatch();
+    const window = useWindow();
+    const { tableWidth } = layOutFrame(window);
+    const gender = useAppSelector(selectCompareGender);
+    const pool = useAppSelector(selectComparePool);
+    const hasColumns = useAppSelector((state) => selectColumns(state).length > 0);
+    const [ages, setAges] = useState(use(AgesInView));
+
+    return (
+        <CompareFrame
+            table={
+                <AgesInView value={ages}>
+                    <CompareGrid width={tableWidth} />
+                </AgesInView>
+            }
+            switches={
+                <GenderAndPool
+                    idPrefix="compare-"
+                    genderLabel="Gender of the curve and of the next column"
+                    gender={gender}
+                    pool={pool}
+                    onGender={(value) => dispatch(compareChanged({ gender: value }))}
+                    onPool={(value) => dispatch(compareChanged({ pool: value }))}
+                />
+            }
+            extra={
+                hasColumns ? (
+                    <Button
+                        title={window.isCompact ? 'Clear' : 'Clear ages'}
+                        label="Clear ages"
+                        onPress={() => dispatch(compareChanged({ columns: [] }))}
+                        testID="compare-clear-ages"
+                    />
+                ) : (
+                    <AppText variant="caption" tone="secondary" capped style={styles.hint}>
+                        Tap an age to add it
+                    </AppText>
+                )
+            }>
+            <CurveTitle />
+            <AgeStrip onSpan={setAges} />
+        </CompareFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    hint: { flexShrink: 1, paddingHorizontal: space.xs }
+});

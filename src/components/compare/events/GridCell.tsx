@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SwimEvent } from '../../../scoring';
+import type { GridColumn } from '../../../store/compare/grid';
+import { MIN_TARGET, space } from '../../../theme';
+import { AppText } from '../../shared/AppText';
+import { Tap } from '../../shared/Tap';
+
+interface Props extends SwimEvent {
+    text: string;
+    label: string;
+    testID: string;
+    width: number;
+    isCompact: boolean;
+    isEvent?: boolean;
+    isBold?: boolean;
+    isMuted?: boolean;
+    sign?: string;
+    /** The cell names its own place, so that one handler serves the grid and unchanged cells are not redrawn. */
+    column: GridColumn['key'];
+    onPress: (column: GridColumn['key'], event: SwimEvent) => void;
+}
+
+export const GridCell = memo(function GridCell(props: Props): ReactElement {
+    const { text, label, testID, width, isCompact, isEvent, isBold, isMuted, sign, column, stroke, distance, onPress } =
+        props;
+    return (
+        <View role={isEvent ? 'rowheader' : 'cell'} style={{ width }}>
+            <Tap
+                label={label}
+                onPress={() => onPress(column, { stroke, distance })}
+                style={[styles.cell, isEvent && styles.event]}>
+                <AppText
+                    style={isCompact && styles.compact}
+                    tone={isMuted ? 'secondary' : 'text'}
+                    bold={isBold}
+                    fitted
+                    testID={testID}>
+                    {text}
+                </AppText>
+                {sign ? (
+                    <AppText variant="caption" tone="secondary" fitted style={styles.sign}>
+                        {sign}
+                    </AppText>
+                ) : null}
+            </Tap>
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    cell: { height: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.md },
+    compact: { fontSize: 14 },
+    event: { alignItems: 'flex-start', paddingLeft: space.md, paddingRight: 0 },
+    // In the cell's margin, so that the figures stay in line.
+    sign: { position: 'absolute', top: 10, right: 3 }
+});

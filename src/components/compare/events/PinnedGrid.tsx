@@ -1,0 +1,81 @@
+import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react';
+import { Animated, type NativeScrollEvent, ScrollView, StyleSheet, useAnimatedValue, View } from 'react-native';
+
+import { useGridStyles } from './gridStyles';
+import type { PinnedGridProps } from './pinnedGridProps';
+
+/** The pinned columns stand outside the sideways scroller, and the header follows that on the native thread. */
+export function PinnedGrid({
+    ref,
+    label,
+    header,
+    rows,
+    metrics,
+    onScrollX,
+    onBodyHeight
+}: PinnedGridProps): ReactElement {
+    const grid = useGridStyles();
+    const vertical = useRef<ScrollView>(null);
+    const horizontal = useRef<ScrollView>(null);
+    useImperativeHandle(ref, () => ({
+        scrollToX: (x) => horizontal.current?.scrollTo({ x, animated: false }),
+        scrollToY: (y) => vertical.current?.scrollTo({ y, animated: false })
+    }));
+
+    const offset = useAnimatedValue(0);
+    const shift = useMemo(() => ({ transform: [{ translateX: Animated.multiply(offset, -1) }] }), [offset]);
+    const follow = useMemo(
+        () =>
+            Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: offset } } }], {
+                useNativeDriver: true,
+                listener: ({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)
+            }),
+        [offset, onScrollX]
+    );
+
+    const part = (name: 'pinned' | 'cells'): ReactElement[] =>
+        rows.map((row) => (
+            <View key={row.key} style={[grid.row, row.isCurrent && grid.current]}>
+                {row[name]}
+            </View>
+        ));
+
+    return (
+        <View aria-label={label} testID="compare-grid" style={styles.grid}>
+            <View style={grid.row}>
+                {header.pinned}
+                <View testID="grid-header-window" style={styles.headerWindow}>
+                    <Animated.View testID="grid-header" style={[styles.header, shift]}>
+                        {header.cells}
+                    </Animated.View>
+                </View>
+            </View>
+            <ScrollView
+                ref={vertical}
+                onLayout={({ nativeEvent }) => onBodyHeight(nativeEvent.layout.height)}
+                contentContainerStyle={styles.body}>
+                <View testID="grid-pinned" style={metrics.overflows && grid.edge}>
+                    {part('pinned')}
+                </View>
+                <Animated.ScrollView
+                    ref={horizontal}
+                    horizontal
+                    bounces={false}
+                    snapToInterval={metrics.columnWidth}
+                    onScroll={follow}
+                    testID="grid-columns"
+                    contentContainerStyle={styles.cells}>
+                    {part('cells')}
+                </Animated.ScrollView>
+            </ScrollView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    grid: { flex: 1 },
+    headerWindow: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+    header: { flexDirection: 'row' },
+    body: { flexDirection: 'row' },
+    cells: { flexDirection: 'column' }
+});

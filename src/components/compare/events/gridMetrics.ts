@@ -1,0 +1,26 @@
+import type { Window } from '../../../hooks/useWindow';
+import { MIN_TARGET } from '../../../theme';
+
+export const ROW_HEIGHT = MIN_TARGET + 1;
+
+export interface GridMetrics {
+    eventWidth: number;
+    /** The width of every column of figures. */
+    columnWidth: number;
+    /** How many of the columns that scroll are in view at once. */
+    shown: number;
+    overflows: boolean;
+    isCompact: boolean;
+}
+
+/**
+ * The columns share the width. A whole number of them fills it, since 21:01.87 half hidden by the pinned ones reads
+ * as 1:01.87. `count` leaves out the swimmer's own column, which is pinned with the events.
+ */
+export function measureGrid(width: number, count: number, { isCompact, fontScale }: Window): GridMetrics {
+    const [event, narrowest] = isCompact ? [92, 80] : [124, 124];
+    const room = width - event * Math.min(fontScale, 1.2);
+    const shown = Math.max(1, Math.min(count, Math.floor(room / (narrowest * fontScale)) - 1));
+    const columnWidth = Math.floor(room / (shown + 1));
+    return { eventWidth: width - (shown + 1) * columnWidth, columnWidth, shown, overflows: shown < count, isCompact };
+}

@@ -1,0 +1,52 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AGES_OF, categoryOf } from '../../scoring';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { raceChosen } from '../../store/selection/slice';
+import { MIN_TARGET, radius, themedStyles } from '../../theme';
+import { spokenAge } from '../../wording/names';
+import { AppText } from '../shared/AppText';
+import { ChipRow } from '../shared/ChipRow';
+
+const LEAST_CHIP_WIDTH = { Youth: MIN_TARGET, Masters: 66 };
+
+export const AgePicker = memo(function AgePicker(): ReactElement {
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const ageKey = useAppSelector((state) => state.selection.race.ageKey);
+
+    const category = categoryOf(ageKey);
+    // The row keeps its place, so that no control moves under the thumb.
+    if (category === 'Open') {
+        return (
+            <View style={styles.noAges}>
+                <AppText variant="caption" tone="secondary" fitted>
+                    One table for all ages
+                </AppText>
+            </View>
+        );
+    }
+    return (
+        <ChipRow
+            label="Age"
+            items="ages"
+            idPrefix="age"
+            options={AGES_OF[category].map((value) => ({ value, title: value, spoken: spokenAge(value) }))}
+            value={ageKey}
+            onChange={(age) => dispatch(raceChosen({ ageKey: age }))}
+            leastChipWidth={LEAST_CHIP_WIDTH[category]}
+        />
+    );
+});
+
+const useStyles = themedStyles((colors) => ({
+    noAges: {
+        height: MIN_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderWidth: 1,
+        borderColor: colors.control,
+        borderRadius: radius.control
+    }
+}));

@@ -1,0 +1,41 @@
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TARGET, space } from '../../theme';
+import { Button } from '../shared/Button';
+import { Sheet, type SheetSide } from '../shared/Sheet';
+
+import { RacePickers } from './RacePickers';
+import { SourcePicker } from './SourcePicker';
+
+export interface Folding {
+    isOpen: boolean;
+    setIsOpen: (isOpen: boolean) => void;
+}
+
+/** Where the pickers do not fit, the source keeps its one tap, and the rest open in a sheet that spares the numbers. */
+export function FoldedPickers({ isOpen, setIsOpen, side }: Folding & { side?: SheetSide }): ReactElement {
+    const close = useCallback(() => setIsOpen(false), [setIsOpen]);
+    return (
+        <View style={styles.row}>
+            {!isOpen && <SourcePicker isShort />}
+            <Button
+                icon="options-outline"
+                title="Event, pool, age"
+                onPress={() => setIsOpen(true)}
+                testID="open-selectors"
+                style={styles.open}
+            />
+            {isOpen && (
+                <Sheet title="Event, pool, age" isSheer side={side} onClose={close}>
+                    <RacePickers gap={space.xs} />
+                </Sheet>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { minHeight: MIN_TARGET, flexDirection: 'row', gap: space.sm },
+    open: { flex: 1 }
+});

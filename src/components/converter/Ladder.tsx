@@ -1,0 +1,87 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatTime, LETTERS } from '../../scoring';
+import { useAppSelector } from '../../store/hooks';
+import { selectProgress } from '../../store/selection/selectors';
+import { selectSeparator } from '../../store/settings';
+import type { RootState } from '../../store/store';
+import { space, themedStyles } from '../../theme';
+import { DASH } from '../../wording/names';
+import { StoreText } from '../shared/StoreText';
+
+const RUNGS = LETTERS.map((_, index) => index);
+const KNOB = 20;
+const TRACK = 8;
+
+function selectTime(state: RootState, rung: number): string {
+    const hundredths = selectProgress(state).ladder[rung]?.hundredths;
+    return hundredths ? formatTime(hundredths, selectSeparator(state)) : DASH;
+}
+
+/** How far along the track the swim is, as a percentage. Each mark stands in the middle of its share. */
+function selectReach(state: RootState): number | null {
+    const { place } = selectProgress(state);
+    return place === null ? null : Math.min(99, Math.max(1, (100 * (place + 0.5)) / RUNGS.length));
+}
+
+function Reach(): ReactElement | null {
+    const styles = useStyles();
+    const reach = useAppSelector(selectReach);
+    if (reach === null) return null;
+    return (
+        <View testID="ladder-place" style={[styles.reach, { width: `${reach}%` }]}>
+            <View style={styles.knob} />
+        </View>
+    );
+}
+
+/** The marks of the race with what each needs, and the swim's place among them. */
+export const Ladder = memo(function Ladder(): ReactElement {
+    const styles = useStyles();
+    return (
+        <View testID="ladder" style={styles.ladder}>
+            <View style={styles.track} />
+            <View role="list" aria-label="Marks" style={styles.rungs}>
+                {RUNGS.map((rung) => (
+                    <View key={rung} role="listitem" accessible style={styles.rung}>
+                        <View style={styles.notch} />
+                        <StoreText
+                            select={(state) => String(selectProgress(state).ladder[rung]?.name)}
+                            variant="label"
+                            tone="onFill"
+                            bold
+                            fitted
+                        />
+                        <StoreText select={(state) => selectTime(state, rung)} variant="caption" tone="onFill" fitted />
+                    </View>
+                ))}
+            </View>
+            <Reach />
+        </View>
+    );
+});
+
+const useStyles = themedStyles((colors) => ({
+    ladder: { marginTop: space.sm },
+    track: {
+        position: 'absolute',
+        width: '100%',
+        height: TRACK,
+        borderRadius: TRACK,
+        backgroundColor: colors.onFillFaint
+    },
+    rungs: { flexDirection: 'row' },
+    rung: { flex: 1, alignItems: 'center' },
+    notch: { width: 3, height: TRACK + space.xs, marginBottom: space.xs, backgroundColor: colors.onFillMuted },
+    reach: { position: 'absolute', height: TRACK, borderRadius: TRACK, backgroundColor: colors.onFill },
+    knob: {
+        position: 'absolute',
+        top: (TRACK - KNOB) / 2,
+        right: -KNOB / 2,
+        width: KNOB,
+        height: KNOB,
+        borderRadius: KNOB,
+        backgroundColor: colors.onFill
+    }
+}));

@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectResult } from '../../store/selection/selectors';
+import type { RootState } from '../../store/store';
+import type { Entry } from '../../store/worksheets/model';
+import { saveSwim } from '../../store/worksheets/saving';
+import { selectIsUnstored, selectSavedEntry } from '../../store/worksheets/selectors';
+import { NoteDialog } from '../worksheet/NoteDialog';
+
+import { Key } from './Key';
+
+function selectStoredEntry(state: RootState): Entry | undefined {
+    const entry = selectSavedEntry(state);
+    return entry && !selectIsUnstored(state, entry.id) ? entry : undefined;
+}
+
+/** Saves the swim, and once it is stored offers to name it. */
+export function SaveKey(): ReactElement {
+    const dispatch = useAppDispatch();
+    const hasResult = useAppSelector((state) => selectResult(state) !== null);
+    const entry = useAppSelector(selectStoredEntry);
+    const [isNoting, setIsNoting] = useState(false);
+    const noteTitle = entry?.note ? 'Edit note' : 'Add note';
+    return (
+        <>
+            <Key
+                testID="save"
+                title={entry ? noteTitle : 'Save'}
+                isPrimary={!entry}
+                movesOn
+                disabled={!hasResult && !entry}
+                onPress={() => (entry ? setIsNoting(true) : dispatch(saveSwim()))}
+            />
+            {isNoting && entry && <NoteDialog entry={entry} onClose={() => setIsNoting(false)} />}
+        </>
+    );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectAnchor } from '../../store/selection/selectors';
+import { fieldFocused, fieldLocked, textReplaced } from '../../store/selection/slice';
+import type { Field } from '../../store/selection/state';
+import { MIN_TARGET, space } from '../../theme';
+import { AppText } from '../shared/AppText';
+import { Icon } from '../shared/Icon';
+import { Tap } from '../shared/Tap';
+
+/** The lock, and on the anchor, Clear. */
+export function TileActions({ field, isLarge }: { field: Field; isLarge: boolean }): ReactElement {
+    const dispatch = useAppDispatch();
+    const isAnchor = useAppSelector((state) => selectAnchor(state) === field);
+    const hasText = useAppSelector((state) => isAnchor && state.selection.input.text !== '');
+
+    function clear(): void {
+        dispatch(fieldFocused(field));
+        dispatch(textReplaced(''));
+    }
+
+    return (
+        <View style={[styles.actions, isLarge && styles.inRow]}>
+            <Tap
+                role="switch"
+                label={`Lock ${field}`}
+                isOn={isAnchor}
+                isKey
+                onPress={() => dispatch(fieldLocked(field))}
+                testID={`${field}-lock`}
+                style={styles.action}>
+                <Icon
+                    name={isAnchor ? 'lock-closed' : 'lock-open-outline'}
+                    tone={isAnchor ? 'onFill' : 'onFillMuted'}
+                />
+            </Tap>
+            {isAnchor && (
+                <Tap isKey disabled={!hasText} onPress={clear} testID="clear" style={styles.action}>
+                    <AppText
+                        variant={isLarge ? 'label' : 'caption'}
+                        tone={hasText ? 'onFill' : 'onFillMuted'}
+                        bold={hasText}
+                        fitted>
+                        Clear
+                    </AppText>
+                </Tap>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: { position: 'absolute', top: 0, right: space.xs, zIndex: 2 },
+    inRow: { right: space.md, flexDirection: 'row-reverse', gap: space.sm },
+    action: { minWidth: MIN_TARGET + space.sm, height: MIN_TARGET, alignItems: 'center', justifyContent: 'center' }
+});

@@ -1,0 +1,41 @@
+import type { RefObject } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+
+export interface Range {
+    start: number;
+    end: number;
+}
+
+export type Edit = { kind: 'key'; key: string } | { kind: 'delete' } | { kind: 'replace'; text: string };
+
+export interface CaretOptions {
+    inputRef: RefObject<TextInput | null>;
+    text: string;
+    /** The field that typing goes to, on the screen that is showing. */
+    isActive: boolean;
+    onEdit: (edit: Edit) => void;
+}
+
+export interface Caret {
+    /** What was selected when the edit that gave this text began. */
+    rangeBefore: (after: string) => Range;
+    onSelectionChange?: TextInputProps['onSelectionChange'];
+}
+
+/**
+ * Works out what a hardware keyboard or a paste did to a field. The field shows 0.50 where the keys were 50, so its
+ * new text cannot simply be parsed: a key or a delete at the end must reach the store as the keypad's would.
+ */
+export function readEdit(before: string, selected: Range, after: string, isComplete: boolean): Edit {
+    const { start, end } = selected;
+    const isAtEnd = start >= before.length;
+    if (start === 0 && end >= before.length) return { kind: 'replace', text: after };
+    if (isAtEnd && after === before.slice(0, -1)) return { kind: 'delete' };
+
+    const [head, tail] = [before.slice(0, start), before.slice(end)];
+    const fits = after.length > head.length + tail.length && after.startsWith(head) && after.endsWith(tail);
+    const inserted = fits ? after.slice(head.length, after.length - tail.length) : '';
+    if (inserted.length === 1 && (isAtEnd || isComplete)) return { kind: 'key', key: inserted };
+    // A paste at the caret is a whole value, not more digits for the one that is there.
+    return { kind: 'replace', text: inserted.length > 1 && (start === end || isComplete) ? inserted : after };
+}
