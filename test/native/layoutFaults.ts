@@ -1,0 +1,54 @@
+import { widthOf, wrap } from './text';
+
+const TARGET_ROLES = ['button', 'radio', 'checkbox', 'switch', 'tab'];
+const LEAST_TARGET = 44;
+const LEAST_FONT_SIZE = 11;
+/** Text may be broken inside a word only where it has this much room. */
+const LEAST_TEXT_WIDTH = 90;
+const SLACK = 1;
+
+const textOf = (box) => box.words?.map(({ text }) => text).join('') ?? box.children.map(textOf).join(' ').trim();
+const nameOf = (box) => box.props.testID ?? `${box.type} "${textOf(box).slice(0, 40)}"`;
+
+function overflowsIn(parent) {
+    const scrolls = parent.type === 'RCTScrollView' || parent.props.testID === 'grid-header-window';
+    const [scrollsAcross, scrollsDown] = [
+        scrolls && parent.style.flexDirection === 'row',
+        scrolls && parent.style.flexDirection !== 'row'
+    ];
+    return parent.children.filter(({ style, left, top, width, height }) => {
+        // What is placed by hand, or given a negative margin, is meant to reach outside.
+        if (style.position === 'absolute' || style.margin < 0 || style.marginTop < 0) return false;
+        const across = left < -SLACK || left + width > parent.width + SLACK;
+        const down = top < -SLACK || top + height > parent.height + SLACK;
+        return (across && !scrollsAcross) || (down && !scrollsDown);
+    });
+}
+
+function isSqueezed({ words, props, width, height }) {
+    if (words.length === 0) return false;
+    if (props.adjustsFontSizeToFit) {
+        const shrinkage = Math.min(1, (width + SLACK) / widthOf(words));
+        return Math.min(...words.map(({ size }) => size)) * shrinkage < LEAST_FONT_SIZE;
+    }
+    if (props.numberOfLines) return width + SLACK < Math.min(widthOf(words), LEAST_TARGET);
+    const longestWord = Math.max(...words.map((word) => word.width));
+    return width + SLACK < Math.min(longestWord, LEAST_TEXT_WIDTH) || wrap(words, width).height > height + SLACK;
+}
+
+function isSmallTarget({ type, props, width, height }) {
+    const isTarget = type === 'TextInput' || TARGET_ROLES.includes(props.role);
+    return isTarget && Math.min(width, height) < LEAST_TARGET - 0.5;
+}
+
+/** Everything that overflows its parent, text that is squeezed, and targets under 44 points. */
+export function findFaults(box) {
+    // It is there to be spoken, not seen.
+    if (box.props.testID === 'spoken-result') return [];
+    return [
+        ...overflowsIn(box).map((child) => `overflows: ${nameOf(child)}`),
+        ...(box.words && isSqueezed(box) ? [`squeezed to ${box.width}: ${nameOf(box)}`] : []),
+        ...(isSmallTarget(box) ? [`small, ${box.width} × ${box.height}: ${nameOf(box)}`] : []),
+        ...box.children.flatMap(findFaults)
+    ];
+}

@@ -1,0 +1,55 @@
+// Stand-ins for what only a device has. `globalThis.device` holds what outlives a relaunch.
+
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+jest.mock('@react-native-async-storage/async-storage', () => {
+    const storage = require('@react-native-async-storage/async-storage/jest/async-storage-mock');
+    storage.__INTERNAL_MOCK_STORAGE__ = globalThis.device.stored;
+    return storage;
+});
+
+jest.mock('expo-haptics', () => ({
+    AndroidHaptics: { Keyboard_Tap: 'keyboard-tap' },
+    performAndroidHapticsAsync: jest.fn(),
+    selectionAsync: jest.fn()
+}));
+
+jest.mock('react-native-safe-area-context', () => {
+    const { createElement } = require('react');
+    const { View } = require('react-native');
+    const { insets } = globalThis.device;
+    const padding = {
+        paddingTop: insets.top,
+        paddingRight: insets.right,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left
+    };
+    return {
+        ...require('react-native-safe-area-context/jest/mock').default,
+        useSafeAreaInsets: () => insets,
+        SafeAreaProvider: ({ children, style }) =>
+            createElement(View, { testID: 'safe-area-provider', style: [{ flex: 1 }, style] }, children),
+        SafeAreaView: ({ style, ...props }) => createElement(View, { ...props, style: [style, padding] })
+    };
+});
+
+// The library's own mock leaves out the handle and has no layout. This is a sheet at rest.
+jest.mock('@gorhom/bottom-sheet', () => {
+    const { createElement } = require('react');
+    const { ScrollView, View } = require('react-native');
+    return {
+        __esModule: true,
+        default: ({ handleComponent, topInset, style, children }) =>
+            createElement(
+                View,
+                { style: { position: 'absolute', inset: 0, top: topInset, justifyContent: 'flex-end' } },
+                createElement(
+                    View,
+                    { testID: 'sheet', style: [style, { flexShrink: 1 }] },
+                    createElement(handleComponent),
+                    children
+                )
+            ),
+        BottomSheetScrollView: ScrollView
+    };
+});
