@@ -8,9 +8,12 @@ import { Provider } from 'react-redux';
 import { TapShield } from './src/components/shared/TapShield';
 import { CrashBoundary } from './src/components/shell/CrashBoundary';
 import { Notices } from './src/components/shell/Notices';
+import { loadGestures } from './src/hooks/useGestures';
 import { Navigation } from './src/Navigation';
 import type { Session } from './src/session';
 import { ColorsContext, PALETTES } from './src/theme';
+
+const GESTURES_DELAY_MS = 300;
 
 export function App({ session }: { session: Session }): ReactElement | null {
     const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
@@ -19,7 +22,11 @@ export function App({ session }: { session: Session }): ReactElement | null {
         session.restored.then(() => setIsRestored(true));
     }, [session]);
     useEffect(() => {
-        if (isRestored) hideSplash();
+        if (!isRestored) return;
+        hideSplash();
+        // Soon, while this release's files are still there to be had, but not before the keypad is drawn.
+        const timer = setTimeout(loadGestures, GESTURES_DELAY_MS);
+        return () => clearTimeout(timer);
     }, [isRestored]);
 
     // Nothing is drawn before the last state is back, so the defaults never flash.

@@ -104,7 +104,7 @@ test.describe('Events', () => {
     }) => {
         await openAtPoints(app, '1500');
         for (const age of await app.id(AGE_CHIPS).all()) await age.click();
-        await app.id('compare-grid').evaluate((grid) => grid.scrollTo({ top: 9999 }));
+        await app.id('compare-grid').evaluate((grid) => (grid.scrollTop = 9999));
         for (const id of [
             'compare-event-IM-400',
             'compare-time-IM-400',

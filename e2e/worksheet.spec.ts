@@ -196,7 +196,7 @@ for (const size of [12, 37, 500]) {
         const list = app.id('entry-list');
         await expect(list.getByText(`Swim ${size - 1}.`)).toBeInViewport();
         await expect(app.id('worksheet-total')).toContainText(`${size * 799} points in all`);
-        await list.evaluate((element) => element.scrollTo({ top: 0 }));
+        await list.evaluate((element) => (element.scrollTop = 0));
         await expect(list.getByText('Swim 0.')).toBeInViewport();
     });
 }

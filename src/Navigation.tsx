@@ -44,6 +44,7 @@ function TabsFrame({ navigation, state, children }: FrameProps): ReactElement {
     );
 }
 
+// `getComponent` leaves a screen's code unrun until it is first opened.
 function TabScreens(): ReactElement {
     return (
         <Tabs.Navigator
@@ -54,11 +55,11 @@ function TabScreens(): ReactElement {
             )}
             screenOptions={{ headerShown: false, animation: 'none', gestureEnabled: false }}>
             <Tabs.Screen name="Converter" component={ConverterScreen} />
-            <Tabs.Screen name="Compare" component={CompareScreen} />
-            <Tabs.Screen name="Worksheets" component={WorksheetsScreen} />
+            <Tabs.Screen name="Compare" getComponent={() => CompareScreen} />
+            <Tabs.Screen name="Worksheets" getComponent={() => WorksheetsScreen} />
             <Tabs.Screen
                 name="Worksheet"
-                component={WorksheetScreen}
+                getComponent={() => WorksheetScreen}
                 // From iOS 26 a swipe anywhere goes back, which is also how a row's Delete is put away.
                 options={{ animation: 'default', gestureEnabled: true, fullScreenGestureEnabled: false }}
             />
@@ -81,7 +82,7 @@ export function Navigation(): ReactElement {
         <NavigationContainer theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
             <Root.Navigator screenOptions={{ headerShown: false }}>
                 <Root.Screen name="Tabs" component={TabScreens} />
-                <Root.Screen name="Settings" component={SettingsScreen} options={{ presentation: 'modal' }} />
+                <Root.Screen name="Settings" getComponent={() => SettingsScreen} options={{ presentation: 'modal' }} />
             </Root.Navigator>
         </NavigationContainer>
     );

@@ -1,7 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 
-import { AGES_OF, categoryOf } from '../../scoring';
+import { type AgeKey, AGES_OF, categoryOf } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { raceChosen } from '../../store/selection/slice';
 import { MIN_TARGET, radius, themedStyles } from '../../theme';
@@ -15,6 +15,7 @@ export const AgePicker = memo(function AgePicker(): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const ageKey = useAppSelector((state) => state.selection.race.ageKey);
+    const choose = useCallback((age: AgeKey) => dispatch(raceChosen({ ageKey: age })), [dispatch]);
 
     const category = categoryOf(ageKey);
     // The row keeps its place, so that no control moves under the thumb.
@@ -34,7 +35,7 @@ export const AgePicker = memo(function AgePicker(): ReactElement {
             idPrefix="age"
             options={AGES_OF[category].map((value) => ({ value, title: value, spoken: spokenAge(value) }))}
             value={ageKey}
-            onChange={(age) => dispatch(raceChosen({ ageKey: age }))}
+            onChange={choose}
             leastChipWidth={LEAST_CHIP_WIDTH[category]}
         />
     );

@@ -42,8 +42,12 @@ export function ChipRow<Value extends string>({
                     <Segmented
                         {...props}
                         options={options.slice(from, end + REACH)}
-                        style={{ width: options.length * itemWidth, paddingLeft: from * itemWidth }}
-                        segmentStyle={[snapping.item, styles.chip, { width: itemWidth }]}
+                        style={{
+                            width: options.length * itemWidth,
+                            paddingLeft: from * itemWidth,
+                            paddingRight: Math.max(0, options.length - end - REACH) * itemWidth
+                        }}
+                        segmentStyle={snapping.item}
                     />
                 );
             }}
@@ -52,6 +56,5 @@ export function ChipRow<Value extends string>({
 }
 
 const useStyles = themedStyles((colors) => ({
-    track: { borderRadius: radius.control, backgroundColor: colors.control },
-    chip: { flexGrow: 0, flexBasis: 'auto' }
+    track: { borderRadius: radius.control, backgroundColor: colors.control }
 }));

@@ -68,7 +68,13 @@ function MeasuredRow({
     const scrollTo = (index: number, animated: boolean): void =>
         scroller.current?.scrollTo({ x: spanFrom(index, shown, count).first * itemWidth, animated });
 
-    const reveal = useEffectEvent(() => scrollTo(current >= first && current < end ? first : around, false));
+    const placedFor = useRef(0);
+    const reveal = useEffectEvent(() => {
+        const isInView = current >= first && current < end;
+        // Scrolling lays the screen out at once, so it is left alone where it would move nothing.
+        if (!isInView || (first > 0 && placedFor.current !== itemWidth)) scrollTo(isInView ? first : around, false);
+        placedFor.current = itemWidth;
+    });
     useLayoutEffect(() => reveal(), [current, itemWidth]);
     useEffect(() => onSpan?.({ first, end }), [onSpan, first, end]);
 
@@ -91,7 +97,7 @@ function MeasuredRow({
                 scrollEventThrottle={16}
                 onScroll={({ nativeEvent }) => setScrolledTo(Math.round(nativeEvent.contentOffset.x / itemWidth))}
                 // A device cannot scroll to content that it has not laid out yet.
-                onContentSizeChange={() => scrollTo(first, false)}
+                onContentSizeChange={() => first > 0 && scrollTo(first, false)}
                 style={[styles.scroller, snapping.scroller, { width: shown * itemWidth }]}>
                 {children({ first, end, itemWidth, height: size.height })}
             </ScrollView>

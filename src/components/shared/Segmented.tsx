@@ -29,35 +29,54 @@ interface Props<Value> {
     segmentStyle?: StyleProp<ViewStyle>;
 }
 
+interface SegmentProps<Value> extends Option<Value>, Pick<Props<Value>, 'idPrefix' | 'onChange' | 'kind' | 'clipped'> {
+    isOn: boolean;
+    style?: StyleProp<ViewStyle>;
+}
+
+function OneSegment<Value extends string | number>(props: SegmentProps<Value>): ReactElement {
+    const { value, title, spoken, disabled, id = value, idPrefix, onChange, kind, clipped, isOn, style } = props;
+    const styles = useStyles();
+    const restingTone = disabled ? 'disabled' : 'text';
+    return (
+        <Tap
+            role={kind}
+            label={spoken}
+            isOn={isOn}
+            disabled={disabled}
+            onPress={() => onChange(value)}
+            testID={`${idPrefix}-${id}`}
+            style={[styles.segment, isOn && styles.selected, style]}>
+            <AppText
+                variant="label"
+                tone={isOn ? 'onFill' : restingTone}
+                bold={isOn}
+                fitted={!clipped}
+                clipped={clipped}>
+                {title}
+            </AppText>
+        </Tap>
+    );
+}
+
+// A choice redraws the two segments that it changes.
+const Segment = memo(OneSegment) as typeof OneSegment;
+
 function SegmentedControl<Value extends string | number>(props: Props<Value>): ReactElement {
-    const { label, idPrefix, options, value, onChange, kind = 'radio', clipped, style, segmentStyle } = props;
+    const { label, options, value, kind = 'radio', style, segmentStyle, ...shared } = props;
     const styles = useStyles();
     return (
         <View role={kind === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
-            {options.map((option) => {
-                const isOn = option.value === value;
-                const restingTone = option.disabled ? 'disabled' : 'text';
-                return (
-                    <Tap
-                        key={option.value}
-                        role={kind}
-                        label={option.spoken}
-                        isOn={isOn}
-                        disabled={option.disabled}
-                        onPress={() => onChange(option.value)}
-                        testID={`${idPrefix}-${option.id ?? option.value}`}
-                        style={[styles.segment, isOn && styles.selected, segmentStyle]}>
-                        <AppText
-                            variant="label"
-                            tone={isOn ? 'onFill' : restingTone}
-                            bold={isOn}
-                            fitted={!clipped}
-                            clipped={clipped}>
-                            {option.title}
-                        </AppText>
-                    </Tap>
-                );
-            })}
+            {options.map((option) => (
+                <Segment
+                    key={option.value}
+                    {...option}
+                    {...shared}
+                    kind={kind}
+                    isOn={option.value === value}
+                    style={segmentStyle}
+                />
+            ))}
         </View>
     );
 }

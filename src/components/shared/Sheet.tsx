@@ -1,9 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useGestures } from '../../hooks/useGestures';
 import { HEADER_HEIGHT, radius, space, themedStyles } from '../../theme';
 
 import { Button } from './Button';
@@ -31,7 +30,8 @@ const MAX_WIDTH = 640;
 const SLIDE = { duration: 220 };
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, isSheer, side, children }: Props): ReactElement {
+export function Sheet({ title, onClose, isSheer, side, children }: Props): ReactElement | null {
+    const gestures = useGestures();
     const styles = useStyles();
     const { width } = useWindowDimensions();
     const insets = useSafeAreaInsets();
@@ -54,6 +54,8 @@ export function Sheet({ title, onClose, isSheer, side, children }: Props): React
         [styles, title, onClose, paddingLeft, paddingRight]
     );
 
+    if (!gestures) return null;
+    const { BottomSheet, BottomSheetScrollView, GestureHandlerRootView } = gestures;
     return (
         <Overlay label={title} onClose={onClose}>
             <GestureHandlerRootView>

@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useGestures } from '../../hooks/useGestures';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectEntryIds, selectReadStatus } from '../../store/worksheets/selectors';
 import { loadWorksheets } from '../../store/worksheets/thunks';
@@ -41,12 +41,14 @@ function Rows({ worksheetId, ids, onEdit }: RowsProps): ReactElement {
     );
 }
 
-export function EntryList({ worksheetId }: { worksheetId: string }): ReactElement {
+export function EntryList({ worksheetId }: { worksheetId: string }): ReactElement | null {
+    const GestureHandlerRootView = useGestures()?.GestureHandlerRootView;
     const dispatch = useAppDispatch();
     const ids = useAppSelector((state) => selectEntryIds(state, worksheetId));
     const status = useAppSelector((state) => selectReadStatus(state, worksheetId));
     const [editedId, setEditedId] = useState<string | null>(null);
 
+    if (!GestureHandlerRootView) return null;
     return (
         <GestureHandlerRootView>
             {/* A swim that waits to be written must not hide that the others could not be read. */}

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { useGestures } from '../../hooks/useGestures';
 import { Button } from '../shared/Button';
 
 interface Props {
@@ -10,11 +10,13 @@ interface Props {
     children: (unlessSwiped: (press: () => void) => void) => ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
+export function SwipeToDelete({ onDelete, children }: Props): ReactElement | null {
+    const Swipeable = useGestures()?.Swipeable;
     const [isRevealed, setIsRevealed] = useState(false);
     // Stable, since a new handler would rebuild the gesture in the middle of a swipe.
     const reveal = useCallback(() => setIsRevealed(true), []);
     const conceal = useCallback(() => setIsRevealed(false), []);
+    if (!Swipeable) return null;
     return (
         <Swipeable
             overshootRight={false}

@@ -27,7 +27,7 @@ import type { PinnedRow } from './pinnedGridProps';
 import { useGridScrolling } from './useGridScrolling';
 
 /** Columns further than this from the view are not drawn. */
-const REACH = 2;
+const REACH = 1;
 /** Up to this many are all drawn, wherever the view is. */
 const FEW_COLUMNS = 8;
 

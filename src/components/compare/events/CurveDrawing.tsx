@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import {
     AGES,
@@ -17,7 +17,7 @@ import { dotted } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import type { Span } from '../../shared/snapping';
 
-import { pathThrough } from './curveGeometry';
+import { dotsAt, pathThrough } from './curveGeometry';
 
 interface Props extends Span {
     curve: Equivalent[];
@@ -35,6 +35,7 @@ const LEAST_HEIGHT_FOR_NAMES = 90;
 export function CurveDrawing({ curve, ys, own, first, end, step, height }: Props): ReactElement {
     const styles = useStyles();
     const colors = useColors();
+    const ownIndex = curve.findIndex(({ race }) => isSameGroup(race, own));
 
     /** At the band's first age in view, on the side that the curve leaves free. */
     function nameBand(category: Category): ReactElement | null {
@@ -73,12 +74,21 @@ export function CurveDrawing({ curve, ys, own, first, end, step, height }: Props
                         stroke={colors.secondary}
                         strokeWidth={1.5}
                     />
-                    {curve.map(({ race }, index) => {
-                        const y = ys[index];
-                        if (typeof y !== 'number') return null;
-                        const [r, fill] = [isSameGroup(race, own) ? 7 : 4, colors[categoryOf(race.ageKey)]];
-                        return <Circle key={race.ageKey} cx={(index + 0.5) * step} cy={y} r={r} fill={fill} />;
-                    })}
+                    {CATEGORIES.map((category) => (
+                        <Path
+                            key={category}
+                            d={dotsAt(ys, step, (index) => categoryOf(AGES[index] ?? 'open') === category)}
+                            stroke={colors[category]}
+                            strokeWidth={8}
+                            strokeLinecap="round"
+                        />
+                    ))}
+                    <Path
+                        d={dotsAt(ys, step, (index) => index === ownIndex)}
+                        stroke={colors[categoryOf(own.ageKey)]}
+                        strokeWidth={14}
+                        strokeLinecap="round"
+                    />
                 </Svg>
             </View>
         </View>

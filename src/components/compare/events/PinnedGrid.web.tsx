@@ -20,10 +20,11 @@ export function PinnedGrid({
 }: PinnedGridProps): ReactElement {
     const grid = useGridStyles();
     const scroller = useRef<ScrollView>(null);
+    // Its own `scrollTo` would move both ways at once.
     const element = (): HTMLElement => scroller.current?.getScrollableNode();
     useImperativeHandle(ref, () => ({
-        scrollToX: (left) => element().scrollTo({ left }),
-        scrollToY: (top) => element().scrollTo({ top })
+        scrollToX: (left) => void (element().scrollLeft = left),
+        scrollToY: (top) => void (element().scrollTop = top)
     }));
 
     const first = [grid.pinned, metrics.overflows && grid.edge, styles.first];

@@ -19,3 +19,8 @@ export function pathThrough(ys: (number | null)[], step: number): string {
         })
         .join('');
 }
+
+/** A path of no length at each point, which a round stroke draws as dots. */
+export function dotsAt(ys: (number | null)[], step: number, isDrawn: (index: number) => boolean): string {
+    return ys.map((y, index) => (y !== null && isDrawn(index) ? `M${(index + 0.5) * step} ${y}h0.01` : '')).join('');
+}

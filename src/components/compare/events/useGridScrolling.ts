@@ -28,7 +28,9 @@ export function useGridScrolling(
     const known = useRef(columns);
     const revealNewColumn = useEffectEvent(() => {
         const added = columns.findIndex(({ key }) => !known.current.some((column) => column.key === key));
+        const isOpening = known.current === columns && span.first === 0;
         known.current = columns;
+        if (isOpening) return;
         if (added >= span.end) showFrom(added + 1 - shown);
         // Even where nothing need move, since a browser follows the column that it last came to rest on.
         else showFrom(added < 0 ? span.first : Math.min(added, span.first));
