@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+    presets: ['babel-preset-expo'],
+    // Jest has no `import()` of its own.
+    env: { test: { plugins: ['dynamic-import-node'] } }
+};

@@ -103,6 +103,7 @@ test.describe('Events', () => {
         app
     }) => {
         await openAtPoints(app, '1500');
+        await expect(app.id(AGE_CHIPS)).toHaveCount(29);
         for (const age of await app.id(AGE_CHIPS).all()) await age.click();
         await app.id('compare-grid').evaluate((grid) => (grid.scrollTop = 9999));
         for (const id of [

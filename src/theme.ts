@@ -69,6 +69,9 @@ export const READING_WIDTH = 760;
 /** How far the system's large text may grow inside controls and tables. Prose grows without limit. */
 export const MAX_CONTROL_FONT_SCALE = 1.4;
 
+/** How far it may grow in a list's rows, where any more leaves one word to a line. */
+export const MAX_ROW_FONT_SCALE = 2;
+
 export const ColorsContext = createContext(LIGHT);
 
 export function useColors(): Colors {

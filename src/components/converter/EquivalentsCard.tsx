@@ -1,10 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { baseTimeOf, equivalentIn, formatTime, groupKey, isSwumIn, type Race } from '../../scoring';
+import { baseTimeOf, formatTime, groupKey, isSwumIn, type Race } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectOtherAges, selectOtherPools, selectPoolsAndNextAge } from '../../store/selection/otherRaces';
-import { selectConversion, selectLevel, selectLevelPoints, selectRace } from '../../store/selection/selectors';
+import {
+    selectEqualTime,
+    selectOtherAges,
+    selectOtherPools,
+    selectPoolsAndNextAge
+} from '../../store/selection/otherRaces';
+import { selectConversion, selectLevelPoints, selectRace } from '../../store/selection/selectors';
 import { openEquivalent } from '../../store/selection/thunks';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
@@ -28,7 +33,7 @@ const KINDS = {
 };
 
 function selectTime(state: RootState, race: Race): string {
-    const { hundredths } = equivalentIn(selectLevel(state), race);
+    const hundredths = selectEqualTime(state, race);
     return hundredths ? formatTime(hundredths, selectSeparator(state)) : DASH;
 }
 
@@ -40,6 +45,23 @@ function nameOf(race: Race, own: Race, isLarge: boolean): string {
     const name = race.pool === own.pool ? groupName(race) : dotted(event, race.pool);
     return dotted(name, race.source !== own.source && race.source, base ? caveatOf(base) : lack);
 }
+
+const Figure = memo(function Figure({ race, own, isLarge }: { race: Race; own: Race; isLarge: boolean }): ReactElement {
+    return (
+        <>
+            <StoreText
+                select={(state) => selectTime(state, race)}
+                bold
+                fitted
+                testID={`equivalent-${race.pool === own.pool ? groupKey(race) : race.pool}`}
+                style={isLarge && styles.large}
+            />
+            <AppText variant="caption" tone="secondary" capped>
+                {nameOf(race, own, isLarge)}
+            </AppText>
+        </>
+    );
+});
 
 /** The Converter's level in other pools or at other ages. A key redraws only the figures, and a tap loads one. */
 export const EquivalentsCard = memo(function EquivalentsCard({ across, isLarge }: Props): ReactElement {
@@ -66,16 +88,7 @@ export const EquivalentsCard = memo(function EquivalentsCard({ across, isLarge }
                                 disabled={isEmpty}
                                 onPress={() => dispatch(openEquivalent(race))}
                                 style={styles.figure}>
-                                <StoreText
-                                    select={(state) => selectTime(state, race)}
-                                    bold
-                                    fitted
-                                    testID={`equivalent-${race.pool === own.pool ? groupKey(race) : race.pool}`}
-                                    style={isLarge && styles.large}
-                                />
-                                <AppText variant="caption" tone="secondary" capped>
-                                    {nameOf(race, own, isLarge)}
-                                </AppText>
+                                <Figure race={race} own={own} isLarge={isLarge} />
                             </Tap>
                         </View>
                     ))}

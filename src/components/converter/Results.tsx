@@ -8,7 +8,7 @@ import { ExplanationSheet } from '../shared/ExplanationSheet';
 
 import { EquivalentsCard } from './EquivalentsCard';
 import { FieldTile } from './FieldTile';
-import { layOutResults } from './layout';
+import { layOutResults, leastResultsHeight } from './layout';
 import { RaceHeading } from './RaceHeading';
 import { SpokenResult } from './SpokenResult';
 
@@ -26,7 +26,7 @@ export const Results = memo(function Results({ isUnderSheet }: { isUnderSheet: b
     const restingForm = isLarge ? 'large' : 'small';
 
     return (
-        <View {...measured} style={[styles.results, { gap, minHeight: LEAST_HEIGHT * fontScale }]}>
+        <View {...measured} style={[styles.results, { gap, minHeight: leastResultsHeight(fontScale) }]}>
             {layout && (
                 <>
                     <RaceHeading isLarge={isLarge} />
@@ -51,9 +51,6 @@ export const Results = memo(function Results({ isUnderSheet }: { isUnderSheet: b
         </View>
     );
 });
-
-/** Any lower, and the screen scrolls instead. */
-const LEAST_HEIGHT = 250;
 
 const styles = StyleSheet.create({
     results: { flex: 1 },

@@ -28,7 +28,8 @@ export function SpokenResult(): ReactElement {
     const speech = useAppSelector(selectSpeech);
     return (
         <LiveRegion text={speech} testID="spoken-result" style={styles.unseen}>
-            <AppText>{speech}</AppText>
+            {/* On one line, since wrapping it to this width would be slow. */}
+            <AppText clipped>{speech}</AppText>
         </LiveRegion>
     );
 }

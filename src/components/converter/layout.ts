@@ -15,8 +15,8 @@ export function panelWidthOf({ width }: Window, pickers: PickersPlace): number {
     return pickers === 'aside' ? 660 : Math.min(440, Math.max(320, Math.round(width * 0.42)));
 }
 
-/** The measured size from which the results show each extra, at normal text size. */
-const ROOM_FOR = { oneCard: 360, ladder: 500, twoCards: 660, largeType: 480 };
+/** The measured size from which the results show each part, at normal text size. */
+const ROOM_FOR = { tiles: 250, oneCard: 360, ladder: 500, twoCards: 660, largeType: 480 };
 
 export interface ResultsLayout {
     cards: 0 | 1 | 2;
@@ -24,9 +24,14 @@ export interface ResultsLayout {
     hasLargeType: boolean;
 }
 
+/** The numerals do not grow with large text, so only about half of the height does. */
+const growthAt = (fontScale: number): number => (1 + fontScale) / 2;
+
+/** With any less, the screen scrolls instead. */
+export const leastResultsHeight = (fontScale: number): number => ROOM_FOR.tiles * growthAt(fontScale);
+
 export function layOutResults({ width, height }: Size, fontScale: number): ResultsLayout {
-    // The numerals do not grow with large text, so only about half of the height is in more demand.
-    const room = height / ((1 + fontScale) / 2);
+    const room = height / growthAt(fontScale);
     return {
         cards: room >= ROOM_FOR.twoCards ? 2 : room >= ROOM_FOR.oneCard ? 1 : 0,
         hasLadder: room >= ROOM_FOR.ladder,

@@ -60,6 +60,8 @@ function Bubble({ notice, serial }: Partial<ToastProps>): ReactElement {
     );
 }
 
+// A slide would be drawn in the same frames as the next keys.
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 const CONFIG: ToastConfig = { success: ({ isVisible, props }) => <Bubble {...(isVisible && props)} /> };
 
 /** Where toasts show. A modal covers the app's outlet, so each brings its own; the newest one is used. */
@@ -70,7 +72,7 @@ export function ToastOutlet(): ReactElement {
     const offset = useWindow().isCompact && !hasUndo ? space.sm : HEADER_HEIGHT;
     return (
         <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-            <Toast config={CONFIG} topOffset={top + offset} swipeable={false} />
+            <Toast config={CONFIG} topOffset={top + offset} swipeable={false} animationConfig={AT_ONCE} />
         </View>
     );
 }

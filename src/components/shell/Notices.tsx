@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import Toast from 'react-native-toast-message';
 
 import { useAppSelector } from '../../store/hooks';
@@ -10,7 +10,7 @@ const SHOWN_FOR_MS = { success: 2000, info: 5000, problem: 8000, undo: 8000 };
 export function Notices(): ReactElement {
     const notice = useAppSelector((state) => state.notice);
     const serial = useRef(0);
-    useEffect(() => {
+    useLayoutEffect(() => {
         if (!notice) return;
         serial.current += 1;
         const props: ToastProps = { notice, serial: serial.current };

@@ -5,7 +5,7 @@ import { baseTimeOf, formatTime } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
 import { selectSeparator } from '../../store/settings';
 import { isOnCurrentEdition, type WaitingEntry } from '../../store/worksheets/model';
-import { space } from '../../theme';
+import { MAX_ROW_FONT_SCALE, space } from '../../theme';
 import { counted, dateName, dotted, eventName, groupName } from '../../wording/names';
 import { caveatOf, pastEditionName } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
@@ -15,6 +15,7 @@ import { Badge } from '../shared/Badge';
 type Props = Omit<WaitingEntry, 'selected'> & { isUnsaved: boolean };
 
 const LEAST_WORDS_WIDTH = 100;
+const ROW_TEXT = { maxFontSizeMultiplier: MAX_ROW_FONT_SCALE };
 
 export const EntryDetails = memo(function EntryDetails({ isUnsaved, ...entry }: Props): ReactElement {
     const { fontScale } = useWindowDimensions();
@@ -24,11 +25,11 @@ export const EntryDetails = memo(function EntryDetails({ isUnsaved, ...entry }: 
     const tone = isUnsaved ? 'secondary' : 'text';
     return (
         <View style={styles.details}>
-            <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * fontScale }]}>
-                <AppText tone={tone} bold>
+            <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * Math.min(fontScale, MAX_ROW_FONT_SCALE) }]}>
+                <AppText {...ROW_TEXT} tone={tone} bold>
                     {dotted(eventName(entry), entry.pool)}
                 </AppText>
-                <AppText variant="caption" tone="secondary">
+                <AppText {...ROW_TEXT} variant="caption" tone="secondary">
                     {dotted(
                         entry.source,
                         category,
@@ -39,7 +40,7 @@ export const EntryDetails = memo(function EntryDetails({ isUnsaved, ...entry }: 
                 </AppText>
                 <View style={styles.remarks}>
                     {entry.note !== '' && (
-                        <AppText variant="label" testID="entry-note" style={styles.note}>
+                        <AppText {...ROW_TEXT} variant="label" testID="entry-note" style={styles.note}>
                             {entry.note}
                         </AppText>
                     )}

@@ -27,13 +27,40 @@ interface ContentProps extends Props {
     unlessSwiped: (press: () => void) => void;
 }
 
-function Content({ worksheetId, id, onEdit, unlessSwiped }: ContentProps): ReactElement | null {
+const RowButtons = memo(function RowButtons(props: ContentProps & { swim: string }): ReactElement {
+    const { worksheetId, id, onEdit, unlessSwiped, swim } = props;
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const { isNarrow, isShort } = useWindow();
+    return (
+        <View style={isNarrow && !isShort ? styles.stacked : styles.sideBySide}>
+            <Button
+                kind="plain"
+                icon="calculator-outline"
+                label={`Open in the Converter: ${swim}`}
+                onPress={() => unlessSwiped(() => dispatch(openEntry({ worksheetId, id })))}
+                testID="entry-open"
+                style={styles.button}
+            />
+            <Button
+                kind="plain"
+                icon="create-outline"
+                label={`Edit note or delete: ${swim}`}
+                onPress={() => unlessSwiped(() => onEdit(id))}
+                testID="entry-edit"
+                style={styles.button}
+            />
+        </View>
+    );
+});
+
+function Content(props: ContentProps): ReactElement | null {
+    const { worksheetId, id, unlessSwiped } = props;
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const entry = useAppSelector((state) => selectEntry(state, worksheetId, id));
     const isUnsaved = useAppSelector((state) => selectIsUnstored(state, id));
     const separator = useAppSelector(selectSeparator);
-    const { isNarrow, isShort } = useWindow();
     if (!entry) return null;
 
     const { selected, ...details } = entry;
@@ -49,7 +76,6 @@ function Content({ worksheetId, id, onEdit, unlessSwiped }: ContentProps): React
         dateName(entry.createdAt),
         entry.note
     ];
-    const swim = `${spokenEvent(entry)}, ${time}`;
     const restingTone = isUnsaved ? 'disabled' : 'secondary';
     return (
         <View testID="entry-row" style={styles.row}>
@@ -68,24 +94,7 @@ function Content({ worksheetId, id, onEdit, unlessSwiped }: ContentProps): React
                 />
                 <EntryDetails {...details} isUnsaved={isUnsaved} />
             </Tap>
-            <View style={isNarrow && !isShort ? styles.stacked : styles.sideBySide}>
-                <Button
-                    style={styles.button}
-                    kind="plain"
-                    icon="calculator-outline"
-                    label={`Open in the Converter: ${swim}`}
-                    onPress={() => unlessSwiped(() => dispatch(openEntry(entry)))}
-                    testID="entry-open"
-                />
-                <Button
-                    kind="plain"
-                    icon="create-outline"
-                    label={`Edit note or delete: ${swim}`}
-                    onPress={() => unlessSwiped(() => onEdit(id))}
-                    testID="entry-edit"
-                    style={styles.button}
-                />
-            </View>
+            <RowButtons {...props} swim={`${spokenEvent(entry)}, ${time}`} />
         </View>
     );
 }

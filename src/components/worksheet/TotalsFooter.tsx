@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
@@ -12,23 +12,47 @@ import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { LiveRegion } from '../shared/LiveRegion';
 
+/** With less room than this, the buttons drop under the totals. */
+const LEAST_TOTALS_WIDTH = 130;
+
+const TickButtons = memo(function TickButtons({
+    worksheetId,
+    isEmpty
+}: {
+    worksheetId: string;
+    isEmpty: boolean;
+}): ReactElement {
+    const dispatch = useAppDispatch();
+    const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
+    return (
+        <>
+            <Button
+                title="Clear"
+                label="Clear selection"
+                disabled={isEmpty}
+                repeats
+                onPress={() => select(false)}
+                testID="clear-selection"
+            />
+            <Button title="Select all" disabled={isEmpty} repeats onPress={() => select(true)} testID="select-all" />
+        </>
+    );
+});
+
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();
-    const dispatch = useAppDispatch();
-    const { isCompact, isShort } = useWindow();
+    const { isCompact, isShort, fontScale } = useWindow();
     const { all, ticked } = useAppSelector((state) => selectTotals(state, worksheetId));
     const { count, points } = ticked;
-    const isEmpty = all.count === 0;
     const time = formatTime(ticked.hundredths, useAppSelector(selectSeparator));
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
-    const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
 
     return (
         <View style={[styles.footer, isLeftHanded && styles.mirrored]}>
             <LiveRegion
                 text={`${count} selected, ${points} points, ${time} in all`}
                 aria-atomic
-                style={[styles.totals, isShort && styles.oneLine]}>
+                style={[styles.totals, { flexBasis: LEAST_TOTALS_WIDTH * fontScale }, isShort && styles.oneLine]}>
                 <AppText variant="label" tone="onFill" fitted testID="selected-count">
                     {`${count} selected`}
                 </AppText>
@@ -49,14 +73,7 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                     {`Total time ${time}`}
                 </AppText>
             </LiveRegion>
-            <Button
-                title="Clear"
-                label="Clear selection"
-                disabled={isEmpty}
-                onPress={() => select(false)}
-                testID="clear-selection"
-            />
-            <Button title="Select all" disabled={isEmpty} onPress={() => select(true)} testID="select-all" />
+            <TickButtons worksheetId={worksheetId} isEmpty={all.count === 0} />
         </View>
     );
 }
@@ -64,6 +81,7 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
 const useStyles = themedStyles((colors) => ({
     footer: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
         gap: space.sm,
         padding: space.md,
@@ -71,7 +89,7 @@ const useStyles = themedStyles((colors) => ({
         backgroundColor: colors.pointsTile
     },
     mirrored: { flexDirection: 'row-reverse' },
-    totals: { flex: 1, paddingLeft: space.xs },
+    totals: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
     oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.lg },
     sum: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
     large: { fontSize: 44 }

@@ -6,7 +6,7 @@ import { placeChanged } from '../../store/selection/slice';
 import type { Worksheet } from '../../store/worksheets/model';
 import { selectActiveId, selectChangedAt, selectIsUnstored } from '../../store/worksheets/selectors';
 import { loadWorksheets } from '../../store/worksheets/thunks';
-import { space, themedStyles } from '../../theme';
+import { MAX_ROW_FONT_SCALE, space, themedStyles } from '../../theme';
 import { dateName } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
@@ -32,7 +32,9 @@ export const WorksheetRow = memo(function WorksheetRow({ worksheet }: { workshee
     return (
         <Tap testID="worksheet-row" onPress={() => dispatch(placeChanged({ openWorksheetId: id }))} style={styles.row}>
             <View style={styles.words}>
-                <AppText bold>{name}</AppText>
+                <AppText bold maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
+                    {name}
+                </AppText>
                 <WorksheetSummary id={id} testID="worksheet-row-total" />
             </View>
             <View style={styles.marks}>

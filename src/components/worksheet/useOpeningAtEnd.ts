@@ -17,34 +17,38 @@ interface OpeningAtEnd {
 export function useOpeningAtEnd(ids: string[]): OpeningAtEnd {
     const ref = useRef<FlatList>(null);
     const [heights] = useState(() => new Map<string, number>());
-    const [firstDrawn] = useState(Math.max(0, ids.length - FIRST_ROWS));
+    // Only until it has opened: a browser's list draws nothing new at its very top while it has a row to start from.
+    const [isOpening, setIsOpening] = useState(true);
     const heightOf = (id = ''): number => heights.get(id) ?? USUAL_ROW_HEIGHT;
 
     // The end moves as rows are measured, and the list follows it for as long as it is there.
     const isAtEnd = useRef(true);
-    const lastOffset = useRef(0);
+    const knownHeight = useRef(0);
 
     return {
         heights,
         listProps: {
             ref,
-            initialNumToRender: FIRST_ROWS,
-            initialScrollIndex: firstDrawn,
+            initialNumToRender: isOpening ? FIRST_ROWS : 1,
+            initialScrollIndex: isOpening ? Math.max(0, ids.length - FIRST_ROWS) : 0,
             getItemLayout: (_, index) => ({
                 index,
                 length: heightOf(ids[index]),
                 offset: ids.slice(0, index).reduce((sum, id) => sum + heightOf(id), 0)
             }),
             onContentSizeChange(_, height) {
+                knownHeight.current = height;
                 // After the list's own jump to its first drawn row, which follows this call.
-                if (isAtEnd.current)
-                    queueMicrotask(() => ref.current?.scrollToOffset({ offset: height, animated: false }));
+                queueMicrotask(() => {
+                    if (isAtEnd.current) ref.current?.scrollToOffset({ offset: height, animated: false });
+                    setIsOpening(false);
+                });
             },
             onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
                 const isNearEnd =
                     contentSize.height - layoutMeasurement.height - contentOffset.y < USUAL_ROW_HEIGHT / 2;
-                if (isNearEnd || contentOffset.y < lastOffset.current) isAtEnd.current = isNearEnd;
-                lastOffset.current = contentOffset.y;
+                // Where the height has just changed, it is the end that has moved, and not the user.
+                if (isNearEnd || Math.abs(contentSize.height - knownHeight.current) <= 1) isAtEnd.current = isNearEnd;
             }
         }
     };

@@ -9,6 +9,7 @@ import {
     equivalents,
     eventsOf,
     type Gender,
+    GENDERS,
     groupKey,
     inPool,
     isSameEvent,
@@ -69,7 +70,10 @@ export const selectOwnColumn = createSelector([selectViewedRace], (race): GridCo
 }));
 
 function byAge(one: Race, other: Race): number {
-    return AGES.indexOf(one.ageKey) - AGES.indexOf(other.ageKey) || one.gender.localeCompare(other.gender);
+    return (
+        AGES.indexOf(one.ageKey) - AGES.indexOf(other.ageKey) ||
+        GENDERS.indexOf(one.gender) - GENDERS.indexOf(other.gender)
+    );
 }
 
 /** The columns after the swimmer's own. */

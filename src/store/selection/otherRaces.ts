@@ -1,8 +1,19 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { type AgeKey, AGES, atAge, categoryOf, inPool, isSameGroup, POOLS } from '../../scoring';
+import {
+    type AgeKey,
+    AGES,
+    atAge,
+    categoryOf,
+    equivalentIn,
+    inPool,
+    isSameGroup,
+    POOLS,
+    type Race
+} from '../../scoring';
+import type { RootState } from '../store';
 
-import { selectColumns, selectRace } from './selectors';
+import { selectColumns, selectLevel, selectRace } from './selectors';
 
 const MOST_AGES = 4;
 const OLDEST_CHILD = AGES.indexOf('18');
@@ -36,3 +47,10 @@ export const selectPoolsAndNextAge = createSelector([selectOtherPools, selectOth
     ...pools,
     ...ages.slice(0, 1)
 ]);
+
+// Every action asks for each figure again, and few change the level.
+const equivalentOnce = weakMapMemoize(equivalentIn);
+
+export function selectEqualTime(state: RootState, race: Race): number | null {
+    return equivalentOnce(selectLevel(state), race).hundredths;
+}

@@ -7,7 +7,7 @@ import { placeChanged, swimLoaded } from '../selection/slice';
 import { selectSeparator } from '../settings';
 import type { AppThunk } from '../store';
 
-import { type Entry, MAX_WORKSHEETS, type Worksheet } from './model';
+import { MAX_WORKSHEETS, type Worksheet } from './model';
 import {
     selectActiveId,
     selectChangedAt,
@@ -86,8 +86,10 @@ export function deleteEntry({ worksheetId, id }: EntryPlace): AppThunk {
     };
 }
 
-export function openEntry(entry: Entry): AppThunk {
-    return (dispatch) => {
+export function openEntry({ worksheetId, id }: EntryPlace): AppThunk {
+    return (dispatch, getState) => {
+        const entry = selectEntry(getState(), worksheetId, id);
+        if (!entry) return;
         dispatch(swimLoaded({ race: raceOf(entry), hundredths: entry.timeHundredths }));
         dispatch(placeChanged({ tab: 'converter' }));
     };

@@ -16,6 +16,7 @@ import { AgeStop, CHIP_HEIGHT } from './AgeStop';
 import { CurveDrawing } from './CurveDrawing';
 import { depthsOf } from './curveGeometry';
 import { describeTime } from './describe';
+import { useIsFirstFrame } from './useIsFirstFrame';
 
 /** Wide enough for `59:59.99*` and `100-104`. */
 const LEAST_STOP_WIDTH = 66;
@@ -24,6 +25,7 @@ const DOT_CLEARANCE = 8;
 
 function Curve({ first, end, itemWidth, height }: RowView): ReactElement {
     const { fontScale } = useWindow();
+    const isFirstFrame = useIsFirstFrame();
     const curve = useAppSelector(selectCurve);
     const columns = useAppSelector(selectColumns);
     const own = useAppSelector(selectRace);
@@ -48,21 +50,29 @@ function Curve({ first, end, itemWidth, height }: RowView): ReactElement {
                 step={itemWidth}
                 height={drawingHeight}
             />
-            <View role="list" aria-label="The same level by age" style={[styles.stops, { height }]}>
-                {curve.map((stop, index) => (
-                    <AgeStop
-                        key={stop.race.ageKey}
-                        {...describeTime(stop, separator)}
-                        points={stop.points}
-                        gender={stop.race.gender}
-                        ageKey={stop.race.ageKey}
-                        isOwn={isSameGroup(stop.race, own)}
-                        isChosen={columns.some((column) => isSameGroup(column, stop.race))}
-                        width={itemWidth}
-                        chipHeight={chipHeight}
-                        rise={space.xs + DOT_CLEARANCE + drawingHeight - (ys[index] ?? drawingHeight)}
-                    />
-                ))}
+            <View
+                role="list"
+                aria-label="The same level by age"
+                style={[
+                    styles.stops,
+                    { height, width: curve.length * itemWidth, paddingLeft: isFirstFrame ? first * itemWidth : 0 }
+                ]}>
+                {curve.map((stop, index) =>
+                    isFirstFrame && (index < first || index >= end) ? null : (
+                        <AgeStop
+                            key={stop.race.ageKey}
+                            {...describeTime(stop, separator)}
+                            points={stop.points}
+                            gender={stop.race.gender}
+                            ageKey={stop.race.ageKey}
+                            isOwn={isSameGroup(stop.race, own)}
+                            isChosen={columns.some((column) => isSameGroup(column, stop.race))}
+                            width={itemWidth}
+                            chipHeight={chipHeight}
+                            rise={space.xs + DOT_CLEARANCE + drawingHeight - (ys[index] ?? drawingHeight)}
+                        />
+                    )
+                )}
             </View>
         </>
     );

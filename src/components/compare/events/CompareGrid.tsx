@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useCallback } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
 import { eventKey, eventsOf, isSameEvent, type SwimEvent } from '../../../scoring';
@@ -14,6 +14,7 @@ import {
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectAnchor, selectLevel, selectLevelPoints } from '../../../store/selection/selectors';
 import { selectSeparator } from '../../../store/settings';
+import { MIN_TARGET } from '../../../theme';
 import { counted, eventName, spokenEvent, spokenGroup } from '../../../wording/names';
 import { snapping } from '../../shared/snapping';
 
@@ -21,15 +22,18 @@ import { ColumnHeader, EventHeader } from './ColumnHeader';
 import { describeCell } from './describe';
 import { GridCell } from './GridCell';
 import { GridFooter } from './GridFooter';
-import { measureGrid } from './gridMetrics';
+import { measureGrid, rowsAround } from './gridMetrics';
 import { PinnedGrid } from './PinnedGrid';
 import type { PinnedRow } from './pinnedGridProps';
 import { useGridScrolling } from './useGridScrolling';
+import { useIsFirstFrame } from './useIsFirstFrame';
 
 /** Columns further than this from the view are not drawn. */
 const REACH = 1;
 /** Up to this many are all drawn, wherever the view is. */
 const FEW_COLUMNS = 8;
+/** About how much of the window's height the rows get. Any that this misses are drawn a frame later. */
+const TABLE_SHARE = 0.55;
 
 const ID_PARTS: Record<ColumnKind, string> = {
     own: 'equal',
@@ -47,20 +51,26 @@ export const CompareGrid = memo(function CompareGrid({ width }: { width: number 
     const points = useAppSelector(selectLevelPoints);
     const separator = useAppSelector(selectSeparator);
     const isTimeLocked = useAppSelector(selectAnchor) === 'time';
-    const metrics = measureGrid(width, columns.length, useWindow());
+    const window = useWindow();
+    const metrics = measureGrid(width, columns.length, window);
     const { columnWidth, eventWidth, isCompact } = metrics;
 
     const { pool } = own.race;
     const events = eventsOf(pool);
     const currentRow = events.findIndex((event) => isSameEvent(event, own.race));
     const { scroller, span, showFrom, ...handlers } = useGridScrolling(columns, currentRow, metrics);
-    const reach = columns.length <= FEW_COLUMNS ? FEW_COLUMNS : REACH;
+    const isFirstFrame = useIsFirstFrame();
+    const firstRows = rowsAround(currentRow, window.height * TABLE_SHARE, events.length);
+    const restingReach = columns.length <= FEW_COLUMNS ? FEW_COLUMNS : REACH;
+    const reach = isFirstFrame ? 0 : restingReach;
     const from = Math.max(0, span.first - reach);
     const drawn = columns.slice(from, span.end + reach);
     const open = useCallback((key: string, event: SwimEvent) => dispatch(openCell(key, event)), [dispatch]);
 
     function layOutRow(event: SwimEvent, row: number): PinnedRow {
         const [key, spoken, isCurrent] = [eventKey(event), spokenEvent({ ...event, pool }), row === currentRow];
+        if (isFirstFrame && (row < firstRows.first || row >= firstRows.end))
+            return { key, isCurrent, pinned: <View style={styles.undrawn} />, cells: <View style={styles.undrawn} /> };
         const shared = { ...event, isCompact, onPress: open };
 
         function drawCell(column: GridColumn): ReactElement {
@@ -129,8 +139,8 @@ export const CompareGrid = memo(function CompareGrid({ width }: { width: number 
             </>
         ),
         // Every column keeps its place, for the scrolling to come to rest on.
-        cells: columns.map((column) => (
-            <View key={column.key} style={[snapping.item, { width: columnWidth, flexDirection: 'row' }]}>
+        cells: (isFirstFrame ? drawn : columns).map((column) => (
+            <View key={column.key} style={[snapping.item, styles.row, { width: columnWidth }]}>
                 {drawn.includes(column) && <ColumnHeader column={column} {...heading} />}
             </View>
         ))
@@ -149,4 +159,9 @@ export const CompareGrid = memo(function CompareGrid({ width }: { width: number 
             <GridFooter span={span} count={columns.length} onShowFrom={showFrom} />
         </>
     );
+});
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row' },
+    undrawn: { height: MIN_TARGET }
 });

@@ -18,6 +18,7 @@ import { AppText } from '../../shared/AppText';
 import type { Span } from '../../shared/snapping';
 
 import { dotsAt, pathThrough } from './curveGeometry';
+import { useIsFirstFrame } from './useIsFirstFrame';
 
 interface Props extends Span {
     curve: Equivalent[];
@@ -35,6 +36,7 @@ const LEAST_HEIGHT_FOR_NAMES = 90;
 export function CurveDrawing({ curve, ys, own, first, end, step, height }: Props): ReactElement {
     const styles = useStyles();
     const colors = useColors();
+    const isFirstFrame = useIsFirstFrame();
     const ownIndex = curve.findIndex(({ race }) => isSameGroup(race, own));
 
     /** At the band's first age in view, on the side that the curve leaves free. */
@@ -65,32 +67,34 @@ export function CurveDrawing({ curve, ys, own, first, end, step, height }: Props
                 />
             ))}
             {CATEGORIES.map(nameBand)}
-            <View style={styles.line}>
-                <Svg width={AGES.length * step} height={height}>
-                    <Path
-                        testID="age-curve"
-                        d={pathThrough(ys, step)}
-                        fill="none"
-                        stroke={colors.secondary}
-                        strokeWidth={1.5}
-                    />
-                    {CATEGORIES.map((category) => (
+            {!isFirstFrame && (
+                <View style={styles.line}>
+                    <Svg width={AGES.length * step} height={height}>
                         <Path
-                            key={category}
-                            d={dotsAt(ys, step, (index) => categoryOf(AGES[index] ?? 'open') === category)}
-                            stroke={colors[category]}
-                            strokeWidth={8}
+                            testID="age-curve"
+                            d={pathThrough(ys, step)}
+                            fill="none"
+                            stroke={colors.secondary}
+                            strokeWidth={1.5}
+                        />
+                        {CATEGORIES.map((category) => (
+                            <Path
+                                key={category}
+                                d={dotsAt(ys, step, (index) => categoryOf(AGES[index] ?? 'open') === category)}
+                                stroke={colors[category]}
+                                strokeWidth={8}
+                                strokeLinecap="round"
+                            />
+                        ))}
+                        <Path
+                            d={dotsAt(ys, step, (index) => index === ownIndex)}
+                            stroke={colors[categoryOf(own.ageKey)]}
+                            strokeWidth={14}
                             strokeLinecap="round"
                         />
-                    ))}
-                    <Path
-                        d={dotsAt(ys, step, (index) => index === ownIndex)}
-                        stroke={colors[categoryOf(own.ageKey)]}
-                        strokeWidth={14}
-                        strokeLinecap="round"
-                    />
-                </Svg>
-            </View>
+                    </Svg>
+                </View>
+            )}
         </View>
     );
 }

@@ -5,7 +5,7 @@ import { useWindow } from '../../../hooks/useWindow';
 import { selectCompareGender, selectComparePool, selectViewedRace } from '../../../store/compare/grid';
 import { selectConversion, selectFieldText, selectLevelPoints, selectRace } from '../../../store/selection/selectors';
 import type { RootState } from '../../../store/store';
-import { space } from '../../../theme';
+import { MAX_CONTROL_FONT_SCALE, space } from '../../../theme';
 import { counted, dotted, eventName } from '../../../wording/names';
 import { StoreText } from '../../shared/StoreText';
 
@@ -26,7 +26,9 @@ function selectSubtitle(state: RootState, isCompact: boolean): string {
 }
 
 export function CurveTitle(): ReactElement {
-    const { isCompact } = useWindow();
+    const { isCompact, isShort } = useWindow();
+    // Beside the grid, the strip under these words has no height to spare.
+    const maxFontSizeMultiplier = isShort ? 1 : MAX_CONTROL_FONT_SCALE;
     return (
         <View style={[styles.words, !isCompact && styles.oneLine]}>
             <StoreText
@@ -35,9 +37,16 @@ export function CurveTitle(): ReactElement {
                 variant={isCompact ? 'label' : 'title'}
                 bold
                 capped
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
                 testID="compare-title"
             />
-            <StoreText select={(state) => selectSubtitle(state, isCompact)} variant="caption" tone="secondary" fitted />
+            <StoreText
+                select={(state) => selectSubtitle(state, isCompact)}
+                variant="caption"
+                tone="secondary"
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
+                fitted
+            />
         </View>
     );
 }

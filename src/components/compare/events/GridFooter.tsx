@@ -23,6 +23,7 @@ import { Obstacle } from '../Obstacle';
 import { TableFooter } from '../TableFooter';
 
 import { AgesInView } from './agesInView';
+import { useIsFirstFrame } from './useIsFirstFrame';
 
 interface Props {
     /** The columns in view, out of `count`. */
@@ -40,7 +41,8 @@ function Footnotes({ span, isCrowded }: { span: Span; isCrowded: boolean }): Rea
     const level = useAppSelector(selectLevel);
     const own = useAppSelector(selectOwnColumn);
     const columns = useAppSelector(selectGridColumns).slice(span.first, span.end);
-    const notes = footnotesInView(level, own, columns, useAppSelector(selectCurve).slice(ages.first, ages.end));
+    const stops = useAppSelector(selectCurve).slice(ages.first, ages.end);
+    const notes = useIsFirstFrame() ? [] : footnotesInView(level, own, columns, stops);
     const [isOpen, setIsOpen] = useState(false);
     const close = useCallback(() => setIsOpen(false), []);
 

@@ -1,5 +1,6 @@
 import type { Window } from '../../../hooks/useWindow';
 import { MIN_TARGET } from '../../../theme';
+import { type Span, spanFrom } from '../../shared/snapping';
 
 export const ROW_HEIGHT = MIN_TARGET + 1;
 
@@ -23,4 +24,10 @@ export function measureGrid(width: number, count: number, { isCompact, fontScale
     const shown = Math.max(1, Math.min(count, Math.floor(room / (narrowest * fontScale)) - 1));
     const columnWidth = Math.floor(room / (shown + 1));
     return { eventWidth: width - (shown + 1) * columnWidth, columnWidth, shown, overflows: shown < count, isCompact };
+}
+
+/** The rows that show in a height: the first ones, or those around the current one where it is further down. */
+export function rowsAround(currentRow: number, height: number, count: number): Span {
+    const shown = Math.floor(height / ROW_HEIGHT);
+    return spanFrom(currentRow < shown ? 0 : currentRow - Math.floor((shown - 1) / 2), shown, count);
 }

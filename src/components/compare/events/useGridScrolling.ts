@@ -1,9 +1,9 @@
-import { type RefObject, useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type RefObject, useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 import type { GridColumn } from '../../../store/compare/grid';
 import { type Span, spanFrom } from '../../shared/snapping';
 
-import { type GridMetrics, ROW_HEIGHT } from './gridMetrics';
+import { type GridMetrics, ROW_HEIGHT, rowsAround } from './gridMetrics';
 import type { GridScroller, PinnedGridProps } from './pinnedGridProps';
 
 export interface GridScrolling extends Pick<PinnedGridProps, 'onScrollX' | 'onBodyHeight'> {
@@ -25,26 +25,23 @@ export function useGridScrolling(
     const showFrom = (column: number): void =>
         scroller.current?.scrollToX(spanFrom(column, shown, columns.length).first * columnWidth);
 
-    const known = useRef(columns);
-    const revealNewColumn = useEffectEvent(() => {
-        const added = columns.findIndex(({ key }) => !known.current.some((column) => column.key === key));
-        const isOpening = known.current === columns && span.first === 0;
-        known.current = columns;
-        if (isOpening) return;
+    const known = useRef({ columns, columnWidth });
+    useLayoutEffect(() => {
+        const before = known.current;
+        if (before.columns === columns && before.columnWidth === columnWidth) return;
+        known.current = { columns, columnWidth };
+        const added = columns.findIndex(({ key }) => !before.columns.some((column) => column.key === key));
         if (added >= span.end) showFrom(added + 1 - shown);
         // Even where nothing need move, since a browser follows the column that it last came to rest on.
         else showFrom(added < 0 ? span.first : Math.min(added, span.first));
     });
-    useLayoutEffect(() => revealNewColumn(), [columns, columnWidth]);
 
     // Not at a slight change of height, or a footnote that wraps would undo the user's scrolling.
     const revealedAt = useRef(-Infinity);
     function onBodyHeight(height: number): void {
         if (height <= 0 || Math.abs(height - revealedAt.current) < ROW_HEIGHT / 2) return;
         revealedAt.current = height;
-        const rowsInView = Math.floor(height / ROW_HEIGHT);
-        const topRow = currentRow < rowsInView ? 0 : currentRow - Math.floor((rowsInView - 1) / 2);
-        scroller.current?.scrollToY(topRow * ROW_HEIGHT);
+        scroller.current?.scrollToY(rowsAround(currentRow, height, Infinity).first * ROW_HEIGHT);
     }
 
     const onScrollX = useCallback((x: number) => setScrolledTo(Math.round(x / columnWidth)), [columnWidth]);

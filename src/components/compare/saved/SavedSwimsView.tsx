@@ -30,15 +30,16 @@ const ORDER_OPTIONS: Option<CompareState['order']>[] = [
 ];
 
 /** Chips are as wide as the longest note needs, within reason. */
-function chipWidthFor(notes: { text: string }[]): number {
+function chipWidthFor(notes: { text: string }[], isCompact: boolean): number {
     return Math.min(
-        150,
+        isCompact ? 96 : 140,
         notes.reduce((widest, { text }) => Math.max(widest, 16 + 8.5 * text.length), 80)
     );
 }
 
 function NoteFilter(): ReactElement | null {
     const dispatch = useAppDispatch();
+    const { isCompact } = useWindow();
     const notes = useAppSelector(selectNotes);
     const noteKey = useAppSelector(selectNoteKey);
     if (notes.length === 0) return null;
@@ -54,7 +55,7 @@ function NoteFilter(): ReactElement | null {
             ]}
             value={noteKey}
             onChange={(note) => dispatch(compareChanged({ note }))}
-            leastChipWidth={chipWidthFor(notes)}
+            leastChipWidth={chipWidthFor(notes, isCompact)}
         />
     );
 }

@@ -6,7 +6,7 @@ import { isSameSwim, type ScoredSwim } from '../../../store/compare/savedSwims';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { swimLoaded } from '../../../store/selection/slice';
 import { selectSeparator } from '../../../store/settings';
-import { space, themedStyles } from '../../../theme';
+import { MAX_CONTROL_FONT_SCALE, space, themedStyles } from '../../../theme';
 import { AppText } from '../../shared/AppText';
 import { Tap } from '../../shared/Tap';
 
@@ -77,7 +77,12 @@ export const SwimRow = memo(function SwimRow({ swim, race, own, fullBar, height,
         </AppText>
     );
     const gap = (
-        <AppText variant={isCompact ? 'caption' : 'label'} tone="secondary" fitted testID="swim-gap">
+        <AppText
+            variant={isCompact ? 'caption' : 'label'}
+            tone="secondary"
+            fitted
+            maxFontSizeMultiplier={isCompact ? 1 : MAX_CONTROL_FONT_SCALE}
+            testID="swim-gap">
             {row.gap}
         </AppText>
     );
@@ -89,24 +94,24 @@ export const SwimRow = memo(function SwimRow({ swim, race, own, fullBar, height,
             testID="swim-row"
             style={[columns.row, styles.row, { height }, isSameSwim(swim, own) && styles.current]}>
             {isCompact ? (
-                <>
-                    <View style={styles.words}>
-                        <View style={styles.line}>
+                <View style={styles.lines}>
+                    <View style={[styles.line, styles.apart]}>
+                        <View style={[styles.line, styles.shrinks]}>
                             {event}
                             {time}
                         </View>
-                        {who}
-                        <View style={styles.line}>
-                            {score}
-                            {remark}
-                        </View>
-                        <View style={[styles.thinBar, colour, { width: `${100 * share}%` }]} />
-                    </View>
-                    <View style={styles.figures}>
                         {equalTime}
+                    </View>
+                    <View style={[styles.line, styles.apart]}>
+                        {who}
                         {gap}
                     </View>
-                </>
+                    <View style={styles.line}>
+                        {score}
+                        {remark}
+                    </View>
+                    <View style={[styles.thinBar, colour, { width: `${100 * share}%` }]} />
+                </View>
             ) : (
                 <>
                     <View style={columns.swim}>
@@ -132,8 +137,8 @@ export const SwimRow = memo(function SwimRow({ swim, race, own, fullBar, height,
 const useStyles = themedStyles((colors) => ({
     row: { borderBottomWidth: 1, borderColor: colors.separator },
     current: { backgroundColor: colors.highlight },
-    words: { flex: 1 },
-    figures: { width: '33%', minWidth: 104, alignItems: 'flex-end' },
+    lines: { flex: 1 },
+    apart: { justifyContent: 'space-between' },
     line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
     shrinks: { flexShrink: 1 },
     whole: { flexShrink: 0 },
