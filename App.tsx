@@ -13,8 +13,6 @@ import { Navigation } from './src/Navigation';
 import type { Session } from './src/session';
 import { ColorsContext, PALETTES } from './src/theme';
 
-const GESTURES_DELAY_MS = 300;
-
 export function App({ session }: { session: Session }): ReactElement | null {
     const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
     const [isRestored, setIsRestored] = useState(false);
@@ -24,9 +22,8 @@ export function App({ session }: { session: Session }): ReactElement | null {
     useEffect(() => {
         if (!isRestored) return;
         hideSplash();
-        // Soon, while this release's files are still there to be had, but not before the keypad is drawn.
-        const timer = setTimeout(loadGestures, GESTURES_DELAY_MS);
-        return () => clearTimeout(timer);
+        // After the keypad, and while the network that brought the app is still there.
+        loadGestures();
     }, [isRestored]);
 
     // Nothing is drawn before the last state is back, so the defaults never flash.

@@ -1,12 +1,14 @@
-import { categoryOf, type Equivalent, groupKey, type Source } from '../scoring';
+import { categoryOf, type Equivalent, groupKey, MAX_POINTS, type Source } from '../scoring';
 
 import { counted, DASH, eventName, groupName, SOURCE_NAMES } from './names';
 import { CAVEAT_SIGNS, caveatOf, DERIVATIONS, whyNoTime } from './provenance';
 
 /** One age's figures: a column of the grid, with the current event first, or a single stop on the curve. */
-export type AgeFigures = Equivalent[];
+type AgeFigures = Equivalent[];
 
-const eventsOf = (figures: Equivalent[]): string[] => figures.map(({ race }) => eventName(race));
+export const SAME_TIME_NOTE = `“Its points” scores the same time in each event; ${MAX_POINTS}+ is off the scale.`;
+
+const eventNames = (figures: Equivalent[]): string[] => figures.map(({ race }) => eventName(race));
 
 function caveatNotes(figures: AgeFigures): string[] {
     return figures.flatMap(({ base, hundredths }) => {
@@ -18,7 +20,7 @@ function caveatNotes(figures: AgeFigures): string[] {
 function dashNotes(figures: AgeFigures): string[] {
     const dashes = figures.filter(({ hundredths }) => hundredths === null);
     return [dashes.filter(({ base }) => !base), dashes.filter(({ base }) => base)].flatMap((kind) =>
-        kind[0] ? `${DASH} ${whyNoTime(kind[0], eventsOf(kind))}.` : []
+        kind[0] ? `${DASH} ${whyNoTime(kind[0], eventNames(kind))}.` : []
     );
 }
 
@@ -48,9 +50,8 @@ export function footnotesFor(source: Source, columns: AgeFigures[], curve: Equiv
     const inGrid = new Set(columns.flatMap(([figure]) => (figure ? groupKey(figure.race) : [])));
     const stops = curve.map((stop) => [stop]);
     const stopsOfTheirOwn = stops.filter(([stop]) => stop && !inGrid.has(groupKey(stop.race)));
-    const curveOrder = orderNotes(stops).filter(
-        (note) => !orderNotes(columns.map((column) => column.slice(0, 1))).includes(note)
-    );
+    const saidOfGrid = orderNotes(columns.map((column) => column.slice(0, 1)));
+    const curveOrder = orderNotes(stops).filter((note) => !saidOfGrid.includes(note));
     return [
         ...new Set([
             ...columns.flatMap(dashNotes),

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useGestures } from '../../hooks/useGestures';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -41,22 +41,23 @@ function Rows({ worksheetId, ids, onEdit }: RowsProps): ReactElement {
     );
 }
 
-export function EntryList({ worksheetId }: { worksheetId: string }): ReactElement | null {
-    const GestureHandlerRootView = useGestures()?.GestureHandlerRootView;
+export function EntryList({ worksheetId }: { worksheetId: string }): ReactElement {
+    const Root = useGestures()?.GestureHandlerRootView ?? View;
     const dispatch = useAppDispatch();
     const ids = useAppSelector((state) => selectEntryIds(state, worksheetId));
     const status = useAppSelector((state) => selectReadStatus(state, worksheetId));
     const [editedId, setEditedId] = useState<string | null>(null);
 
-    if (!GestureHandlerRootView) return null;
     return (
-        <GestureHandlerRootView>
+        <Root style={styles.fill}>
             {/* A swim that waits to be written must not hide that the others could not be read. */}
             {(ids.length === 0 || status !== 'ready') && (
                 <NothingListed status={status} onRetry={() => dispatch(loadWorksheets([worksheetId]))} />
             )}
             {ids.length > 0 && <Rows key={status} worksheetId={worksheetId} ids={ids} onEdit={setEditedId} />}
             {editedId && <EntryDialog worksheetId={worksheetId} id={editedId} onClose={() => setEditedId(null)} />}
-        </GestureHandlerRootView>
+        </Root>
     );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

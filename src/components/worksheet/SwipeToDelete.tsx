@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useGestures } from '../../hooks/useGestures';
@@ -10,13 +10,15 @@ interface Props {
     children: (unlessSwiped: (press: () => void) => void) => ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: Props): ReactElement | null {
+export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
     const Swipeable = useGestures()?.Swipeable;
     const [isRevealed, setIsRevealed] = useState(false);
     // Stable, since a new handler would rebuild the gesture in the middle of a swipe.
     const reveal = useCallback(() => setIsRevealed(true), []);
     const conceal = useCallback(() => setIsRevealed(false), []);
-    if (!Swipeable) return null;
+    const row = children((press) => (isRevealed ? undefined : press()));
+    // The swims show whether or not the swipe has loaded.
+    if (!Swipeable) return row;
     return (
         <Swipeable
             overshootRight={false}
@@ -37,7 +39,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement | nul
                     )}
                 </View>
             )}>
-            {children((press) => (isRevealed ? undefined : press()))}
+            {row}
         </Swipeable>
     );
 }

@@ -4,6 +4,7 @@ import { after, GIRL, run, SWAP } from '../../../test/steps';
 import { squad, storedWorksheets } from '../../../test/storedWorksheets';
 import { describeSwim } from '../../components/compare/saved/describeSwim';
 import { AGES, eventsOf } from '../../scoring';
+import { SAME_TIME_NOTE } from '../../wording/footnotes';
 import { selectLevel, selectResult } from '../selection/selectors';
 import {
     categoryChosen,
@@ -130,10 +131,11 @@ describe('notes', () => {
 
     test('explain a sign only while it is in view', () => {
         const girl = after(GIRL, '10500');
-        expect(notesOf(girl, '12', '13')).toEqual([]);
+        expect(notesOf(girl, '12', '13')).toEqual([SAME_TIME_NOTE]);
         expect(notesOf(girl, '8', 'open')).toEqual([
             expect.stringMatching(/^† Ages 8 and 9/),
-            expect.stringMatching(/^\* .* age 18/)
+            expect.stringMatching(/^\* .* age 18/),
+            SAME_TIME_NOTE
         ]);
     });
 

@@ -24,7 +24,7 @@ import {
     type Source,
     type SwimEvent
 } from '../../scoring';
-import { footnotesFor } from '../../wording/footnotes';
+import { footnotesFor, SAME_TIME_NOTE } from '../../wording/footnotes';
 import { whyNoTable } from '../../wording/provenance';
 import {
     selectAnchor,
@@ -92,7 +92,7 @@ export const selectGridColumns = createSelector(
     }
 );
 
-function holdsEqualTimes({ kind }: GridColumn): boolean {
+export function holdsEqualTimes({ kind }: GridColumn): boolean {
     return kind === 'own' || kind === 'age';
 }
 
@@ -178,9 +178,7 @@ export function footnotesInView(
     stops: Equivalent[]
 ): string[] {
     const races = [own, ...columns].filter(holdsEqualTimes).map(({ race }) => race);
-    return footnotesFor(
-        own.race.source,
-        races.sort(byAge).map((race) => figuresOf(level, race)),
-        stops
-    );
+    const figures = races.sort(byAge).map((race) => figuresOf(level, race));
+    const notes = footnotesFor(own.race.source, figures, stops);
+    return columns.some(({ kind }) => kind === 'itsPoints') ? [...notes, SAME_TIME_NOTE] : notes;
 }

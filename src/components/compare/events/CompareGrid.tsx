@@ -7,6 +7,7 @@ import {
     cellOf,
     type ColumnKind,
     type GridColumn,
+    holdsEqualTimes,
     openCell,
     selectGridColumns,
     selectOwnColumn
@@ -69,15 +70,17 @@ export const CompareGrid = memo(function CompareGrid({ width }: { width: number 
 
     function layOutRow(event: SwimEvent, row: number): PinnedRow {
         const [key, spoken, isCurrent] = [eventKey(event), spokenEvent({ ...event, pool }), row === currentRow];
-        if (isFirstFrame && (row < firstRows.first || row >= firstRows.end))
-            return { key, isCurrent, pinned: <View style={styles.undrawn} />, cells: <View style={styles.undrawn} /> };
+        if (isFirstFrame && (row < firstRows.first || row >= firstRows.end)) {
+            const blank = <View style={styles.undrawn} />;
+            return { key, isCurrent, pinned: blank, cells: blank };
+        }
         const shared = { ...event, isCompact, onPress: open };
 
         function drawCell(column: GridColumn): ReactElement {
             const { kind, race } = column;
             const cell = cellOf(level, column, event);
             const described = describeCell(cell, kind, separator);
-            const isEqualTime = (kind === 'own' || kind === 'age') && cell.hundredths !== null;
+            const isEqualTime = holdsEqualTimes(column) && cell.hundredths !== null;
             const part = kind === 'own' && !isTimeLocked ? 'time' : ID_PARTS[kind];
             return (
                 <GridCell
@@ -114,12 +117,7 @@ export const CompareGrid = memo(function CompareGrid({ width }: { width: number 
                 </>
             ),
             cells: (
-                <View
-                    style={{
-                        flexDirection: 'row',
-                        width: columns.length * columnWidth,
-                        paddingLeft: from * columnWidth
-                    }}>
+                <View style={[styles.row, { width: columns.length * columnWidth, paddingLeft: from * columnWidth }]}>
                     {drawn.map(drawCell)}
                 </View>
             )
