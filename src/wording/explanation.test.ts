@@ -11,7 +11,7 @@ function explained(race, hundredths) {
 
 test('a child’s score opens with what it means, and gives both sets of standards before the formula', () => {
     expect(explained(GIRL, 6405)).toMatch(
-        /^What 500 points means\. 1:04\.05 is 26% slower than 50\.87.*\n.*single-age standards: A\..*\n.*11-12 standards: BB\..*Most meets.*\n1000 points = 50\.87/
+        /^What 500 points means\. 1:04\.05 is 26% slower than a 1000-point swim: 50\.87.*\n.*single-age standards: A\..*\n.*11-12 standards: BB\..*Most meets.*\n1000 points = 50\.87/
     );
 });
 

@@ -43,16 +43,16 @@ function sentences(...parts: (string | false | null | undefined)[]): string {
 
 function meaning({ race, base, hundredths, points, separator }: Subject): Passage {
     const swim = `${groupName(race)} ${eventName(race)} in a ${POOL_SIZES[race.pool]} pool`;
-    const yardstick = `${formatTime(base.hundredths, separator)}, which is about record level for ${swim}`;
+    const yardstick = `a 1000-point swim: ${formatTime(base.hundredths, separator)}, about record level for ${swim}`;
     if (hundredths === null || points === null || points > MAX_POINTS) {
-        return { heading: 'What points mean', text: `Points say how near a swim is to ${yardstick} and scores 1000.` };
+        return { heading: 'What points mean', text: `Points say how near a time is to ${yardstick}.` };
     }
     const percent = Math.round((100 * Math.abs(hundredths - base.hundredths)) / base.hundredths);
     const gap = percent === 0 ? 'within 1% of' : `${percent}% ${points < 1000 ? 'slower' : 'faster'} than`;
     return {
         heading: `What ${counted(points, 'point')} means`,
         text: sentences(
-            `${formatTime(hundredths, separator)} is ${gap} ${yardstick} and scores 1000.`,
+            `${formatTime(hundredths, separator)} is ${gap} ${yardstick}.`,
             ...progressSentences(progressOf(race, hundredths), separator)
         )
     };

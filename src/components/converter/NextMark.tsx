@@ -41,9 +41,9 @@ export const NextMark = memo(function NextMark({ isLarge, left }: Props): ReactE
             {standards && (
                 <AppText variant={isLarge ? 'label' : 'caption'} tone="onFill" capped testID="standard">
                     <AppText variant="title" tone="onFill" capped style={isLarge ? styles.largeLetter : styles.letter}>
-                        {letter ?? 'No letter yet'}
+                        {letter ?? 'No letter'}
                     </AppText>
-                    {letter && ` ${standards}${isLarge ? ' standard' : ''}`}
+                    {` ${standards}${isLarge && letter ? ' standard' : ''}`}
                 </AppText>
             )}
             {line && (
