@@ -8,8 +8,14 @@ import { selectFieldText } from '../store/selection/selectors';
 import { keyTyped, raceChosen } from '../store/selection/slice';
 import { settingsChanged } from '../store/settings';
 import { saveSwim } from '../store/worksheets/saving';
-import { selectEntries, selectEntryIds, selectReadStatus, selectTotals } from '../store/worksheets/selectors';
-import { entryDeleted, entryToggled } from '../store/worksheets/slice';
+import {
+    selectEntries,
+    selectEntryIds,
+    selectIsUnstored,
+    selectReadStatus,
+    selectTotals
+} from '../store/worksheets/selectors';
+import { entryDeleted, entryToggled, everyEntrySelected } from '../store/worksheets/slice';
 import { createWorksheet, deleteWorksheet, SAVE_FAILED } from '../store/worksheets/thunks';
 
 import { READ_FAILED } from './attachStorage';
@@ -400,4 +406,53 @@ test('through any mix of refusals and delays, storage ends up holding what the a
         ),
         { numRuns: 60 }
     );
+});
+
+test('through any mix of refusals, delays, full storage and a kill, no swim that looked stored is lost', async () => {
+    const step = fc.constantFrom('save', 'save', 'save', 'create', 'delete', 'fill', 'tick', 'wait');
+    const outcome = fc.oneof(
+        { weight: 3, arbitrary: fc.constant(false) },
+        fc.constant(true),
+        fc.integer({ min: 1, max: 200 })
+    );
+    let checked = 0;
+    await fc.assert(
+        fc.asyncProperty(
+            fc.array(step, { minLength: 4 }),
+            fc.array(outcome, { minLength: 60 }),
+            fc.nat(25),
+            async (steps, outcomes, lastWrite) => {
+                jest.clearAllTimers();
+                const fault = () => (typeof outcomes[0] === 'number' ? delay(outcomes.shift()) : outcomes.shift());
+                const app = await launch(storageWith({}, fault));
+                app.storage.killAfter(lastWrite);
+                const deleted = new Set();
+                for (const [index, name] of steps.entries()) {
+                    const { activeId, listStatus } = app.getState().worksheets;
+                    if (name === 'save') await app.save(`2${30 + index}00`);
+                    if (name === 'create' && listStatus === 'ready') await app.act(createWorksheet(`New ${index}`));
+                    if (name === 'delete' && activeId) {
+                        deleted.add(activeId);
+                        await app.act(deleteWorksheet(activeId));
+                    }
+                    if (name === 'tick' && activeId)
+                        await app.act(everyEntrySelected({ worksheetId: activeId, selected: true }));
+                    if (name === 'fill') app.storage.fill();
+                    if (name === 'wait') await jest.advanceTimersByTimeAsync(3500);
+                }
+
+                const state = app.getState();
+                const lookStored = state.worksheets.list.ids
+                    .filter((id) => !deleted.has(id))
+                    .flatMap((id) => selectEntries(state, id))
+                    .filter(({ id }) => !selectIsUnstored(state, id));
+                checked += lookStored.filter(({ timeHundredths }) => timeHundredths !== 5000).length;
+                const times = Object.values(await timesAfterRelaunch(app)).flat();
+                expect(times).toEqual(expect.arrayContaining(lookStored.map(({ timeHundredths }) => timeHundredths)));
+                if (!deleted.has(FIRST)) expect(times.filter((time) => time === 5000).length).toBeGreaterThanOrEqual(2);
+            }
+        ),
+        { numRuns: 100 }
+    );
+    expect(checked).toBeGreaterThan(20);
 });
