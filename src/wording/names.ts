@@ -78,17 +78,12 @@ export function spokenRace(race: Race): string {
     return `${spokenEvent(race)}, ${SPOKEN_POOLS[race.pool]}, ${spokenGroup(race)}`;
 }
 
-const dateFormats = new Map<'numeric' | undefined, Intl.DateTimeFormat>();
-
-/** The year is left out while it is this one. */
+/** `6 Jan`, with the year unless it is this one. Intl would take two frames to build its format. */
 export function dateName(isoDate: string): string {
     const date = new Date(Date.parse(isoDate) || 0);
-    const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-    // Building a format is slow, and start-up has no use for one.
-    const format =
-        dateFormats.get(year) ?? new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short', year });
-    dateFormats.set(year, format);
-    return format.format(date).replaceAll(' ', '\u00a0');
+    const [, month] = date.toDateString().split(' ');
+    const year = date.getFullYear() === new Date().getFullYear() ? [] : [date.getFullYear()];
+    return [date.getDate(), month, ...year].join('\u00a0');
 }
 
 export function powerPointsLine(powerPoints: number): string {

@@ -74,12 +74,16 @@ export const selectSwimsInScope = createSelector(
     }
 );
 
+/** Puts lane 2 before lane 10. A collator would too, but is slow to build. */
+const sortable = (key: string): string => key.replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+
 /** Each note once, whatever its letter case, as it was first written. */
 export const selectNotes = createSelector([selectSwimsInScope], (swims) => {
     const notes = new Map<string, string>();
-    const { compare } = new Intl.Collator(undefined, { numeric: true });
     for (const { noteKey, entry } of swims) if (entry && noteKey && !notes.has(noteKey)) notes.set(noteKey, entry.note);
-    return [...notes].map(([key, text]) => ({ key, text })).sort((one, other) => compare(one.key, other.key));
+    return [...notes]
+        .map(([key, text]) => ({ key, text }))
+        .sort((one, other) => (sortable(one.key) < sortable(other.key) ? -1 : 1));
 });
 
 /** The note that the swims are narrowed to, if any of them has it. */

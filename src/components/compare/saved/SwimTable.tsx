@@ -25,6 +25,9 @@ import { rowHeightOf } from './swimColumns';
 import { SwimHeader } from './SwimHeader';
 import { SwimRow } from './SwimRow';
 
+/** About how much of the window's height the rows get. */
+const TABLE_SHARE = 0.75;
+
 const keyOf = ({ entry }: ScoredSwim): string => (entry ? `${entry.worksheetId}/${entry.id}` : 'converter');
 
 export function SwimTable(): ReactElement {
@@ -79,7 +82,7 @@ export function SwimTable(): ReactElement {
                 keyExtractor={keyOf}
                 renderItem={renderRow}
                 getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
-                initialNumToRender={Math.ceil(window.height / height)}
+                initialNumToRender={Math.ceil((window.height * TABLE_SHARE) / height)}
                 maxToRenderPerBatch={6}
                 windowSize={5}
             />
