@@ -5,7 +5,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectAnchor, selectConversion, selectProgress } from '../../store/selection/selectors';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
-import { space } from '../../theme';
+import { MAX_CONTROL_FONT_SCALE, space } from '../../theme';
 import { nextMarkLine, standardsName } from '../../wording/marks';
 import { AppText } from '../shared/AppText';
 
@@ -14,6 +14,9 @@ interface Props {
     /** Where the points end. */
     left: number;
 }
+
+/** Beside a small tile's numerals there is room for little more. */
+const SMALL_TILE_FONT_SCALE = 1.15;
 
 function selectStandardsName(state: RootState): string | null {
     const { standards, next } = selectProgress(state);
@@ -36,11 +39,20 @@ export const NextMark = memo(function NextMark({ isLarge, left }: Props): ReactE
             </AppText>
         );
     }
+    const maxFontSizeMultiplier = isLarge ? MAX_CONTROL_FONT_SCALE : SMALL_TILE_FONT_SCALE;
     return (
         <View style={[styles.marks, { left }]}>
             {standards && (
-                <AppText variant={isLarge ? 'label' : 'caption'} tone="onFill" capped testID="standard">
-                    <AppText variant="title" tone="onFill" capped style={isLarge ? styles.largeLetter : styles.letter}>
+                <AppText
+                    variant={isLarge ? 'label' : 'caption'}
+                    tone="onFill"
+                    maxFontSizeMultiplier={maxFontSizeMultiplier}
+                    testID="standard">
+                    <AppText
+                        variant="title"
+                        tone="onFill"
+                        maxFontSizeMultiplier={maxFontSizeMultiplier}
+                        style={isLarge ? styles.largeLetter : styles.letter}>
                         {letter ?? 'No letter'}
                     </AppText>
                     {` ${standards}${isLarge && letter ? ' standard' : ''}`}
@@ -50,7 +62,7 @@ export const NextMark = memo(function NextMark({ isLarge, left }: Props): ReactE
                 <AppText
                     variant={isLarge ? 'title' : 'caption'}
                     tone="onFill"
-                    capped
+                    maxFontSizeMultiplier={maxFontSizeMultiplier}
                     testID="next-mark"
                     style={isLarge && styles.line}>
                     {line}
