@@ -25,7 +25,7 @@ export interface Progress {
     place: number | null;
 }
 
-/** What marks need of a scale. */
+/** What marks need of a scorer. */
 interface Scale {
     pointsIn: (race: Race, hundredths: number) => number | null;
     timeIn: (race: Race, points: number) => number | null;

@@ -1,6 +1,8 @@
 import {
     type AgeGroup,
     type AgeKey,
+    type DecimalSeparator,
+    formatTime,
     type Gender,
     type Pool,
     type Race,
@@ -31,6 +33,10 @@ export const SPOKEN_STROKES: Record<Stroke, string> = {
 /** Joins the parts that are there with a middle dot. */
 export function dotted(...parts: (string | false | null | undefined)[]): string {
     return parts.filter(Boolean).join(' · ');
+}
+
+export function timeOrDash(hundredths: number | null | undefined, separator: DecimalSeparator): string {
+    return hundredths ? formatTime(hundredths, separator) : DASH;
 }
 
 export function counted(count: number, noun: string): string {

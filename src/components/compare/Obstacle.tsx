@@ -35,14 +35,7 @@ export function Obstacle({ text, offer, needsTime }: Reason): ReactElement {
                     testID="compare-other-source"
                 />
             )}
-            {needsTime && (
-                <Button
-                    kind="primary"
-                    title="Enter a time"
-                    onPress={() => dispatch(goTypeATime())}
-                    testID="compare-enter-time"
-                />
-            )}
+            {needsTime && <Button kind="primary" title="Enter a time" onPress={() => dispatch(goTypeATime())} />}
         </TableFooter>
     );
 }

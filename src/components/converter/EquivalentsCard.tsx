@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { baseTimeOf, formatTime, groupKey, isSwumIn, type Race } from '../../scoring';
+import { baseTimeOf, groupKey, isSwumIn, type Race } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
     selectEqualTime,
@@ -14,7 +14,7 @@ import { openEquivalent } from '../../store/selection/thunks';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { MIN_TARGET, space } from '../../theme';
-import { counted, DASH, dotted, eventName, groupName, listed } from '../../wording/names';
+import { counted, dotted, eventName, groupName, listed, timeOrDash } from '../../wording/names';
 import { caveatOf } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
@@ -33,8 +33,7 @@ const KINDS = {
 };
 
 function selectTime(state: RootState, race: Race): string {
-    const hundredths = selectEqualTime(state, race);
-    return hundredths ? formatTime(hundredths, selectSeparator(state)) : DASH;
+    return timeOrDash(selectEqualTime(state, race), selectSeparator(state));
 }
 
 /** Names what sets a race apart from the swimmer's own. */

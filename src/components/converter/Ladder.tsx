@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatTime, LETTERS } from '../../scoring';
+import { LETTERS } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgress } from '../../store/selection/selectors';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { space, themedStyles } from '../../theme';
-import { DASH } from '../../wording/names';
+import { timeOrDash } from '../../wording/names';
 import { StoreText } from '../shared/StoreText';
 
 const RUNGS = LETTERS.map((_, index) => index);
@@ -15,8 +15,7 @@ const KNOB = 20;
 const TRACK = 8;
 
 function selectTime(state: RootState, rung: number): string {
-    const hundredths = selectProgress(state).ladder[rung]?.hundredths;
-    return hundredths ? formatTime(hundredths, selectSeparator(state)) : DASH;
+    return timeOrDash(selectProgress(state).ladder[rung]?.hundredths, selectSeparator(state));
 }
 
 /** How far along the track the swim is, as a percentage. Each mark stands in the middle of its share. */
@@ -30,7 +29,7 @@ function Reach(): ReactElement | null {
     const reach = useAppSelector(selectReach);
     if (reach === null) return null;
     return (
-        <View testID="ladder-place" style={[styles.reach, { width: `${reach}%` }]}>
+        <View style={[styles.reach, { width: `${reach}%` }]}>
             <View style={styles.knob} />
         </View>
     );
@@ -40,7 +39,7 @@ function Reach(): ReactElement | null {
 export const Ladder = memo(function Ladder(): ReactElement {
     const styles = useStyles();
     return (
-        <View testID="ladder" style={styles.ladder}>
+        <View style={styles.ladder}>
             <View style={styles.track} />
             <View role="list" aria-label="Marks" style={styles.rungs}>
                 {RUNGS.map((rung) => (

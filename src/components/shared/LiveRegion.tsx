@@ -5,7 +5,7 @@ interface Props extends ViewProps {
     /** What the children say. */
     text: string | null;
     /** Changes when the same text is to be spoken again. */
-    serial?: unknown;
+    serial?: number;
 }
 
 /** Has a screen reader speak its children as they change. iOS has no live regions, and is told directly. */

@@ -44,7 +44,7 @@ export function TabHeader({ onOpenSettings }: { onOpenSettings: () => void }): R
     return (
         <View role="banner" style={[styles.header, { paddingHorizontal: gutter }]}>
             {!isNarrow && <View style={styles.counterweight} />}
-            {isNarrow && hasWindowButtons(width) && <View testID="window-buttons" style={styles.windowButtons} />}
+            {isNarrow && hasWindowButtons(width) && <View style={styles.windowButtons} />}
             <Segmented
                 kind="tab"
                 label="Screens"

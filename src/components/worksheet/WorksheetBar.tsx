@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { now } from '../../store/now';
 import { placeChanged } from '../../store/selection/slice';
 import type { Worksheet } from '../../store/worksheets/model';
-import { selectEntryIds, selectReadStatus } from '../../store/worksheets/selectors';
+import { selectActiveId, selectEntryIds, selectReadStatus } from '../../store/worksheets/selectors';
 import { worksheetActivated, worksheetRenamed } from '../../store/worksheets/slice';
 import { deleteWorksheet } from '../../store/worksheets/thunks';
 import { MIN_TARGET, space } from '../../theme';
@@ -25,7 +25,7 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
     const dispatch = useAppDispatch();
     const { isNarrow, isShort } = useWindow();
     const hasOwnRow = isNarrow && !isShort;
-    const isActive = useAppSelector((state) => state.worksheets.activeId === id);
+    const isActive = useAppSelector((state) => selectActiveId(state) === id);
     const count = useAppSelector((state) => selectEntryIds(state, id).length);
     // What could not be read must not be changed or deleted unseen.
     const disabled = useAppSelector((state) => selectReadStatus(state, id) !== 'ready');

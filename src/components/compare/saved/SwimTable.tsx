@@ -77,7 +77,6 @@ export function SwimTable(): ReactElement {
             <SwimHeader race={race} own={own} />
             <FlatList
                 ref={list}
-                testID="swim-list"
                 data={rows}
                 keyExtractor={keyOf}
                 renderItem={renderRow}
