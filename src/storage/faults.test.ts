@@ -220,7 +220,8 @@ describe('damaged text', () => {
         empty: () => '',
         null: () => 'null',
         'an array': () => '[1,2]',
-        'the wrong shape': () => '{"format":1,"worksheets":7,"entries":{"a":1},"reports":"x","pool":[]}'
+        'the wrong shape': () =>
+            '{"format":1,"worksheets":7,"entries":{"a":1},"reports":"x","pool":[],"defaultPool":[]}'
     };
 
     describe.each(KEYS)('under %s', (key) => {

@@ -7,7 +7,7 @@ import { COMPARE_VIEWS, FIELDS, INITIAL_SELECTION, SWIM_ORDERS, TABS } from '../
 import { type Settings, settingsSchema } from '../store/settings';
 import { entrySchema, worksheetSchema } from '../store/worksheets/model';
 
-import type { Format } from './codec';
+import { type Format, migration } from './codec';
 
 export const RECOVERED_NAME = 'Recovered worksheet';
 
@@ -72,19 +72,20 @@ export type StoredCrashes = v.InferOutput<typeof crashes>;
 
 export const SELECTION_FORMAT: Format<StoredSelection> = {
     schema: selection,
-    migrations: {
-        2: (first) => ({
-            swim: null,
-            savedId: null,
-            compareView: 'events',
-            swimScope: null,
-            swimOrder: 'points',
-            swimNote: '',
-            ...first
-        })
-    }
+    // Format 2 only added fields.
+    migrations: { 2: migration(selection, (first) => first) }
 };
 export const SETTINGS_FORMAT: Format<Settings> = { schema: settingsSchema, migrations: {} };
-export const LIST_FORMAT: Format<StoredList> = { schema: list, migrations: {}, itemsField: 'worksheets' };
-export const WORKSHEET_FORMAT: Format<StoredWorksheet> = { schema: worksheet, migrations: {}, itemsField: 'entries' };
 export const CRASHES_FORMAT: Format<StoredCrashes> = { schema: crashes, migrations: {}, itemsField: 'reports' };
+export const LIST_FORMAT: Format<StoredList> = {
+    schema: list,
+    migrations: {},
+    itemsField: 'worksheets',
+    essential: ['worksheets', 'createdAt']
+};
+export const WORKSHEET_FORMAT: Format<StoredWorksheet> = {
+    schema: worksheet,
+    migrations: {},
+    itemsField: 'entries',
+    essential: ['entries', 'name', 'note', 'selected', 'tableVersion', 'createdAt']
+};
