@@ -8,7 +8,7 @@ export * from './format';
 export * from './limits';
 export type { Mark, Progress } from './marks';
 export { type ParsedPoints, parsePoints } from './parsePoints';
-export { isWholeTime, type ParsedTime, parseTime } from './parseTime';
+export { decimalsIn, type ParsedTime, parseTime } from './parseTime';
 export * from './race';
 export * from './scorer';
 export * from './sources';

@@ -9,3 +9,12 @@ export const MAX_POINTS = 1500;
 export const MAX_SHOWN_POINTS = 9999;
 
 export const MAX_TEXT_LENGTH = 32;
+
+export function isOverScale(points: number | null): boolean {
+    return points !== null && points > MAX_POINTS;
+}
+
+/** Any other score is most likely a mistyped time, or the wrong event. */
+export function isOnScale(points: number | null): points is number {
+    return points !== null && points >= MIN_POINTS && !isOverScale(points);
+}

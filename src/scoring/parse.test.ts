@@ -50,6 +50,7 @@ describe('times', () => {
                 '+0.68'
             ]
         ],
+        ['invalid', ['1:05-3L', '25.1²', '25.14①', '25.14½', '1:05.00 L4', '58.30:1']],
         ['invalid', [`${'0'.repeat(29)}5000`]]
     ])('other spellings of %s', (expected, texts) => {
         expect(texts.filter((text) => outcome(text) !== expected)).toEqual([]);
@@ -67,6 +68,14 @@ describe('times', () => {
         ['x1:02.73 Y L', 'SCY'],
         ['1:02.73 A L', 'LCM'],
         ['1:02.73SB', 'SCM'],
+        ['1:02.73YAA', 'SCY'],
+        ['1:02.73LBB', 'LCM'],
+        ['1:02.73AAYPB', 'SCY'],
+        ['1:02.73 YAA', 'SCY'],
+        ['1:02.73 yards', 'SCY'],
+        ["1:02.73 women's final", undefined],
+        ['1:02.73 men’s U.S. Open', undefined],
+        ['1:02.73 fly, last lap', undefined],
         ['1:02.73 SB', undefined],
         ['1:02.73 Lane', undefined],
         ['1:02.73M', undefined],
@@ -83,7 +92,9 @@ describe('times', () => {
         ['4000.50', '40:00.50? Type it with the colon'],
         ['1:2', 'Incomplete: type down to the hundredths'],
         ['25.14 53.90', 'Enter one time, and no other number'],
-        ['1:05.00 DQ', 'There is no time to score']
+        ['1:05.00 DQ', 'There is no time to score'],
+        ['NTY', 'There is no time to score'],
+        ['1:05.00YDQ', 'There is no time to score']
     ])('%s is told: %s', (text, reason) => {
         expect(parseTime(text).reason).toBe(reason);
     });

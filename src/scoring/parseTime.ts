@@ -60,7 +60,7 @@ function fromGroups(text: string): ParsedTime {
         if (!first || !second || !third) return NOT_A_TIME;
         return Number(first) > 0 ? TOO_SLOW : fromParts(second, third, fourth);
     }
-    if (groups.length > 3 || (groups.length === 3 && second === '')) return NOT_A_TIME;
+    if (groups.length > 3 || separators === '.:' || (groups.length === 3 && second === '')) return NOT_A_TIME;
     if (second.length > 2) return groups.length === 2 ? refuseRunOn(first, second) : NOT_A_TIME;
     if (separators === ':' && second.length < 2) return Number(first) < 60 ? INCOMPLETE : TOO_SLOW;
 
@@ -81,24 +81,24 @@ function fromUnmarked(time: string, isSeconds: boolean): ParsedTime {
     return /^\d\d? \d(\d( \d)?)?$/.test(time) ? INCOMPLETE : SEVERAL_NUMBERS;
 }
 
-function fractionOf(time: string): string {
-    return /(?:\.|:\d+:)(\d*)$/.exec(time)?.[1] ?? '';
-}
+const ANY_NUMERAL = /\p{N}/u;
+const DECIMALS = /(?:\.|:\d+:)(\d*)$/;
 
-/** Typed with its separators, down to the hundredths. */
-export function isWholeTime(text: string): boolean {
-    return fractionOf(splitMarks(text).time).length >= 2;
+/** How many decimal places have been typed, or `null` before the separator that opens them. */
+export function decimalsIn(text: string): number | null {
+    return DECIMALS.exec(splitMarks(text).time)?.[1]?.length ?? null;
 }
 
 /** Reads a time as people type or paste it. Never throws. */
 export function parseTime(text: string): ParsedTime {
     if (text.length > MAX_TEXT_LENGTH) return TOO_MUCH_TEXT;
-    const { time, isVoid, unit, pool, rest } = splitMarks(text);
+    const { time, isVoid, unit, pool, marks, hasProse } = splitMarks(text);
+    const hasDecimals = Boolean(DECIMALS.exec(time)?.[1]);
     if (isVoid) return NO_TIME;
-    if (!time && (rest || pool || unit)) return /^-\s*\d/.test(rest) ? NEGATIVE : NOT_A_TIME;
-    if (/\d/.test(rest)) return fractionOf(time) ? SEVERAL_NUMBERS : NOT_A_TIME;
+    if (!time && (marks || unit)) return /^-\s*\d/.test(marks) ? NEGATIVE : NOT_A_TIME;
+    if (ANY_NUMERAL.test(marks)) return hasDecimals ? SEVERAL_NUMBERS : NOT_A_TIME;
     // Words after anything less than a time make it something else, such as "100 free" or "1.05 min".
-    if (!fractionOf(time) && /[a-z]/i.test(rest.replace(/\b([qrxj]+|[PS]B|[WNCM]R)\b/gi, ''))) return NOT_A_TIME;
+    if (hasProse && !hasDecimals) return NOT_A_TIME;
     if (unit === 'minutes' && !time.includes(':')) return NOT_A_TIME;
 
     const parsed = fromUnmarked(time, unit === 'seconds');

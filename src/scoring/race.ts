@@ -33,6 +33,10 @@ export function isSameRace(one: Race, other: Race): boolean {
     return isSameEvent(one, other) && isSameGroup(one, other) && one.pool === other.pool && one.source === other.source;
 }
 
+export function isSameSwim(one: Swim, other: Swim): boolean {
+    return one.hundredths === other.hundredths && isSameRace(one.race, other.race);
+}
+
 export function inPool(race: Race, pool: Pool): Race {
     return { ...race, pool, distance: pairedDistance(race, race.pool, pool) };
 }

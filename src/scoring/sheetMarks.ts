@@ -1,5 +1,5 @@
 import { cleanText } from './cleanText';
-import type { Pool } from './events';
+import { type Pool, POOLS } from './events';
 
 /** Text from a result sheet, taken apart. */
 export interface MarkedTime {
@@ -9,37 +9,54 @@ export interface MarkedTime {
     isVoid: boolean;
     unit: 'seconds' | 'minutes' | null;
     pool: Pool | undefined;
-    /** Whatever else follows: cuts, rounds, records and the like. */
-    rest: string;
+    /** All that follows the time and its unit: a course, cuts, rounds, records and the like. */
+    marks: string;
+    /** Some of the marks could as well be prose, as in "100 free". */
+    hasProse: boolean;
 }
 
-const VOID_CODES = /(^|[^a-z])(NT|NS|DQ|DSQ|DISQ|DNF|DNS|DFS|SCR|WD|WDR)(?![a-z])/i;
 // Before a time: exhibition swims (x), judges' decisions (J), brackets, and a spreadsheet's mark for text.
 const PARTS = /^[\s([*#xj']*([\d\s:.,;'"]*)(.*)$/is;
 // A small "s" is the unit; only the capital names the short course metres pool.
 const SECONDS = /^(s|[Ss]ecs?|[Ss]econds)(?![A-Za-z])/;
 const MINUTES = /^min(s|utes?)?\b/i;
-// Set apart from the time, SB is a season's best and SF a semi-final. Run on, they are a course and its flag.
-const NOT_COURSES = /[\s(]S[BF]\b/gi;
-// A course may run on from or into one-letter flags: qualifier, lead-off, bonus, final, prelim.
-const COURSE = /(?:^|[^a-z])[qrxj]*(SCY|SCM|LCM|[YSL])(?:[bcfpqrxj]|ds?|ards?)?(?![a-z])/i;
+// "women's" and "U.S." are one word each, and neither ends in a course letter.
+const WORDS = /\p{L}+(?:['.]\p{L}+)*/gu;
+
+const COURSE = '(SCY|SCM|LCM|Y(?:AR)?DS?|[YSL])';
+// A qualifier, a relay's lead-off, an exhibition swim or a judge's decision.
+const FLAGS = '[QRXJ]*';
+const RECORD = '[PS]B|[WNCM]R';
+const VOID_WORD = new RegExp(`^${FLAGS}${COURSE}?(NT|NS|DQ|DSQ|DISQ|DNF|DNS|DFS|SCR|WDR?)${COURSE}?${FLAGS}$`, 'i');
+const PLAIN_MARK = new RegExp(`^(${FLAGS}|${RECORD})$`, 'i');
+// Run on to the time, a course may have any cuts and flags around it.
+const COURSE_RUN_ON = new RegExp(`^[ABCFJPQRX]*${COURSE}(?:[ABCFJLMPQRX]|SB|[WN]R)*$`, 'i');
+// Set apart it has one at most, or "lap" would be a pool. There SB is a season's best, and SF a semi-final.
+const COURSE_APART = new RegExp(`^(?!S[BF]$)${FLAGS}${COURSE}(?:A{1,4}|BB|[BCFP]|${RECORD})?${FLAGS}$`, 'i');
 const POOL_OF_LETTER: Record<string, Pool> = { Y: 'SCY', S: 'SCM', L: 'LCM' };
 
+function poolIn(word: string, isRunOn: boolean): Pool | undefined {
+    const course = (isRunOn ? COURSE_RUN_ON : COURSE_APART).exec(word)?.[1]?.toUpperCase() ?? '';
+    return POOLS.find((pool) => pool === course) ?? POOL_OF_LETTER[course.charAt(0)];
+}
+
 export function splitMarks(text: string): MarkedTime {
-    const cleaned = cleanText(text);
-    const [, digits = '', tail = ''] = PARTS.exec(cleaned) ?? [];
-    const unit = (SECONDS.test(tail) && 'seconds') || (MINUTES.test(tail) && 'minutes') || null;
-    const marks = `${/\s$/.test(digits) ? ' ' : ''}${tail.replace(SECONDS, '').replace(MINUTES, '')}`;
-    const course = COURSE.exec(marks.replace(NOT_COURSES, ' '))?.[1]?.toUpperCase();
+    const [, digits = '', tail = ''] = PARTS.exec(cleanText(text)) ?? [];
+    const marks = tail.replace(SECONDS, '').replace(MINUTES, '');
+    const words = (marks.match(WORDS) ?? []).map((word, index) => ({
+        word,
+        pool: poolIn(word, index === 0 && marks.startsWith(word) && !/\s$/.test(digits))
+    }));
     return {
         time: digits
             .trim()
             .replace(/\s*(''|")\s*|,/g, '.')
             .replace(/\s*[:;']\s*/g, ':')
             .replace(/^(\d\d?) (\d\d) (\d\d)$/, '$1:$2.$3'),
-        isVoid: VOID_CODES.test(cleaned),
-        unit,
-        pool: course === undefined ? undefined : (POOL_OF_LETTER[course] ?? (course as Pool)),
-        rest: marks.replace(COURSE, '').trim()
+        isVoid: words.some(({ word }) => VOID_WORD.test(word)),
+        unit: (SECONDS.test(tail) && 'seconds') || (MINUTES.test(tail) && 'minutes') || null,
+        pool: words.find(({ pool }) => pool)?.pool,
+        marks,
+        hasProse: words.some(({ word, pool }) => !pool && !PLAIN_MARK.test(word))
     };
 }

@@ -7,7 +7,7 @@ import { INITIAL_SELECTION } from '../store/selection/state';
 import { settingsRead } from '../store/settings';
 import type { AppStore, Listen, Persistence, RootState } from '../store/store';
 import { fileWaitingSwims } from '../store/worksheets/saving';
-import { selectActiveId, selectIsUnstored } from '../store/worksheets/selectors';
+import { selectActiveId, selectIsUnstored, selectWorksheet } from '../store/worksheets/selectors';
 import { contentsRead, listRead, swimSaved, worksheetDeleted, writeLanded } from '../store/worksheets/slice';
 
 import { bindCrashes, bindSelection, bindSettings } from './bindings';
@@ -68,8 +68,9 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
 
     async function restoreTheRest(): Promise<void> {
         await Promise.all([shelf.loadList(), crashes.load()]);
-        const activeId = selectActiveId(getState());
-        if (activeId) await shelf.load(activeId);
+        for (const id of [selectActiveId(getState()), getState().selection.input.savedIn]) {
+            if (id && selectWorksheet(getState(), id)) await shelf.load(id);
+        }
         if ([selection, settings, shelf.list].some(({ status }) => status === 'failed' || status === 'newer')) {
             dispatch(noticeRaised({ tone: 'problem', text: READ_FAILED, topic: 'storage' }));
         }

@@ -13,16 +13,17 @@ import { CRASHES_FORMAT, SELECTION_FORMAT, SETTINGS_FORMAT, type StoredCrashes, 
 import { mergeFields, mergeItems } from './merge';
 import type { Binding } from './StoredDocument';
 
-function toStored({ race, chosenDistance, lastAges, input, compare, place }: SelectionState): StoredSelection {
+function toStored({ race, lastAges, input, compare, place }: SelectionState): StoredSelection {
     return {
         ...race,
-        distance: chosenDistance,
         youthAge: lastAges.Youth,
         mastersAge: lastAges.Masters,
         anchor: input.anchor,
         text: input.text,
         swim: input.swim && { ...input.swim.race, hundredths: input.swim.hundredths },
+        isDerived: input.isDerived,
         savedId: input.savedId,
+        savedIn: input.savedIn,
         compareView: compare.view,
         comparePool: compare.pool,
         compareGender: compare.gender,
@@ -35,19 +36,20 @@ function toStored({ race, chosenDistance, lastAges, input, compare, place }: Sel
 }
 
 function fromStored(stored: StoredSelection, { input }: SelectionState): SelectionState {
-    const { anchor, text, swim, savedId } = stored;
+    const { anchor, text, swim, isDerived, savedId, savedIn } = stored;
     return {
         race: validRace(stored),
-        chosenDistance: stored.distance,
         lastAges: { Youth: stored.youthAge, Masters: stored.mastersAge },
         resumesYouth: false,
         input: {
+            ...input,
             anchor,
             focus: anchor,
             text,
-            phase: input.phase,
+            isDerived,
             swim: swim && { race: raceOf(swim), hundredths: swim.hundredths },
-            savedId
+            savedId,
+            savedIn
         },
         compare: {
             view: stored.compareView,

@@ -4,7 +4,7 @@ import { TextInput } from 'react-native';
 
 import { formatTime } from '../../scoring';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { selectAnchor, selectFieldText, selectFocus, selectIsOffScale } from '../../store/selection/selectors';
+import { selectAnchor, selectFieldText, selectFocus, selectIsOverScale } from '../../store/selection/selectors';
 import { fieldFocused, inputSettled, keyDeleted, keyTyped, textReplaced } from '../../store/selection/slice';
 import { type Field, isComplete } from '../../store/selection/state';
 import { selectSeparator } from '../../store/settings';
@@ -35,7 +35,7 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
     const colors = useColors();
     const store = useAppStore();
     const text = useAppSelector((state) => selectFieldText(state, field));
-    const isMuted = useAppSelector((state) => field === 'points' && selectIsOffScale(state));
+    const isMuted = useAppSelector((state) => field === 'points' && selectIsOverScale(state));
     // Only on the anchor: in the other field, a zero would read as a result.
     const placeholder = useAppSelector((state) => {
         if (selectAnchor(state) !== field) return undefined;

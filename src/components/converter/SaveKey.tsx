@@ -5,14 +5,14 @@ import { selectResult } from '../../store/selection/selectors';
 import type { RootState } from '../../store/store';
 import type { Entry } from '../../store/worksheets/model';
 import { saveSwim } from '../../store/worksheets/saving';
-import { selectIsUnstored, selectSavedEntry } from '../../store/worksheets/selectors';
+import { selectIsUnstored, selectSavedSwim } from '../../store/worksheets/selectors';
 import { NoteDialog } from '../worksheet/NoteDialog';
 
 import { Key } from './Key';
 
 function selectStoredEntry(state: RootState): Entry | undefined {
-    const entry = selectSavedEntry(state);
-    return entry && !selectIsUnstored(state, entry.id) ? entry : undefined;
+    const saved = selectSavedSwim(state);
+    return saved && 'worksheetId' in saved && !selectIsUnstored(state, saved.id) ? saved : undefined;
 }
 
 /** Saves the swim, and once it is stored offers to name it. */

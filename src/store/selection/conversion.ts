@@ -1,7 +1,10 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import {
     type BaseTime,
     baseTimeOf,
     equivalentIn,
+    isSameSwim,
     type Level,
     parsePoints,
     parseTime,
@@ -11,7 +14,7 @@ import {
     type Swim
 } from '../../scoring';
 
-import type { Field } from './state';
+import type { Field, SelectionState } from './state';
 
 /** All that follows from a race and the text of the anchor. */
 export interface Conversion {
@@ -26,7 +29,7 @@ export interface Conversion {
     clamped: boolean;
 }
 
-export function convert(race: Race, anchor: Field, text: string, swim: Swim | null): Conversion {
+function convert(race: Race, anchor: Field, text: string, swim: Swim | null): Conversion {
     const parsed = anchor === 'time' ? parseTime(text) : parsePoints(text);
     const isEmpty = text.trim() === '' && parsed.kind === 'incomplete';
     const conversion: Conversion = {
@@ -48,4 +51,19 @@ export function convert(race: Race, anchor: Field, text: string, swim: Swim | nu
     }
     const { hundredths } = parsed;
     return { ...conversion, level: { race, hundredths }, hundredths, points: pointsIn(race, hundredths) };
+}
+
+// Every key makes new text, so only the last result is worth keeping.
+const convertOnce = lruMemoize(convert);
+
+export function conversionOf({ race, input }: SelectionState): Conversion {
+    return convertOnce(race, input.anchor, input.text, input.swim);
+}
+
+/** Whether the time on show is the one that was typed. Any other was worked out from points, and is a target. */
+export function showsTypedTime(state: SelectionState): boolean {
+    const { race, input } = state;
+    const { hundredths } = conversionOf(state);
+    if (input.anchor === 'time' && !input.isDerived) return true;
+    return input.swim !== null && hundredths !== null && isSameSwim(input.swim, { race, hundredths });
 }

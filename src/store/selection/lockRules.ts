@@ -1,31 +1,39 @@
-import { equivalentIn, formatTime, isSameRace, MAX_POINTS, pointsOf, type Race, type Swim } from '../../scoring';
+import { equivalentIn, formatTime, isOverScale, isSameRace, pointsOf, type Race, type Swim } from '../../scoring';
 
-import { conversionOf, keysOf } from './inputRules';
-import { changeRace, noteNewSwim } from './raceRules';
+import { conversionOf, showsTypedTime } from './conversion';
+import { keysOf, moveFocus } from './inputRules';
+import { changeRace, resetCompareView } from './raceRules';
 import type { Field, SelectionState } from './state';
 
-function setAnchor({ input }: SelectionState, anchor: Field, text: string): void {
-    input.anchor = anchor;
-    input.text = text;
-    input.phase = 'settled';
-}
-
-/** Several times share one score, so the time behind locked points is kept for its own race to show. */
-function keepSwim(state: SelectionState): void {
+/** Locks a value that was worked out. The time that was typed is kept, since several times share one score. */
+function lockDerived(state: SelectionState, anchor: Field, text: string): void {
     const { race, input } = state;
-    const { hundredths, points } = conversionOf(state);
-    // In another race at the same points, the time on show is only the kept swim's equal.
-    const isItsEqual = input.swim && !isSameRace(input.swim.race, race) && pointsOf(input.swim) === points;
-    if (hundredths !== null && !isItsEqual) input.swim = { race: { ...race }, hundredths };
+    const { hundredths } = conversionOf(state);
+    if (hundredths !== null && showsTypedTime(state)) input.swim = { race: { ...race }, hundredths };
+    Object.assign(input, { anchor, text, phase: 'settled', isDerived: true });
 }
 
-/** Makes a field the anchor at the value that it shows. An empty field never takes the anchor from a full one. */
-export function lockField(state: SelectionState, field: Field): void {
+/** Shows a swim with its time locked, as if that had just been typed. */
+export function showSwim(state: SelectionState, { race, hundredths }: Swim): void {
+    changeRace(state, race);
+    const text = formatTime(hundredths);
+    Object.assign(state.input, { anchor: 'time', focus: 'time', text, phase: 'settled', swim: null, isDerived: false });
+    resetCompareView(state);
+}
+
+function lockField(state: SelectionState, field: Field): void {
+    const { input } = state;
     const keys = keysOf(state, field);
-    if (field === state.input.anchor || (!keys && state.input.text)) return;
-    if (field === 'points') keepSwim(state);
-    setAnchor(state, field, keys);
-    if (conversionOf(state).clamped) noteNewSwim(state);
+    // An empty field never takes the anchor from a full one.
+    if (field === input.anchor || (!keys && input.text)) return;
+    if (field === 'time' && input.swim && showsTypedTime(state)) showSwim(state, input.swim);
+    else lockDerived(state, field, keys);
+}
+
+/** Makes a field the anchor and the focus, at the value that it shows. */
+export function lockAndFocus(state: SelectionState, field: Field): void {
+    lockField(state, field);
+    if (state.input.anchor === field) moveFocus(state, field);
 }
 
 /** Moves to another race at the same level, so that the Converter shows the time that was tapped. */
@@ -35,17 +43,8 @@ export function changeRaceAtLevel(state: SelectionState, race: Race): void {
     if (points !== null && !isSameRace(state.race, race)) {
         const { hundredths } = equivalentIn(level, race);
         // Locking these points would clamp them, so their equal time is locked instead.
-        if (points > MAX_POINTS && hundredths) setAnchor(state, 'time', formatTime(hundredths));
+        if (isOverScale(points) && hundredths) lockDerived(state, 'time', formatTime(hundredths));
         else lockField(state, 'points');
     }
     changeRace(state, race);
-}
-
-/** Puts a saved swim on the Converter, as if its time had been typed. */
-export function loadSwim(state: SelectionState, { race, hundredths }: Swim): void {
-    changeRace(state, race);
-    setAnchor(state, 'time', formatTime(hundredths));
-    state.input.focus = 'time';
-    state.input.swim = null;
-    noteNewSwim(state);
 }

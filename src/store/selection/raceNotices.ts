@@ -4,6 +4,7 @@ import { categoryOf, COMMON_GROUND, formatPoints, type Race } from '../../scorin
 import { SOURCE_NAMES, SPOKEN_POOLS } from '../../wording/names';
 import { type Notice, noticeRaised, noticeWithdrawn } from '../notices';
 import type { Listen, RootState } from '../store';
+import { entryOpened } from '../worksheets/slice';
 
 import { selectAnchor, selectConversion, selectFieldText, selectRace } from './selectors';
 import {
@@ -12,11 +13,12 @@ import {
     keyTyped,
     levelLoaded,
     sourceChosen,
-    swimLoaded,
+    swimRecalled,
     textReplaced
 } from './slice';
 
 const isTyping = isAnyOf(keyTyped, textReplaced);
+const showsSwim = isAnyOf(entryOpened, swimRecalled);
 const choosesAge = isAnyOf(categoryChosen, levelLoaded);
 
 function lacks({ source }: Race, { ageKey }: Race): string {
@@ -41,7 +43,7 @@ function noticeOfChange(action: UnknownAction, before: RootState, after: RootSta
     if (compareSourceChosen.match(action)) {
         return { text: switched + effectOnLevel(before, after), undo: compareSourceChosen(was.source) };
     }
-    if (swimLoaded.match(action)) return { text: `${switched} for this swim` };
+    if (showsSwim(action)) return { text: `${switched} for this swim` };
     if (choosesAge(action)) {
         return { text: `${switched}: ${lacks(was, is)}, and its points use ${COMMON_GROUND.category} at any age` };
     }

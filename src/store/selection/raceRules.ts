@@ -21,25 +21,22 @@ export function validRace(race: Race): Race {
     return { ...raceOf(race), source: sourceFor(race.source, race.ageKey), distance: nearestDistance(race.pool, race) };
 }
 
-/** The Converter holds another swim: it is not saved yet, and Compare is to show it as it is. */
-export function noteNewSwim({ race, input, compare }: SelectionState): void {
-    input.savedId = null;
+/** Compare's pool and gender return to the Converter's whenever that holds another swim. */
+export function resetCompareView({ race, compare }: SelectionState): void {
     compare.pool = race.pool;
     compare.gender = race.gender;
 }
 
 /** Every change of race passes through here, so that what follows from one is written once. */
 export function changeRace(state: SelectionState, change: Partial<Race>): void {
-    state.chosenDistance = change.distance ?? state.chosenDistance;
-    const race = validRace({ ...state.race, ...change, distance: state.chosenDistance });
+    const race = validRace({ ...state.race, ...change });
     if (isSameRace(state.race, race)) return;
 
     const category = categoryOf(race.ageKey);
     if (category !== 'Open') state.lastAges[category] = race.ageKey;
     state.race = race;
-    state.resumesYouth = false;
     state.input.phase = 'settled';
-    noteNewSwim(state);
+    resetCompareView(state);
 }
 
 function ageFor({ lastAges }: SelectionState, category: Category): AgeKey {
@@ -58,8 +55,8 @@ export function changeSource(state: SelectionState, source: Source): void {
     state.resumesYouth = losesCategory;
 }
 
-/** Applies the defaults that differ from `before`, and any other that they need in order to have a table. */
-export function applyDefaults(state: SelectionState, defaults: Settings, before?: Settings): void {
+/** The defaults that differ from `before`, and any other that they need in order to have a table. */
+export function raceByDefaults(state: SelectionState, defaults: Settings, before?: Settings): Race {
     const { race } = state;
     const take = <Name extends keyof Settings>(name: Name, current: Settings[Name]): Settings[Name] =>
         defaults[name] === before?.[name] ? current : defaults[name];
@@ -71,5 +68,5 @@ export function applyDefaults(state: SelectionState, defaults: Settings, before?
     if (isAnotherTable && !(offersCategory(source, category) && offersPool(source, pool))) {
         ({ defaultSource: source, defaultCategory: category, defaultPool: pool } = defaults);
     }
-    changeRace(state, { source, pool, ageKey: ageFor(state, category), gender: take('defaultGender', race.gender) });
+    return { ...race, source, pool, ageKey: ageFor(state, category), gender: take('defaultGender', race.gender) };
 }

@@ -5,6 +5,8 @@ import {
     formatPoints,
     formatTime,
     formatTypedTime,
+    isOnScale,
+    isOverScale,
     type Level,
     MAX_POINTS,
     MAX_SHOWN_POINTS,
@@ -13,7 +15,8 @@ import {
     powerPointsIn,
     type Progress,
     progressOf,
-    type Race
+    type Race,
+    type Swim
 } from '../../scoring';
 import { DASH } from '../../wording/names';
 import { whyNoTable } from '../../wording/provenance';
@@ -21,7 +24,7 @@ import { selectSeparator } from '../settings';
 import type { RootState } from '../store';
 import type { Entry } from '../worksheets/model';
 
-import { type Conversion, convert } from './conversion';
+import { type Conversion, conversionOf, showsTypedTime } from './conversion';
 import { type Field, isComplete } from './state';
 
 export const selectRace = (state: RootState): Race => state.selection.race;
@@ -31,23 +34,26 @@ export const selectIsTyping = (state: RootState): boolean => state.selection.inp
 export const selectColumns = (state: RootState): AgeGroup[] => state.selection.compare.columns;
 
 // Every key makes new text, so only the last of each result is worth keeping.
-const convertOnce = lruMemoize(convert);
 const pointsOnce = lruMemoize(pointsOf);
 const progressOnce = lruMemoize(progressOf);
 
-export function selectConversion({ selection: { race, input } }: RootState): Conversion {
-    return convertOnce(race, input.anchor, input.text, input.swim);
-}
+export const selectConversion = (state: RootState): Conversion => conversionOf(state.selection);
 
 export const selectLevel = (state: RootState): Level | null => selectConversion(state).level;
 
 /** The points that equivalents stand on, if there are any. */
 export const selectLevelPoints = (state: RootState): number | null => pointsOnce(selectLevel(state));
 
-export const selectIsOffScale = (state: RootState): boolean => (selectConversion(state).points ?? 0) > MAX_POINTS;
+export const selectIsOverScale = (state: RootState): boolean => isOverScale(selectConversion(state).points);
+
+/** The swim that was typed, while the Converter shows something else that was worked out from it. */
+export function selectSwimBehind({ selection }: RootState): Swim | null {
+    return showsTypedTime(selection) ? null : selection.input.swim;
+}
 
 function selectTimeOnScale(state: RootState): number | null {
-    return selectIsOffScale(state) ? null : selectConversion(state).hundredths;
+    const { points, hundredths } = selectConversion(state);
+    return isOnScale(points) ? hundredths : null;
 }
 
 export const selectProgress = (state: RootState): Progress => progressOnce(selectRace(state), selectTimeOnScale(state));
@@ -86,16 +92,23 @@ export function selectPointsHint(state: RootState): string | null {
     const { clamped, points } = selectConversion(state);
     if (clamped) return `Points run from ${MIN_POINTS} to ${MAX_POINTS}`;
     if (selectIsTyping(state)) return null;
-    if (selectIsOffScale(state)) return OFF_SCALE_HINT;
+    if (isOverScale(points)) return OFF_SCALE_HINT;
     return points === 0 ? 'Under 1 point: check the time and event' : null;
 }
 
+type Result = Pick<Entry, 'timeHundredths' | 'points' | 'tableVersion' | 'isTarget'>;
+
 /** What Save would store, or `null` with no result. */
-export function selectResult(state: RootState): Pick<Entry, 'timeHundredths' | 'points' | 'tableVersion'> | null {
+export function selectResult(state: RootState): Result | null {
     const { base, hundredths } = selectConversion(state);
     const points = selectLevelPoints(state);
     if (!base || hundredths === null || points === null) return null;
-    return { timeHundredths: hundredths, points, tableVersion: base.version };
+    return {
+        timeHundredths: hundredths,
+        points,
+        tableVersion: base.version,
+        isTarget: !showsTypedTime(state.selection)
+    };
 }
 
 /** Why the Converter has no level to compare, if it has none. */

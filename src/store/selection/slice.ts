@@ -1,17 +1,28 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { type AgeGroup, type Category, isSameGroup, type Race, type Source, type Swim } from '../../scoring';
+import { type AgeGroup, type Category, isSameGroup, type Race, raceOf, type Source } from '../../scoring';
 import type { Settings } from '../settings';
-import { swimSaved } from '../worksheets/slice';
+import { entryOpened, swimSaved, swimsFiled } from '../worksheets/slice';
 
-import { deleteKey, looksFinished, moveFocus, replaceText, typeKey } from './inputRules';
-import { changeRaceAtLevel, loadSwim, lockField } from './lockRules';
-import { applyDefaults, changeCategory, changeRace, changeSource } from './raceRules';
+import { deleteKey, moveFocus, replaceText } from './inputRules';
+import { changeRaceAtLevel, lockAndFocus, showSwim } from './lockRules';
+import { changeCategory, changeRace, changeSource, raceByDefaults } from './raceRules';
 import { type CompareState, type Field, INITIAL_SELECTION, type Place, type SelectionState } from './state';
+import { looksFinished, typeKey } from './typing';
 
-function lockAndFocus(state: SelectionState, field: Field): void {
-    lockField(state, field);
-    if (state.input.anchor === field) moveFocus(state, field);
+type Typed = PayloadAction<{ text: string; at: number }>;
+
+const timed = (text: string): Pick<Typed, 'payload'> => ({ payload: { text, at: Date.now() } });
+
+/** A change of source keeps the time, if there is one. */
+function keepTimeFor(state: SelectionState, source: Source): void {
+    if (source !== state.race.source && state.input.text) lockAndFocus(state, 'time');
+}
+
+/** Whether the user has done something other than switch the source. Pauses and the focus also come by themselves. */
+function isAnotherAct(action: UnknownAction): boolean {
+    const isIdle = isAnyOf(sourceChosen, typingPaused, typingStopped, fieldFocused);
+    return swimSaved.match(action) || (action.type.startsWith('selection/') && !isIdle(action));
 }
 
 export const selectionSlice = createSlice({
@@ -20,19 +31,27 @@ export const selectionSlice = createSlice({
     reducers: {
         sourceChosen(state, { payload: source }: PayloadAction<Source>) {
             if (source === state.race.source) return;
-            if (state.input.text) lockAndFocus(state, 'time');
+            keepTimeFor(state, source);
             changeSource(state, source);
         },
         categoryChosen: (state, { payload }: PayloadAction<Category>) => changeCategory(state, payload),
         raceChosen: (state, { payload }: PayloadAction<Partial<Race>>) => changeRace(state, payload),
         levelLoaded: (state, { payload }: PayloadAction<Race>) => changeRaceAtLevel(state, payload),
-        swimLoaded: (state, { payload }: PayloadAction<Swim>) => loadSwim(state, payload),
-        defaultsApplied: (state, { payload }: PayloadAction<{ defaults: Settings; before?: Settings }>) =>
-            applyDefaults(state, payload.defaults, payload.before),
+        swimRecalled(state) {
+            if (state.input.swim) showSwim(state, state.input.swim);
+        },
+        defaultsApplied(state, { payload }: PayloadAction<{ defaults: Settings; before?: Settings }>) {
+            const race = raceByDefaults(state, payload.defaults, payload.before);
+            keepTimeFor(state, race.source);
+            changeRace(state, race);
+        },
 
-        keyTyped: (state, { payload }: PayloadAction<string>) => typeKey(state, payload),
+        keyTyped: { prepare: timed, reducer: (state, { payload }: Typed) => typeKey(state, payload.text, payload.at) },
         keyDeleted: (state) => deleteKey(state),
-        textReplaced: (state, { payload }: PayloadAction<string>) => replaceText(state, payload),
+        textReplaced: {
+            prepare: timed,
+            reducer: (state, { payload }: Typed) => replaceText(state, payload.text, payload.at)
+        },
         fieldFocused: (state, { payload }: PayloadAction<Field>) => moveFocus(state, payload),
         focusSwapped: (state) => moveFocus(state, state.input.focus === 'time' ? 'points' : 'time'),
         fieldLocked: (state, { payload }: PayloadAction<Field>) => lockAndFocus(state, payload),
@@ -68,10 +87,26 @@ export const selectionSlice = createSlice({
         selectionRead: (_, { payload }: PayloadAction<SelectionState>) => payload
     },
     extraReducers(builder) {
-        builder.addCase(swimSaved, ({ input }, { payload }) => {
-            input.phase = 'settled';
-            input.savedId = payload.id;
-        });
+        builder
+            .addCase(swimSaved, ({ input }, { payload }) => {
+                Object.assign(input, { phase: 'settled', savedId: payload.id, savedIn: null });
+            })
+            .addCase(swimsFiled, ({ input }, { payload }) => {
+                input.savedIn ??= payload.worksheetId;
+            })
+            .addCase(entryOpened, (state, { payload: entry }) => {
+                showSwim(state, { race: raceOf(entry), hundredths: entry.timeHundredths });
+                Object.assign(state.input, {
+                    isDerived: entry.isTarget,
+                    savedId: entry.id,
+                    savedIn: entry.worksheetId
+                });
+                state.place.tab = 'converter';
+                state.resumesYouth = false;
+            })
+            .addMatcher(isAnotherAct, (state) => {
+                state.resumesYouth = false;
+            });
     }
 });
 
@@ -80,7 +115,7 @@ export const {
     categoryChosen,
     raceChosen,
     levelLoaded,
-    swimLoaded,
+    swimRecalled,
     defaultsApplied,
     keyTyped,
     keyDeleted,

@@ -15,7 +15,7 @@ export type Tab = (typeof TABS)[number];
  * How far a value has come.
  * - `typing`: keys are coming, so nothing that could flash is shown.
  * - `paused`: none has come for a second, and hints show.
- * - `finished`: it was left whole for longer, and the next digit but 0 starts another.
+ * - `finished`: it was left whole for longer, and the next digit starts another.
  * - `settled`: the user has moved on, and any key starts another.
  */
 export type Phase = 'typing' | 'paused' | 'finished' | 'settled';
@@ -26,10 +26,19 @@ export interface Input {
     /** The keys typed into the anchor. The other field is always derived. */
     text: string;
     phase: Phase;
-    /** The swim whose points were locked, kept until a field is edited. */
+    /** When the last key came. */
+    typedAt: number | null;
+    /** The longest wait within the text that may have come between two values, and where the second would begin. */
+    wait: { ms: number; index: number } | null;
+    /** A third decimal, which is not shown. */
+    held: string;
+    /** The anchor's value was locked, not typed. */
+    isDerived: boolean;
+    /** The typed swim, kept while something worked out from it is locked. */
     swim: Swim | null;
-    /** The entry that this value was saved as. */
+    /** The entry last saved or opened since a field was edited, and its worksheet once that is known. */
     savedId: string | null;
+    savedIn: string | null;
 }
 
 export interface CompareState {
@@ -52,8 +61,6 @@ export interface Place {
 
 export interface SelectionState {
     race: Race;
-    /** The race has this distance whenever its stroke and pool allow, and otherwise the nearest. */
-    chosenDistance: number;
     lastAges: { Youth: AgeKey; Masters: AgeKey };
     /** World Aquatics has just pushed Youth to Open, and switching straight back undoes that. */
     resumesYouth: boolean;
@@ -64,10 +71,21 @@ export interface SelectionState {
 
 export const INITIAL_SELECTION: SelectionState = {
     race: { source: 'WA', ageKey: 'open', gender: 'M', pool: 'LCM', stroke: 'FR', distance: 100 },
-    chosenDistance: 100,
     lastAges: { Youth: '12', Masters: '40-44' },
     resumesYouth: false,
-    input: { anchor: 'time', focus: 'time', text: '', phase: 'settled', swim: null, savedId: null },
+    input: {
+        anchor: 'time',
+        focus: 'time',
+        text: '',
+        phase: 'settled',
+        typedAt: null,
+        wait: null,
+        held: '',
+        isDerived: false,
+        swim: null,
+        savedId: null,
+        savedIn: null
+    },
     compare: { view: 'events', pool: 'LCM', gender: 'M', columns: [], scope: null, order: 'points', note: '' },
     place: { tab: 'converter', openWorksheetId: null }
 };

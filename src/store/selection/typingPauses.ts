@@ -5,9 +5,9 @@ import type { Listen } from '../store';
 import { keyDeleted, keyTyped, textReplaced, typingPaused, typingStopped } from './slice';
 
 const PAUSE_MS = 1000;
-const STOP_MS = 1500;
+export const STOP_MS = 1500;
 
-/** Tells the store how long it has been since the last key, a dropped one included. */
+/** Tells the store how long it has been since the last key. */
 export function timeTypingPauses(listen: Listen): void {
     let timer: ReturnType<typeof setTimeout> | undefined;
     listen({

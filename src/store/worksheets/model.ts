@@ -18,6 +18,8 @@ export const entrySchema = v.object({
     timeHundredths: count,
     points: count,
     tableVersion: v.fallback(words, 'unknown'),
+    /** Its time was worked out from points, and not typed. */
+    isTarget: flag,
     selected: flag,
     note: text,
     createdAt: date

@@ -1,4 +1,4 @@
-import { categoryOf, MAX_POINTS } from '../../scoring';
+import { categoryOf, isOverScale } from '../../scoring';
 import { newId } from '../newId';
 import { noticeRaised } from '../notices';
 import { now } from '../now';
@@ -6,7 +6,7 @@ import { OFF_SCALE_HINT, selectRace, selectResult } from '../selection/selectors
 import type { AppThunk, Listen } from '../store';
 
 import { MAX_ENTRIES } from './model';
-import { selectActiveId, selectEntry, selectEntryIds, selectSavedEntry, selectWorksheet } from './selectors';
+import { selectActiveId, selectEntry, selectEntryIds, selectSavedSwim, selectWorksheet } from './selectors';
 import { swimSaved, swimsFiled, writeLanded } from './slice';
 import { createWorksheet, ensureActive, loadWorksheets } from './thunks';
 
@@ -18,8 +18,7 @@ export function saveSwim(): AppThunk {
         const state = getState();
         const result = selectResult(state);
         if (!result) return;
-        const isWaiting = state.worksheets.waiting.some(({ id }) => id === state.selection.input.savedId);
-        if (isWaiting || selectSavedEntry(state)) return void persistence.retry();
+        if (selectSavedSwim(state)) return void persistence.retry();
 
         const race = selectRace(state);
         const category = categoryOf(race.ageKey);
@@ -62,7 +61,7 @@ export function tellOfSaves(listen: Listen): void {
             const entry = newest && selectEntry(getState(), worksheetId, newest);
             if (!entry) return;
             const saved = `Saved to ${selectWorksheet(getState(), worksheetId)?.name}`;
-            const isOffScale = entry.points > MAX_POINTS;
+            const isOffScale = isOverScale(entry.points);
             const text = isOffScale ? `${saved}. ${OFF_SCALE_HINT}` : saved;
             dispatch(noticeRaised({ tone: isOffScale ? 'info' : 'success', text, topic: 'worksheets' }));
         }

@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isSameRace } from '../../scoring';
+import { selectConversion } from '../selection/selectors';
 import type { RootState } from '../store';
 
-import { type Entry, noteKeyOf, type Worksheet } from './model';
+import { type Entry, noteKeyOf, type WaitingEntry, type Worksheet } from './model';
 import { type Contents, entriesAdapter, listAdapter, type ReadStatus } from './slice';
 
 const NO_ENTRIES = entriesAdapter.getInitialState();
@@ -71,8 +73,13 @@ export const selectRecentNotes = createSelector([selectEntries], (entries) => {
     return [...notes.values()].slice(0, MOST_RECENT_NOTES);
 });
 
-/** The entry that the Converter's swim was saved as, if it is in the worksheet that Save writes to. */
-export function selectSavedEntry(state: RootState): Entry | undefined {
-    const [activeId, { savedId }] = [selectActiveId(state), state.selection.input];
-    return activeId && savedId ? selectEntry(state, activeId, savedId) : undefined;
+/** The swim last saved or opened, while the Converter shows it under either source. It may still be waiting. */
+export function selectSavedSwim(state: RootState): Entry | WaitingEntry | undefined {
+    const { race, input } = state.selection;
+    if (!input.savedId) return undefined;
+    const saved =
+        selectEntry(state, input.savedIn ?? selectActiveId(state) ?? '', input.savedId) ??
+        state.worksheets.waiting.find(({ id }) => id === input.savedId);
+    const isShown = saved?.timeHundredths === selectConversion(state).hundredths;
+    return isShown && isSameRace(race, { ...saved, source: race.source }) ? saved : undefined;
 }

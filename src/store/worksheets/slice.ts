@@ -1,4 +1,4 @@
-import { createEntityAdapter, createSlice, type EntityState, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createEntityAdapter, createSlice, type EntityState, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Entry, WaitingEntry, Worksheet } from './model';
 
@@ -148,3 +148,5 @@ export const {
     readFinished,
     writeLanded
 } = worksheetsSlice.actions;
+
+export const entryOpened = createAction<Entry>('worksheets/entryOpened');

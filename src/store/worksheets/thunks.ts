@@ -1,9 +1,8 @@
-import { formatTime, raceOf } from '../../scoring';
+import { formatTime } from '../../scoring';
 import { eventName } from '../../wording/names';
 import { newId } from '../newId';
 import { noticeRaised, noticeWithdrawn } from '../notices';
 import { now } from '../now';
-import { placeChanged, swimLoaded } from '../selection/slice';
 import { selectSeparator } from '../settings';
 import type { AppThunk } from '../store';
 
@@ -16,7 +15,14 @@ import {
     selectReadStatus,
     selectWorksheets
 } from './selectors';
-import { entryDeleted, type EntryPlace, entryRestored, worksheetActivated, worksheetCreated } from './slice';
+import {
+    entryDeleted,
+    entryOpened,
+    type EntryPlace,
+    entryRestored,
+    worksheetActivated,
+    worksheetCreated
+} from './slice';
 
 export const SAVE_FAILED = "Couldn't save — storage full or unavailable";
 
@@ -89,8 +95,6 @@ export function deleteEntry({ worksheetId, id }: EntryPlace): AppThunk {
 export function openEntry({ worksheetId, id }: EntryPlace): AppThunk {
     return (dispatch, getState) => {
         const entry = selectEntry(getState(), worksheetId, id);
-        if (!entry) return;
-        dispatch(swimLoaded({ race: raceOf(entry), hundredths: entry.timeHundredths }));
-        dispatch(placeChanged({ tab: 'converter' }));
+        if (entry) dispatch(entryOpened(entry));
     };
 }

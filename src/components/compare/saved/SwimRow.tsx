@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { categoryOf, type Race, type Swim } from '../../../scoring';
 import { isSameSwim, type ScoredSwim } from '../../../store/compare/savedSwims';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { swimLoaded } from '../../../store/selection/slice';
 import { selectSeparator } from '../../../store/settings';
+import { entryOpened } from '../../../store/worksheets/slice';
 import { MAX_CONTROL_FONT_SCALE, space, themedStyles } from '../../../theme';
 import { AppText } from '../../shared/AppText';
 import { Tap } from '../../shared/Tap';
@@ -90,7 +90,7 @@ export const SwimRow = memo(function SwimRow({ swim, race, own, fullBar, height,
     return (
         <Tap
             label={row.spoken}
-            onPress={() => dispatch(swimLoaded({ race: swim.race, hundredths: swim.hundredths }))}
+            onPress={() => swim.entry && dispatch(entryOpened(swim.entry))}
             testID="swim-row"
             style={[columns.row, styles.row, { height }, isSameSwim(swim, own) && styles.current]}>
             {isCompact ? (
