@@ -50,7 +50,7 @@ const config: ExpoConfig = {
     },
     web: { output: 'single' },
     // Relative addresses let the web export run from any folder of any server.
-    experiments: { baseUrl: process.env.WEB_BASE_URL },
+    experiments: { baseUrl: process.env.WEB_BASE_URL, reactCompiler: true },
     plugins: [
         // Built with Xcode 27, an app without a scene manifest dies at launch on iOS 27.
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],

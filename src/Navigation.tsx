@@ -7,7 +7,7 @@ import {
     type ParamListBase
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -33,7 +33,7 @@ interface FrameProps {
 /** One header over the whole stack, so that it stays still as the screens change. */
 function TabsFrame({ navigation, state, children }: FrameProps): ReactElement {
     usePlaceRouting(navigation, state);
-    const openSettings = useCallback(() => navigation.navigate('Settings'), [navigation]);
+    const openSettings = (): void => navigation.navigate('Settings');
     return (
         <SafeAreaView style={styles.fill}>
             <TabHeader onOpenSettings={openSettings} />
@@ -73,10 +73,8 @@ export function Navigation(): ReactElement {
     const [initialState] = useState(() => ({
         routes: [{ name: 'Tabs', state: { routes: selectRoutes(store.getState()) } }]
     }));
-    const theme = useMemo(() => {
-        const stock = colors === PALETTES.dark ? DarkTheme : DefaultTheme;
-        return { ...stock, colors: { ...stock.colors, background: colors.background } };
-    }, [colors]);
+    const stock = colors === PALETTES.dark ? DarkTheme : DefaultTheme;
+    const theme = { ...stock, colors: { ...stock.colors, background: colors.background } };
 
     return (
         <NavigationContainer theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>

@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
 export interface Size {
@@ -11,16 +11,17 @@ interface Measured {
     onLayout: (event: LayoutChangeEvent) => void;
 }
 
+/** A browser gives a screen that is covered no size, and it will want its old one back. */
+function sizeAfter(last: Size | null, box?: Size): Size | null {
+    if (!box?.width) return last;
+    const [width, height] = [Math.round(box.width), Math.round(box.height)];
+    return last?.width === width && last.height === height ? last : { width, height };
+}
+
 /** Measures the view that takes the props, before its first paint and whenever it changes. */
 export function useSize(): [Size | null, Measured] {
     const ref = useRef<View>(null);
     const [size, setSize] = useState<Size | null>(null);
-    const note = useCallback((box?: Size) => {
-        // A browser gives a screen that is covered no size, and it will want its old one back.
-        if (!box?.width) return;
-        const [width, height] = [Math.round(box.width), Math.round(box.height)];
-        setSize((last) => (last?.width === width && last.height === height ? last : { width, height }));
-    }, []);
-    useLayoutEffect(() => note(ref.current?.getBoundingClientRect()), [note]);
-    return [size, { ref, onLayout: ({ nativeEvent }) => note(nativeEvent.layout) }];
+    useLayoutEffect(() => setSize(sizeAfter(null, ref.current?.getBoundingClientRect())), []);
+    return [size, { ref, onLayout: ({ nativeEvent: { layout } }) => setSize((last) => sizeAfter(last, layout)) }];
 }

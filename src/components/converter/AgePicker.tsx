@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type AgeKey, AGES_OF, categoryOf } from '../../scoring';
@@ -11,11 +11,11 @@ import { ChipRow } from '../shared/ChipRow';
 
 const LEAST_CHIP_WIDTH = { Youth: MIN_TARGET, Masters: 66 };
 
-export const AgePicker = memo(function AgePicker(): ReactElement {
+export function AgePicker(): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const ageKey = useAppSelector((state) => state.selection.race.ageKey);
-    const choose = useCallback((age: AgeKey) => dispatch(raceChosen({ ageKey: age })), [dispatch]);
+    const choose = (age: AgeKey): void => void dispatch(raceChosen({ ageKey: age }));
 
     const category = categoryOf(ageKey);
     // The row keeps its place, so that no control moves under the thumb.
@@ -39,7 +39,7 @@ export const AgePicker = memo(function AgePicker(): ReactElement {
             leastChipWidth={LEAST_CHIP_WIDTH[category]}
         />
     );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
     noAges: {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { baseTimeOf, groupKey, isSwumIn, type Race } from '../../scoring';
@@ -45,7 +45,7 @@ function nameOf(race: Race, own: Race, isLarge: boolean): string {
     return dotted(name, race.source !== own.source && race.source, base ? caveatOf(base) : lack);
 }
 
-const Figure = memo(function Figure({ race, own, isLarge }: { race: Race; own: Race; isLarge: boolean }): ReactElement {
+function Figure({ race, own, isLarge }: { race: Race; own: Race; isLarge: boolean }): ReactElement {
     return (
         <>
             <StoreText
@@ -60,10 +60,10 @@ const Figure = memo(function Figure({ race, own, isLarge }: { race: Race; own: R
             </AppText>
         </>
     );
-});
+}
 
 /** The Converter's level in other pools or at other ages. A key redraws only the figures, and a tap loads one. */
-export const EquivalentsCard = memo(function EquivalentsCard({ across, isLarge }: Props): ReactElement {
+export function EquivalentsCard({ across, isLarge }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const { selectRaces, where } = KINDS[across];
     const races = useAppSelector(selectRaces);
@@ -102,7 +102,7 @@ export const EquivalentsCard = memo(function EquivalentsCard({ across, isLarge }
             </View>
         </Card>
     );
-});
+}
 
 const styles = StyleSheet.create({
     card: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.xs },

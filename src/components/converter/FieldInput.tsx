@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactElement, type RefObject, useCallback, useEffect } from 'react';
+import { type ReactElement, type RefObject, useEffect } from 'react';
 import { TextInput } from 'react-native';
 
 import { formatTime } from '../../scoring';
@@ -29,7 +29,7 @@ interface Props {
 const LINE_HEIGHT = 1.2;
 const LEAST_FONT_SIZE = 14;
 
-export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
+export function FieldInput(props: Props): ReactElement {
     const { field, label, inputRef, hasFocus, isInvalid, width, fontSize, onPress } = props;
     const styles = useStyles();
     const colors = useColors();
@@ -42,14 +42,11 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
         return field === 'time' ? formatTime(0, selectSeparator(state)) : '0';
     });
 
-    const onEdit = useCallback(
-        (edit: Edit) => {
-            if (selectFocus(store.getState()) !== field) store.dispatch(fieldFocused(field));
-            if (edit.kind === 'key') store.dispatch(keyTyped(edit.key));
-            else store.dispatch(edit.kind === 'delete' ? keyDeleted() : textReplaced(edit.text));
-        },
-        [store, field]
-    );
+    function onEdit(edit: Edit): void {
+        if (selectFocus(store.getState()) !== field) store.dispatch(fieldFocused(field));
+        if (edit.kind === 'key') store.dispatch(keyTyped(edit.key));
+        else store.dispatch(edit.kind === 'delete' ? keyDeleted() : textReplaced(edit.text));
+    }
 
     const isActive = useIsFocused() && hasFocus;
     const { rangeBefore, onSelectionChange } = useCaret({ inputRef, text, isActive, onEdit });
@@ -89,7 +86,7 @@ export const FieldInput = memo(function FieldInput(props: Props): ReactElement {
             style={[styles.input, isMuted && styles.muted, { width, height, marginTop: -height / 2, fontSize: fitted }]}
         />
     );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
     // Out of the flow, so that new text never lays out the screen again. The tile's ring shows the focus.

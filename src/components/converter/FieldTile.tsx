@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useCallback, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { Pressable, type TextInput, View } from 'react-native';
 
 import { useSize } from '../../hooks/useSize';
@@ -28,7 +28,7 @@ interface Props {
 /** How much of their row the points may take. The letter and the next mark have the rest. */
 const POINTS_SHARE = 0.48;
 
-export const FieldTile = memo(function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactElement {
+export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const isAnchor = useAppSelector((state) => selectAnchor(state) === field);
@@ -38,11 +38,11 @@ export const FieldTile = memo(function FieldTile({ field, form, hasLadder, onExp
     const [box, measured] = useSize();
     const inputRef = useRef<TextInput>(null);
 
-    const startAnew = useCallback(() => {
+    function startAnew(): void {
         dispatch(fieldFocused(field));
         dispatch(inputSettled());
         inputRef.current?.focus();
-    }, [dispatch, field]);
+    }
 
     const [isLarge, isBrief] = [form === 'large', form === 'brief'];
     const hasMarks = field === 'points' && hasTable && !isBrief;
@@ -88,7 +88,7 @@ export const FieldTile = memo(function FieldTile({ field, form, hasLadder, onExp
             </Pressable>
         </View>
     );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
     ring: { flex: 1, padding: 2, borderWidth: 3, borderColor: colors.background, borderRadius: radius.card + 5 },

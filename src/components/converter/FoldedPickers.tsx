@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET, space } from '../../theme';
@@ -15,7 +15,7 @@ export interface Folding {
 
 /** Where the pickers do not fit, the source keeps its one tap, and the rest open in a sheet that spares the numbers. */
 export function FoldedPickers({ isOpen, setIsOpen, side }: Folding & { side?: SheetSide }): ReactElement {
-    const close = useCallback(() => setIsOpen(false), [setIsOpen]);
+    const close = (): void => setIsOpen(false);
     return (
         <View style={styles.row}>
             {!isOpen && <SourcePicker isShort />}

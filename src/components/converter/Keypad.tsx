@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -32,7 +32,7 @@ function SeparatorKey({ kind }: { kind: 'colon' | 'point' }): ReactElement {
     );
 }
 
-export const Keypad = memo(function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactElement {
+export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const digit = (key: string): ReactElement => (
         <Key key={key} testID={`key-${key}`} title={key} onPress={() => dispatch(keyTyped(key))} />
@@ -85,7 +85,7 @@ export const Keypad = memo(function Keypad({ leastKeyHeight, gap, isLeftHanded }
             ))}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     keypad: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { LETTERS } from '../../scoring';
@@ -36,7 +36,7 @@ function Reach(): ReactElement | null {
 }
 
 /** The marks of the race with what each needs, and the swim's place among them. */
-export const Ladder = memo(function Ladder(): ReactElement {
+export function Ladder(): ReactElement {
     const styles = useStyles();
     return (
         <View style={styles.ladder}>
@@ -59,7 +59,7 @@ export const Ladder = memo(function Ladder(): ReactElement {
             <Reach />
         </View>
     );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
     ladder: { marginTop: space.sm },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
@@ -24,7 +24,7 @@ function selectStandardsName(state: RootState): string | null {
 }
 
 /** How good the swim is: its letter, and what the next mark needs. It is out of the flow, so nothing shifts for it. */
-export const NextMark = memo(function NextMark({ isLarge, left }: Props): ReactElement | null {
+export function NextMark({ isLarge, left }: Props): ReactElement | null {
     const letter = useAppSelector((state) => selectProgress(state).letter);
     const standards = useAppSelector(selectStandardsName);
     const line = useAppSelector((state) => nextMarkLine(selectProgress(state), selectSeparator(state)));
@@ -70,7 +70,7 @@ export const NextMark = memo(function NextMark({ isLarge, left }: Props): ReactE
             )}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     promise: { fontWeight: '400' },

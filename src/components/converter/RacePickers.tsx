@@ -1,7 +1,7 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Category, categoryOf, DISTANCES, type Gender, isSwumIn, type Pool, type Stroke } from '../../scoring';
+import { categoryOf, DISTANCES, isSwumIn, type Race } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRace } from '../../store/selection/selectors';
 import { categoryChosen, raceChosen } from '../../store/selection/slice';
@@ -13,30 +13,17 @@ import { Segmented } from '../shared/Segmented';
 import { AgePicker } from './AgePicker';
 import { SourcePicker } from './SourcePicker';
 
-export const RacePickers = memo(function RacePickers({ gap }: { gap: number }): ReactElement {
+export function RacePickers({ gap }: { gap: number }): ReactElement {
     const dispatch = useAppDispatch();
     const { ageKey, gender, pool, stroke, distance } = useAppSelector(selectRace);
 
-    const choose = useMemo(
-        () => ({
-            category: (value: Category) => dispatch(categoryChosen(value)),
-            gender: (value: Gender) => dispatch(raceChosen({ gender: value })),
-            pool: (value: Pool) => dispatch(raceChosen({ pool: value })),
-            stroke: (value: Stroke) => dispatch(raceChosen({ stroke: value })),
-            distance: (value: number) => dispatch(raceChosen({ distance: value }))
-        }),
-        [dispatch]
-    );
-    const distances = useMemo(
-        () =>
-            DISTANCES.map((value: number) => ({
-                value,
-                title: String(value),
-                spoken: spokenDistance(value, pool),
-                disabled: !isSwumIn(pool, { stroke, distance: value })
-            })),
-        [pool, stroke]
-    );
+    const choose = (change: Partial<Race>): void => void dispatch(raceChosen(change));
+    const distances = DISTANCES.map((value: number) => ({
+        value,
+        title: String(value),
+        spoken: spokenDistance(value, pool),
+        disabled: !isSwumIn(pool, { stroke, distance: value })
+    }));
 
     return (
         <View style={[styles.pickers, { gap }]}>
@@ -46,29 +33,34 @@ export const RacePickers = memo(function RacePickers({ gap }: { gap: number }): 
                 idPrefix="category"
                 options={CATEGORY_OPTIONS}
                 value={categoryOf(ageKey)}
-                onChange={choose.category}
+                onChange={(value) => dispatch(categoryChosen(value))}
             />
             <AgePicker />
-            <GenderAndPool gender={gender} pool={pool} onGender={choose.gender} onPool={choose.pool} />
+            <GenderAndPool
+                gender={gender}
+                pool={pool}
+                onGender={(value) => choose({ gender: value })}
+                onPool={(value) => choose({ pool: value })}
+            />
             <Segmented
                 label="Stroke"
                 idPrefix="stroke"
                 options={STROKE_OPTIONS}
                 value={stroke}
-                onChange={choose.stroke}
+                onChange={(value) => choose({ stroke: value })}
             />
             <Segmented
                 label="Distance"
                 idPrefix="distance"
                 options={distances}
                 value={distance}
-                onChange={choose.distance}
+                onChange={(value) => choose({ distance: value })}
                 style={styles.distances}
                 segmentStyle={styles.distance}
             />
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     pickers: { flexGrow: 1, justifyContent: 'space-between' },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSize } from '../../hooks/useSize';
@@ -12,12 +12,12 @@ import { layOutResults, leastResultsHeight } from './layout';
 import { RaceHeading } from './RaceHeading';
 import { SpokenResult } from './SpokenResult';
 
-export const Results = memo(function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactElement {
+export function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactElement {
     const { gap, fontScale } = useWindow();
     const [size, measured] = useSize();
     const [isExplaining, setIsExplaining] = useState(false);
-    const explain = useCallback(() => setIsExplaining(true), []);
-    const close = useCallback(() => setIsExplaining(false), []);
+    const explain = (): void => setIsExplaining(true);
+    const close = (): void => setIsExplaining(false);
 
     const layout = size && layOutResults(size, fontScale);
     const isLarge = layout?.hasLargeType ?? false;
@@ -50,7 +50,7 @@ export const Results = memo(function Results({ isUnderSheet }: { isUnderSheet: b
             {isExplaining && <ExplanationSheet onClose={close} />}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     results: { flex: 1 },

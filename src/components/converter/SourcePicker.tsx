@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { sourceChosen } from '../../store/selection/slice';
@@ -8,7 +8,7 @@ import { Segmented } from '../shared/Segmented';
 const SHORT_OPTIONS = SOURCE_OPTIONS.map(({ value, title }) => ({ value, title: value, spoken: `${value}, ${title}` }));
 const SHORT_STYLE = { width: 124 };
 
-export const SourcePicker = memo(function SourcePicker({ isShort }: { isShort?: boolean }): ReactElement {
+export function SourcePicker({ isShort }: { isShort?: boolean }): ReactElement {
     const dispatch = useAppDispatch();
     const source = useAppSelector((state) => state.selection.race.source);
     return (
@@ -21,4 +21,4 @@ export const SourcePicker = memo(function SourcePicker({ isShort }: { isShort?: 
             style={isShort && SHORT_STYLE}
         />
     );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { formatTime } from '../../scoring';
@@ -55,7 +55,7 @@ const CAPTIONS: Record<Field, (state: RootState) => string> = {
 };
 
 /** The foot of a tile: what is wrong, or else what the score stands on. */
-export const TileCaption = memo(function TileCaption({ field, isLarge, onExplain, style }: Props): ReactElement {
+export function TileCaption({ field, isLarge, onExplain, style }: Props): ReactElement {
     const message = useAppSelector((state) => selectMessage(state, field));
     const hasTable = useAppSelector((state) => selectConversion(state).base !== null);
     const text = { variant: isLarge ? 'label' : 'caption', tone: 'onFill', style: styles.text } as const;
@@ -80,7 +80,7 @@ export const TileCaption = memo(function TileCaption({ field, isLarge, onExplain
             )}
         </View>
     );
-});
+}
 
 const SMALL_FOOT = 34;
 

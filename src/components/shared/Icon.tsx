@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { type ComponentProps, memo, type ReactElement } from 'react';
+import { type ComponentProps, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type Colors, useColors } from '../../theme';
@@ -13,11 +13,11 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the name. The box holds its place until the font loads. */
-export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
+export function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
     const colors = useColors();
     return (
         <View aria-hidden style={{ width: size, height: size, justifyContent: 'center' }}>
             <Ionicons name={name} size={size} color={colors[tone]} />
         </View>
     );
-});
+}

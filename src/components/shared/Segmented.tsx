@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { MIN_TARGET, radius, themedStyles } from '../../theme';
@@ -34,7 +34,7 @@ interface SegmentProps<Value> extends Option<Value>, Pick<Props<Value>, 'idPrefi
     style?: StyleProp<ViewStyle>;
 }
 
-function OneSegment<Value extends string | number>(props: SegmentProps<Value>): ReactElement {
+function Segment<Value extends string | number>(props: SegmentProps<Value>): ReactElement {
     const { value, title, spoken, disabled, id = value, idPrefix, onChange, kind, clipped, isOn, style } = props;
     const styles = useStyles();
     const restingTone = disabled ? 'disabled' : 'text';
@@ -59,10 +59,7 @@ function OneSegment<Value extends string | number>(props: SegmentProps<Value>): 
     );
 }
 
-// A choice redraws the two segments that it changes.
-const Segment = memo(OneSegment) as typeof OneSegment;
-
-function SegmentedControl<Value extends string | number>(props: Props<Value>): ReactElement {
+export function Segmented<Value extends string | number>(props: Props<Value>): ReactElement {
     const { label, options, value, kind = 'radio', style, segmentStyle, ...shared } = props;
     const styles = useStyles();
     return (
@@ -80,8 +77,6 @@ function SegmentedControl<Value extends string | number>(props: Props<Value>): R
         </View>
     );
 }
-
-export const Segmented = memo(SegmentedControl) as typeof SegmentedControl;
 
 const useStyles = themedStyles((colors) => ({
     track: { flexDirection: 'row', backgroundColor: colors.control, borderRadius: radius.control },

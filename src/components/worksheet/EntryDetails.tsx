@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { baseTimeOf, formatTime } from '../../scoring';
@@ -17,7 +17,7 @@ type Props = Omit<WaitingEntry, 'selected'> & { isUnsaved: boolean };
 const LEAST_WORDS_WIDTH = 100;
 const ROW_TEXT = { maxFontSizeMultiplier: MAX_ROW_FONT_SCALE };
 
-export const EntryDetails = memo(function EntryDetails({ isUnsaved, ...entry }: Props): ReactElement {
+export function EntryDetails({ isUnsaved, ...entry }: Props): ReactElement {
     const { fontScale } = useWindowDimensions();
     const separator = useAppSelector(selectSeparator);
     const isCurrent = isOnCurrentEdition(entry);
@@ -58,7 +58,7 @@ export const EntryDetails = memo(function EntryDetails({ isUnsaved, ...entry }: 
             </View>
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     // With large text the figures drop under the words, which would otherwise be squeezed to a sliver.

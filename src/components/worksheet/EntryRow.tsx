@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
@@ -27,7 +27,7 @@ interface ContentProps extends Props {
     unlessSwiped: (press: () => void) => void;
 }
 
-const RowButtons = memo(function RowButtons(props: ContentProps & { swim: string }): ReactElement {
+function RowButtons(props: ContentProps & { swim: string }): ReactElement {
     const { worksheetId, id, onEdit, unlessSwiped, swim } = props;
     const styles = useStyles();
     const dispatch = useAppDispatch();
@@ -52,7 +52,7 @@ const RowButtons = memo(function RowButtons(props: ContentProps & { swim: string
             />
         </View>
     );
-});
+}
 
 function Content(props: ContentProps): ReactElement | null {
     const { worksheetId, id, unlessSwiped } = props;
@@ -100,7 +100,7 @@ function Content(props: ContentProps): ReactElement | null {
 }
 
 /** The swipe is outside what follows the store, so that a tick does not rebuild its gestures. */
-export const EntryRow = memo(function EntryRow(props: Props): ReactElement {
+export function EntryRow(props: Props): ReactElement {
     const dispatch = useAppDispatch();
     const { worksheetId, id } = props;
     return (
@@ -108,7 +108,7 @@ export const EntryRow = memo(function EntryRow(props: Props): ReactElement {
             {(unlessSwiped) => <Content {...props} unlessSwiped={unlessSwiped} />}
         </SwipeToDelete>
     );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
     row: { flexDirection: 'row', backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.separator },

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useGestures } from '../../hooks/useGestures';
@@ -14,8 +14,8 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
     const Swipeable = useGestures()?.Swipeable;
     const [isRevealed, setIsRevealed] = useState(false);
     // Stable, since a new handler would rebuild the gesture in the middle of a swipe.
-    const reveal = useCallback(() => setIsRevealed(true), []);
-    const conceal = useCallback(() => setIsRevealed(false), []);
+    const reveal = (): void => setIsRevealed(true);
+    const conceal = (): void => setIsRevealed(false);
     const row = children((press) => (isRevealed ? undefined : press()));
     // The swims show whether or not the swipe has loaded.
     if (!Swipeable) return row;

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
@@ -15,13 +15,7 @@ import { LiveRegion } from '../shared/LiveRegion';
 /** With less room than this, the buttons drop under the totals. */
 const LEAST_TOTALS_WIDTH = 130;
 
-const TickButtons = memo(function TickButtons({
-    worksheetId,
-    isEmpty
-}: {
-    worksheetId: string;
-    isEmpty: boolean;
-}): ReactElement {
+function TickButtons({ worksheetId, isEmpty }: { worksheetId: string; isEmpty: boolean }): ReactElement {
     const dispatch = useAppDispatch();
     const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
     return (
@@ -37,7 +31,7 @@ const TickButtons = memo(function TickButtons({
             <Button title="Select all" disabled={isEmpty} repeats onPress={() => select(true)} testID="select-all" />
         </>
     );
-});
+}
 
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();

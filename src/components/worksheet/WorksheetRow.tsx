@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -15,7 +15,7 @@ import { Tap } from '../shared/Tap';
 
 import { WorksheetSummary } from './WorksheetSummary';
 
-export const WorksheetRow = memo(function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElement {
+export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElement {
     const { id, name } = worksheet;
     const styles = useStyles();
     const dispatch = useAppDispatch();
@@ -47,7 +47,7 @@ export const WorksheetRow = memo(function WorksheetRow({ worksheet }: { workshee
             <Icon name="chevron-forward" size={18} tone="secondary" />
         </Tap>
     );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
     row: {

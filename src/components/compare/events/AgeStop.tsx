@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type AgeKey, categoryOf, formatPoints, type Gender, MAX_POINTS } from '../../../scoring';
@@ -29,7 +29,7 @@ interface Props extends Described {
 }
 
 /** One age: its time on the curve and its chip on the strip, as a single target. */
-export const AgeStop = memo(function AgeStop(props: Props): ReactElement {
+export function AgeStop(props: Props): ReactElement {
     const { gender, ageKey, text, spoken, sign, points, isOwn, width, chipHeight, rise } = props;
     const styles = useStyles();
     const dispatch = useAppDispatch();
@@ -85,7 +85,7 @@ export const AgeStop = memo(function AgeStop(props: Props): ReactElement {
             </Tap>
         </View>
     );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
     stop: { flex: 1, justifyContent: 'flex-end' },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
@@ -79,7 +79,7 @@ function Curve({ first, end, itemWidth, height }: RowView): ReactElement {
 }
 
 /** Every age as a chip, under a curve of the current event's equal time. */
-export const AgeStrip = memo(function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactElement {
+export function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactElement {
     const window = useWindow();
     const ownIndex = useAppSelector((state) => AGES.indexOf(selectRace(state).ageKey));
     const curveHeight = window.isLow ? 42 : Math.min(200, Math.round(window.height * (window.isCompact ? 0.11 : 0.16)));
@@ -96,7 +96,7 @@ export const AgeStrip = memo(function AgeStrip({ onSpan }: { onSpan: (span: Span
             {(view) => <Curve {...view} />}
         </ScrollRow>
     );
-});
+}
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { categoryOf } from '../../../scoring';
@@ -58,12 +58,7 @@ interface Props {
 }
 
 /** Every column of scores names the gender, age and source that they stand on. */
-export const ColumnHeader = memo(function ColumnHeader({
-    column,
-    width,
-    isCompact,
-    isTimeLocked
-}: Props): ReactElement {
+export function ColumnHeader({ column, width, isCompact, isTimeLocked }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const { kind, race, key } = column;
     const table = [groupName(race), race.source];
@@ -90,7 +85,7 @@ export const ColumnHeader = memo(function ColumnHeader({
             )}
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     button: { flexGrow: 1 },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
@@ -44,7 +44,7 @@ const ID_PARTS: Record<ColumnKind, string> = {
     samePoints: 'points'
 };
 
-export const CompareGrid = memo(function CompareGrid({ width }: { width: number }): ReactElement {
+export function CompareGrid({ width }: { width: number }): ReactElement {
     const dispatch = useAppDispatch();
     const own = useAppSelector(selectOwnColumn);
     const columns = useAppSelector(selectGridColumns);
@@ -66,7 +66,7 @@ export const CompareGrid = memo(function CompareGrid({ width }: { width: number 
     const reach = isFirstFrame ? 0 : restingReach;
     const from = Math.max(0, span.first - reach);
     const drawn = columns.slice(from, span.end + reach);
-    const open = useCallback((key: string, event: SwimEvent) => dispatch(openCell(key, event)), [dispatch]);
+    const open = (key: string, event: SwimEvent): void => void dispatch(openCell(key, event));
 
     function layOutRow(event: SwimEvent, row: number): PinnedRow {
         const [key, spoken, isCurrent] = [eventKey(event), spokenEvent({ ...event, pool }), row === currentRow];
@@ -157,7 +157,7 @@ export const CompareGrid = memo(function CompareGrid({ width }: { width: number 
             <GridFooter span={span} count={columns.length} onShowFrom={showFrom} />
         </>
     );
-});
+}
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },

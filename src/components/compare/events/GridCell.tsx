@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SwimEvent } from '../../../scoring';
@@ -22,7 +22,7 @@ interface Props extends SwimEvent {
     onPress: (column: GridColumn['key'], event: SwimEvent) => void;
 }
 
-export const GridCell = memo(function GridCell(props: Props): ReactElement {
+export function GridCell(props: Props): ReactElement {
     const { text, label, testID, width, isCompact, isEvent, isBold, isMuted, sign, column, stroke, distance, onPress } =
         props;
     return (
@@ -47,7 +47,7 @@ export const GridCell = memo(function GridCell(props: Props): ReactElement {
             </Tap>
         </View>
     );
-});
+}
 
 const styles = StyleSheet.create({
     cell: { height: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.md },

@@ -1,4 +1,4 @@
-import { type ReactElement, use, useCallback, useState } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
@@ -44,7 +44,7 @@ function Footnotes({ span, isCrowded }: { span: Span; isCrowded: boolean }): Rea
     const stops = useAppSelector(selectCurve).slice(ages.first, ages.end);
     const notes = useIsFirstFrame() ? [] : footnotesInView(level, own, columns, stops);
     const [isOpen, setIsOpen] = useState(false);
-    const close = useCallback(() => setIsOpen(false), []);
+    const close = (): void => setIsOpen(false);
 
     const room = (isCompact ? 300 : width) * CHARACTERS_A_POINT * (isCrowded ? 0.6 : 1);
     const shown = notes.filter((_, index) => notes.slice(0, index + 1).join('').length <= room);

@@ -1,4 +1,4 @@
-import { type ReactElement, useImperativeHandle, useMemo, useRef } from 'react';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { Animated, type NativeScrollEvent, ScrollView, StyleSheet, useAnimatedValue, View } from 'react-native';
 
 import { useGridStyles } from './gridStyles';
@@ -23,15 +23,11 @@ export function PinnedGrid({
     }));
 
     const offset = useAnimatedValue(0);
-    const shift = useMemo(() => ({ transform: [{ translateX: Animated.multiply(offset, -1) }] }), [offset]);
-    const follow = useMemo(
-        () =>
-            Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: offset } } }], {
-                useNativeDriver: true,
-                listener: ({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)
-            }),
-        [offset, onScrollX]
-    );
+    const shift = { transform: [{ translateX: Animated.multiply(offset, -1) }] };
+    const follow = Animated.event<NativeScrollEvent>([{ nativeEvent: { contentOffset: { x: offset } } }], {
+        useNativeDriver: true,
+        listener: ({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)
+    });
 
     const part = (name: 'pinned' | 'cells'): ReactElement[] =>
         rows.map((row) => (

@@ -1,4 +1,4 @@
-import { type RefObject, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 
 import type { GridColumn } from '../../../store/compare/grid';
 import { type Span, spanFrom } from '../../shared/snapping';
@@ -44,6 +44,6 @@ export function useGridScrolling(
         scroller.current?.scrollToY(rowsAround(currentRow, height, Infinity).first * ROW_HEIGHT);
     }
 
-    const onScrollX = useCallback((x: number) => setScrolledTo(Math.round(x / columnWidth)), [columnWidth]);
+    const onScrollX = (x: number): void => setScrolledTo(Math.round(x / columnWidth));
     return { scroller, span, showFrom, onScrollX, onBodyHeight };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { selectScope } from '../../../store/compare/savedSwims';
@@ -21,7 +21,7 @@ export function ScopePicker(): ReactElement {
     const worksheets = useAppSelector(selectWorksheets);
     const scope = useAppSelector(selectScope);
     const [isOpen, setIsOpen] = useState(false);
-    const close = useCallback(() => setIsOpen(false), []);
+    const close = (): void => setIsOpen(false);
     const { name } = worksheets.find(({ id }) => id === scope) ?? EVERY_WORKSHEET;
 
     function choose(id: string): void {

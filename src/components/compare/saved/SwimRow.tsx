@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { categoryOf, type Race, type Swim } from '../../../scoring';
@@ -24,7 +24,7 @@ interface Props {
     isCompact: boolean;
 }
 
-export const SwimRow = memo(function SwimRow({ swim, race, own, fullBar, height, isCompact }: Props): ReactElement {
+export function SwimRow({ swim, race, own, fullBar, height, isCompact }: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const row = describeSwim(swim, race, own, useAppSelector(selectSeparator));
@@ -132,7 +132,7 @@ export const SwimRow = memo(function SwimRow({ swim, race, own, fullBar, height,
             )}
         </Tap>
     );
-});
+}
 
 const useStyles = themedStyles((colors) => ({
     row: { borderBottomWidth: 1, borderColor: colors.separator },
