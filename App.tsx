@@ -7,8 +7,7 @@ import { Provider } from 'react-redux';
 
 import { TapShield } from './src/components/shared/TapShield';
 import { CrashBoundary } from './src/components/shell/CrashBoundary';
-import { Notices } from './src/components/shell/Notices';
-import { loadGestures } from './src/hooks/useGestures';
+import { WindowFrame } from './src/components/shell/WindowFrame';
 import { Navigation } from './src/Navigation';
 import type { Session } from './src/session';
 import { ColorsContext, PALETTES } from './src/theme';
@@ -20,10 +19,7 @@ export function App({ session }: { session: Session }): ReactElement | null {
         session.restored.then(() => setIsRestored(true));
     }, [session]);
     useEffect(() => {
-        if (!isRestored) return;
-        hideSplash();
-        // After the keypad, and while the network that brought the app is still there.
-        loadGestures();
+        if (isRestored) hideSplash();
     }, [isRestored]);
 
     // Nothing is drawn before the last state is back, so the defaults never flash.
@@ -33,10 +29,11 @@ export function App({ session }: { session: Session }): ReactElement | null {
             <ColorsContext value={colors}>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colors.background }}>
                     <StatusBar />
-                    <CrashBoundary sink={session.crashSink}>
-                        <Navigation />
-                    </CrashBoundary>
-                    <Notices />
+                    <WindowFrame>
+                        <CrashBoundary sink={session.crashSink}>
+                            <Navigation />
+                        </CrashBoundary>
+                    </WindowFrame>
                     <TapShield />
                 </SafeAreaProvider>
             </ColorsContext>

@@ -1,7 +1,9 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createContext, use } from 'react';
+import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { HEADER_HEIGHT, MAX_CONTROL_FONT_SCALE, space } from '../theme';
+
+import type { Size } from './useSize';
 
 /** Every size at which the room for a screen changes its layout. */
 const BREAKPOINTS = {
@@ -38,11 +40,9 @@ export interface Window {
     fontScale: number;
 }
 
-export function useWindow(): Window {
-    const window = useWindowDimensions();
-    const insets = useSafeAreaInsets();
-    const width = window.width - insets.left - insets.right;
-    const height = window.height - insets.top - insets.bottom - HEADER_HEIGHT;
+export function describeWindow(frame: Size, insets: EdgeInsets, fontScale: number): Window {
+    const width = frame.width - insets.left - insets.right;
+    const height = frame.height - insets.top - insets.bottom - HEADER_HEIGHT;
     const isNarrow = width < BREAKPOINTS.narrow;
     const isShort = height < BREAKPOINTS.short;
     const isCompact = isNarrow || isShort;
@@ -58,6 +58,14 @@ export function useWindow(): Window {
         isCompact,
         gutter: isCompact ? space.sm : space.lg,
         gap: isCompact ? space.sm : space.md,
-        fontScale: Math.min(Math.max(window.fontScale, 1), MAX_CONTROL_FONT_SCALE)
+        fontScale: Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE)
     };
+}
+
+export const WindowContext = createContext<Window | null>(null);
+
+export function useWindow(): Window {
+    const window = use(WindowContext);
+    if (!window) throw new Error('useWindow needs a WindowFrame');
+    return window;
 }

@@ -7,10 +7,11 @@ import { Results } from '../components/converter/Results';
 import { useWindow } from '../hooks/useWindow';
 import { useAppSelector } from '../store/hooks';
 import { selectIsLeftHanded } from '../store/settings';
+import { space } from '../theme';
 
 export function ConverterScreen(): ReactElement {
     const window = useWindow();
-    const { isLandscape, gutter, gap } = window;
+    const { isLandscape, isLow, gutter, gap } = window;
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
     const [arePickersOpen, setArePickersOpen] = useState(false);
 
@@ -23,7 +24,7 @@ export function ConverterScreen(): ReactElement {
             contentContainerStyle={[
                 styles.screen,
                 isLandscape && (isLeftHanded ? styles.panelFirst : styles.panelLast),
-                { paddingHorizontal: gutter, paddingBottom: gutter, columnGap: gutter, rowGap: gap }
+                { paddingHorizontal: gutter, paddingBottom: gutter, columnGap: gutter, rowGap: isLow ? space.xs : gap }
             ]}>
             <Results isUnderSheet={arePickersOpen && !isLandscape && placePickers(window) === 'folded'} />
             <ControlPanel isOpen={arePickersOpen} setIsOpen={setArePickersOpen} />

@@ -33,9 +33,9 @@ export function SettingsScreen(): ReactElement {
                         <CrashReports />
                         <About />
                     </ScrollView>
+                    <ToastOutlet />
                 </Page>
             </SafeAreaView>
-            <ToastOutlet />
         </SafeAreaProvider>
     );
 }

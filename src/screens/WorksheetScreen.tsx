@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../components/shared/Card';
 import { Page } from '../components/shared/Page';
+import { ToastOutlet } from '../components/shared/ToastOutlet';
 import { EntryList } from '../components/worksheet/EntryList';
 import { TotalsFooter } from '../components/worksheet/TotalsFooter';
 import { WorksheetBar } from '../components/worksheet/WorksheetBar';
@@ -28,6 +29,7 @@ export function WorksheetScreen({ route }: Props): ReactElement | null {
             <WorksheetBar worksheet={worksheet} />
             <Card clips style={styles.list}>
                 <EntryList worksheetId={id} />
+                <ToastOutlet />
             </Card>
             <TotalsFooter worksheetId={id} />
         </Page>

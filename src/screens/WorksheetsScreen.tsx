@@ -5,6 +5,7 @@ import { Button } from '../components/shared/Button';
 import { Card } from '../components/shared/Card';
 import { Page } from '../components/shared/Page';
 import { TitleBar } from '../components/shared/TitleBar';
+import { ToastOutlet } from '../components/shared/ToastOutlet';
 import { NameDialog } from '../components/worksheet/NameDialog';
 import { NothingListed } from '../components/worksheet/NothingListed';
 import { WaitingSwims } from '../components/worksheet/WaitingSwims';
@@ -32,6 +33,7 @@ export function WorksheetsScreen(): ReactElement {
                     ListHeaderComponent={WaitingSwims}
                     ListEmptyComponent={<NothingListed status={status} onRetry={() => dispatch(loadList())} />}
                 />
+                <ToastOutlet />
             </Card>
             <Button
                 kind="primary"

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { placeChanged } from './selection/slice';
+
 /** What a notice speaks of. When that changes, the notice is withdrawn, since it may no longer be true. */
 export type Topic = 'race' | 'worksheets' | 'storage';
 
@@ -13,13 +15,16 @@ export interface Notice {
 
 export const noticeSlice = createSlice({
     name: 'notice',
-    initialState: null as Notice | null,
+    // The serial tells a notice from the one before it, so that the same words are spoken again.
+    initialState: null as (Notice & { serial: number }) | null,
     reducers: {
-        noticeRaised: (_, { payload }: PayloadAction<Notice>) => ({ ...payload }),
+        noticeRaised: (last, { payload }: PayloadAction<Notice>) => ({ ...payload, serial: (last?.serial ?? 0) + 1 }),
         /** Without a topic, any notice goes. */
         noticeWithdrawn: (notice, { payload: topic }: PayloadAction<Topic | undefined>) =>
             topic && notice?.topic !== topic ? notice : null
-    }
+    },
+    // An Undo belongs to the screen that offered it.
+    extraReducers: (builder) => builder.addCase(placeChanged, (notice) => (notice?.undo ? null : notice))
 });
 
 export const { noticeRaised, noticeWithdrawn } = noticeSlice.actions;

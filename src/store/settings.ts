@@ -21,7 +21,7 @@ export const settingsSchema = v.object({
     defaultCategory: choice(CATEGORIES, 'Open'),
     defaultPool: choice(POOLS, 'LCM'),
     defaultGender: choice(GENDERS, 'M'),
-    decimalSeparator: choice(DECIMAL_SEPARATORS, '.'),
+    decimalSeparator: choice(DECIMAL_SEPARATORS, (0.5).toLocaleString().includes(',') ? ',' : '.'),
     keypadSide: choice(['left', 'right'], 'right'),
     crashReports: v.fallback(v.boolean(), true)
 });

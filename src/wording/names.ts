@@ -83,15 +83,3 @@ export function spokenGroup({ gender, ageKey }: AgeGroup): string {
 export function spokenRace(race: Race): string {
     return `${spokenEvent(race)}, ${SPOKEN_POOLS[race.pool]}, ${spokenGroup(race)}`;
 }
-
-/** `6 Jan`, with the year unless it is this one. Intl would take two frames to build its format. */
-export function dateName(isoDate: string): string {
-    const date = new Date(Date.parse(isoDate) || 0);
-    const [, month] = date.toDateString().split(' ');
-    const year = date.getFullYear() === new Date().getFullYear() ? [] : [date.getFullYear()];
-    return [date.getDate(), month, ...year].join('\u00a0');
-}
-
-export function powerPointsLine(powerPoints: number): string {
-    return `Power Points: about\u00a0${powerPoints}`;
-}

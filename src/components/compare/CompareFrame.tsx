@@ -9,6 +9,7 @@ import { selectIsLeftHanded } from '../../store/settings';
 import { space } from '../../theme';
 import { Card } from '../shared/Card';
 import { type Option, Segmented } from '../shared/Segmented';
+import { ToastOutlet } from '../shared/ToastOutlet';
 
 const VIEW_OPTIONS: Option<CompareState['view']>[] = [
     { value: 'events', title: 'Events' },
@@ -81,6 +82,7 @@ export function CompareFrame({ table, children, switches, extra }: Props): React
             </Card>
             <Card clips style={styles.fill}>
                 {table}
+                <ToastOutlet isSmall={isCompact} />
             </Card>
         </View>
     );

@@ -18,12 +18,17 @@ export function ControlPanel(folding: Folding): ReactElement {
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
     const pickers = placePickers(window);
     const isAside = pickers === 'aside';
+    const isTight = isShort || (isLow && isCompact);
+    const spacing = isTight ? space.xs : gap;
     const width = isLandscape ? panelWidthOf(window, pickers) : undefined;
     const side = width ? ({ edge: isLeftHanded ? 'left' : 'right', width: width + gutter } as const) : undefined;
 
     return (
         <Card
-            style={[{ width, padding: gap, gap }, isAside && (isLeftHanded ? styles.keypadFirst : styles.keypadLast)]}>
+            style={[
+                { width, padding: spacing, gap: spacing },
+                isAside && (isLeftHanded ? styles.keypadFirst : styles.keypadLast)
+            ]}>
             <View style={isAside && styles.half}>
                 {pickers === 'folded' ? (
                     <FoldedPickers {...folding} side={side} />
@@ -34,7 +39,7 @@ export function ControlPanel(folding: Folding): ReactElement {
             <View style={isAside ? styles.half : styles.rest}>
                 <Keypad
                     leastKeyHeight={isLow || isLandscape ? MIN_TARGET : MIN_TARGET + space.sm}
-                    gap={isShort || (isLow && isCompact) ? space.xs : space.sm}
+                    gap={isTight ? space.xs : space.sm}
                     isLeftHanded={isLeftHanded}
                 />
             </View>

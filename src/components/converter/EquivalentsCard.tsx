@@ -21,64 +21,49 @@ import { Card } from '../shared/Card';
 import { StoreText } from '../shared/StoreText';
 import { Tap } from '../shared/Tap';
 
+import type { CardKind } from './layout';
+
 interface Props {
-    across: keyof typeof KINDS;
+    kind: CardKind;
     isLarge: boolean;
 }
 
 const KINDS = {
-    pools: { selectRaces: selectOtherPools, where: 'in the other pools' },
+    pools: { selectRaces: selectOtherPools, where: 'in other pools' },
+    slim: { selectRaces: selectOtherPools, where: null },
     ages: { selectRaces: selectOtherAges, where: 'at other ages' },
     both: { selectRaces: selectPoolsAndNextAge, where: 'in other pools and ages' }
 };
 
-function selectTime(state: RootState, race: Race): string {
-    return timeOrDash(selectEqualTime(state, race), selectSeparator(state));
-}
-
-/** Names what sets a race apart from the swimmer's own. */
-function nameOf(race: Race, own: Race, isLarge: boolean): string {
+/** Names what sets a race apart from the swimmer's own. A slim card leaves a caveat to the tile above it. */
+function nameOf(race: Race, own: Race, { kind, isLarge }: Props): string {
     const base = baseTimeOf(race);
     const lack = isSwumIn(race.pool, race) ? 'no table' : 'not swum';
     const event = (isLarge || race.distance !== own.distance) && eventName(race);
     const name = race.pool === own.pool ? groupName(race) : dotted(event, race.pool);
-    return dotted(name, race.source !== own.source && race.source, base ? caveatOf(base) : lack);
-}
-
-function Figure({ race, own, isLarge }: { race: Race; own: Race; isLarge: boolean }): ReactElement {
-    return (
-        <>
-            <StoreText
-                select={(state) => selectTime(state, race)}
-                bold
-                fitted
-                testID={`equivalent-${race.pool === own.pool ? groupKey(race) : race.pool}`}
-                style={isLarge && styles.large}
-            />
-            <AppText variant="caption" tone="secondary" capped>
-                {nameOf(race, own, isLarge)}
-            </AppText>
-        </>
-    );
+    return dotted(name, race.source !== own.source && race.source, base ? kind !== 'slim' && caveatOf(base) : lack);
 }
 
 /** The Converter's level in other pools or at other ages. A key redraws only the figures, and a tap loads one. */
-export function EquivalentsCard({ across, isLarge }: Props): ReactElement {
+export function EquivalentsCard(props: Props): ReactElement {
+    const { kind, isLarge } = props;
     const dispatch = useAppDispatch();
-    const { selectRaces, where } = KINDS[across];
+    const { selectRaces, where } = KINDS[kind];
     const races = useAppSelector(selectRaces);
     const own = useAppSelector(selectRace);
     const isEmpty = useAppSelector((state) => selectConversion(state).reading === 'empty');
+    const isSlim = kind === 'slim';
 
     function selectTitle(state: RootState): string {
+        if (!where) return 'Equal times';
         const points = selectLevelPoints(state);
         return `${points === null ? 'The same points' : counted(points, 'point')} ${where}`;
     }
 
     return (
-        <Card style={isLarge ? styles.largeCard : styles.card}>
+        <Card style={isSlim ? styles.slimCard : isLarge ? styles.largeCard : styles.card}>
             <StoreText select={selectTitle} variant="caption" tone="secondary" bold fitted />
-            <View>
+            <View style={isSlim && styles.item}>
                 {/* Unseen until there is something typed, but in place, so that the card keeps its height. */}
                 <View role="list" aria-hidden={isEmpty} style={[styles.items, isEmpty && styles.unseen]}>
                     {races.map((race, index) => (
@@ -87,7 +72,16 @@ export function EquivalentsCard({ across, isLarge }: Props): ReactElement {
                                 disabled={isEmpty}
                                 onPress={() => dispatch(openEquivalent(race))}
                                 style={styles.figure}>
-                                <Figure race={race} own={own} isLarge={isLarge} />
+                                <StoreText
+                                    select={(state) => timeOrDash(selectEqualTime(state, race), selectSeparator(state))}
+                                    bold
+                                    fitted
+                                    testID={`equivalent-${race.pool === own.pool ? groupKey(race) : race.pool}`}
+                                    style={isLarge && styles.large}
+                                />
+                                <AppText variant="caption" tone="secondary" capped>
+                                    {nameOf(race, own, props)}
+                                </AppText>
                             </Tap>
                         </View>
                     ))}
@@ -95,7 +89,7 @@ export function EquivalentsCard({ across, isLarge }: Props): ReactElement {
                 {isEmpty && (
                     <View style={styles.promise}>
                         <AppText variant={isLarge ? 'body' : 'caption'} tone="secondary" capped>
-                            {`Equal times for ${listed(races.map((race) => (race.pool === own.pool ? groupName(race) : race.pool)))} show here.`}
+                            {`${isSlim ? '' : 'Equal times '}for ${listed(races.map((race) => (race.pool === own.pool ? groupName(race) : race.pool)))} show here.`}
                         </AppText>
                     </View>
                 )}
@@ -107,10 +101,11 @@ export function EquivalentsCard({ across, isLarge }: Props): ReactElement {
 const styles = StyleSheet.create({
     card: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.xs },
     largeCard: { paddingHorizontal: space.xl, paddingVertical: space.md, gap: space.xs },
+    slimCard: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingLeft: space.md },
     items: { flexDirection: 'row', gap: space.xs },
     unseen: { opacity: 0 },
     item: { flex: 1 },
-    figure: { flexGrow: 1, minHeight: MIN_TARGET, paddingTop: 2 },
+    figure: { flexGrow: 1, minHeight: MIN_TARGET, paddingTop: 3 },
     large: { fontSize: 28, fontWeight: '700' },
     promise: { position: 'absolute', inset: 0, justifyContent: 'center' }
 });

@@ -10,6 +10,7 @@ import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 
 import { FieldInput } from './FieldInput';
 import { Ladder } from './Ladder';
+import type { TileForm } from './layout';
 import { NextMark } from './NextMark';
 import { NoTable } from './NoTable';
 import { fitNumerals } from './numerals';
@@ -19,8 +20,7 @@ import { FIELD_NAMES, TileLabel } from './TileLabel';
 
 interface Props {
     field: Field;
-    /** `brief` is the name and the number alone. */
-    form: 'large' | 'small' | 'brief';
+    form: TileForm;
     hasLadder: boolean;
     onExplain: () => void;
 }
@@ -48,7 +48,7 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
     const hasMarks = field === 'points' && hasTable && !isBrief;
     const numerals = box && fitNumerals(field, box, hasMarks ? POINTS_SHARE : 1);
     // In a small tile the actions stand in a column of their own, beside everything else.
-    const besideActions = form === 'small' && styles.besideActions;
+    const besideActions = !isLarge && !isBrief && styles.besideActions;
     return (
         <View
             style={[
@@ -63,7 +63,7 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
                 tabIndex={-1}
                 onPress={startAnew}
                 testID={`${field}-tile`}
-                style={[styles.tile, styles[field], isInvalid && styles.invalid, isLarge && styles.large]}>
+                style={[styles.tile, styles[field], isInvalid && styles.invalid, styles[form]]}>
                 <TileLabel field={field} isLarge={isLarge} hasStatus={!isBrief} style={besideActions} />
                 <View {...measured} style={[styles.value, besideActions]}>
                     {numerals && (
@@ -81,10 +81,8 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
                     {!hasTable && !isAnchor && <NoTable isLarge={isLarge} hasOffer={!isBrief} />}
                 </View>
                 {hasMarks && hasLadder && <Ladder />}
-                {!isBrief && (
-                    <TileCaption field={field} isLarge={isLarge} onExplain={onExplain} style={besideActions} />
-                )}
-                {!isBrief && <TileActions field={field} isLarge={isLarge} />}
+                {!isBrief && <TileCaption field={field} form={form} onExplain={onExplain} style={besideActions} />}
+                {!isBrief && <TileActions field={field} form={form} onExplain={onExplain} />}
             </Pressable>
         </View>
     );
@@ -98,11 +96,13 @@ const useStyles = themedStyles((colors) => ({
     tile: {
         flex: 1,
         paddingHorizontal: space.md,
-        paddingTop: space.sm,
         borderRadius: radius.card,
         outlineWidth: 0,
         outlineStyle: 'solid'
     },
+    brief: { paddingTop: space.sm },
+    tight: { paddingTop: space.xs },
+    small: { paddingTop: space.sm },
     large: { paddingHorizontal: space.xl, paddingTop: space.md },
     time: { backgroundColor: colors.timeTile },
     points: { backgroundColor: colors.pointsTile },

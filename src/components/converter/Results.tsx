@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSize } from '../../hooks/useSize';
 import { useWindow } from '../../hooks/useWindow';
 import { FIELDS } from '../../store/selection/state';
+import { space } from '../../theme';
 import { ExplanationSheet } from '../shared/ExplanationSheet';
+import { ToastOutlet } from '../shared/ToastOutlet';
 
 import { EquivalentsCard } from './EquivalentsCard';
 import { FieldTile } from './FieldTile';
@@ -16,46 +18,43 @@ export function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactEleme
     const { gap, fontScale } = useWindow();
     const [size, measured] = useSize();
     const [isExplaining, setIsExplaining] = useState(false);
-    const explain = (): void => setIsExplaining(true);
-    const close = (): void => setIsExplaining(false);
-
-    const layout = size && layOutResults(size, fontScale);
-    const isLarge = layout?.hasLargeType ?? false;
-    // With no card to cover, the sheet would cover the points, so the tiles move up side by side.
-    const isBrief = isUnderSheet && layout?.cards === 0;
-    const restingForm = isLarge ? 'large' : 'small';
+    const { form, hasLadder = false, cards = [] } = size ? layOutResults(size, fontScale, isUnderSheet) : {};
+    const isLarge = form === 'large';
 
     return (
-        <View {...measured} style={[styles.results, { gap, minHeight: leastResultsHeight(fontScale) }]}>
-            {layout && (
-                <>
-                    <RaceHeading isLarge={isLarge} />
-                    <View style={[styles.tiles, isBrief ? styles.brief : styles.stacked]}>
-                        {FIELDS.map((field) => (
-                            <FieldTile
-                                key={field}
-                                field={field}
-                                form={isBrief ? 'brief' : restingForm}
-                                hasLadder={layout.hasLadder}
-                                onExplain={explain}
-                            />
-                        ))}
-                    </View>
-                    {layout.cards === 1 && <EquivalentsCard across="both" isLarge={isLarge} />}
-                    {layout.cards === 2 && <EquivalentsCard across="pools" isLarge={isLarge} />}
-                    {layout.cards === 2 && <EquivalentsCard across="ages" isLarge={isLarge} />}
-                </>
+        <View
+            {...measured}
+            style={[styles.fill, { gap: form === 'tight' ? space.xs : gap, minHeight: leastResultsHeight(fontScale) }]}>
+            <RaceHeading isLarge={isLarge} />
+            {form && (
+                <View style={[styles.tiles, form === 'brief' ? styles.sideBySide : styles.fill]}>
+                    {FIELDS.map((field) => (
+                        <FieldTile
+                            key={field}
+                            field={field}
+                            form={form}
+                            hasLadder={hasLadder}
+                            onExplain={() => setIsExplaining(true)}
+                        />
+                    ))}
+                    <ToastOutlet isSmall={!isLarge} floatsIn={[styles.toast, isLarge && styles.largeToast]} />
+                </View>
             )}
+            {cards.map((kind) => (
+                <EquivalentsCard key={kind} kind={kind} isLarge={isLarge} />
+            ))}
             <SpokenResult />
-            {isExplaining && <ExplanationSheet onClose={close} />}
+            {isExplaining && <ExplanationSheet onClose={() => setIsExplaining(false)} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    results: { flex: 1 },
+    fill: { flex: 1 },
     // The focus rings hang outside, so that the tiles line up with the cards.
     tiles: { margin: -5 },
-    stacked: { flex: 1 },
-    brief: { height: 96, flexDirection: 'row' }
+    sideBySide: { height: 96, flexDirection: 'row' },
+    // Over the Time tile's name, above its numerals and short of its buttons. Here nothing may shift to make room.
+    toast: { position: 'absolute', top: 0, left: space.sm, right: 60, height: 30 },
+    largeToast: { left: 80, right: 140, height: 50 }
 });

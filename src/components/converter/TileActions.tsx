@@ -10,8 +10,17 @@ import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { Tap } from '../shared/Tap';
 
-/** The lock, and on the anchor, Clear. */
-export function TileActions({ field, isLarge }: { field: Field; isLarge: boolean }): ReactElement {
+import type { TileForm } from './layout';
+
+interface Props {
+    field: Field;
+    form: TileForm;
+    onExplain: () => void;
+}
+
+/** The lock, and on the anchor, Clear. On the other tile, a tight caption's button takes Clear's place. */
+export function TileActions({ field, form, onExplain }: Props): ReactElement {
+    const isLarge = form === 'large';
     const dispatch = useAppDispatch();
     const isAnchor = useAppSelector((state) => selectAnchor(state) === field);
     const hasText = useAppSelector((state) => isAnchor && state.selection.input.text !== '');
@@ -45,6 +54,11 @@ export function TileActions({ field, isLarge }: { field: Field; isLarge: boolean
                         fitted>
                         Clear
                     </AppText>
+                </Tap>
+            )}
+            {!isAnchor && form === 'tight' && (
+                <Tap label="What this score means" onPress={onExplain} testID="explain" style={styles.action}>
+                    <Icon name="information-circle-outline" tone="onFill" />
                 </Tap>
             )}
         </View>

@@ -1,67 +1,47 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { formatTime } from '../../scoring';
-import { useAppSelector } from '../../store/hooks';
-import {
-    selectAnchor,
-    selectConversion,
-    selectIsTyping,
-    selectPointsHint,
-    selectPowerPoints,
-    selectProblem,
-    selectRace
-} from '../../store/selection/selectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectBackToSwim, selectCaption, selectMessage } from '../../store/selection/captions';
+import { selectConversion } from '../../store/selection/selectors';
+import { swimRecalled } from '../../store/selection/slice';
 import type { Field } from '../../store/selection/state';
-import { selectSeparator } from '../../store/settings';
-import type { RootState } from '../../store/store';
 import { MIN_TARGET, space } from '../../theme';
-import { dotted, powerPointsLine } from '../../wording/names';
-import { caveatOf, whyNoTable } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { LiveRegion } from '../shared/LiveRegion';
 import { StoreText } from '../shared/StoreText';
 import { Tap } from '../shared/Tap';
 
+import type { TileForm } from './layout';
+
 interface Props {
     field: Field;
-    isLarge: boolean;
+    form: TileForm;
     onExplain: () => void;
     style?: StyleProp<ViewStyle>;
 }
 
-function selectMessage(state: RootState, field: Field): string | null {
-    const { base, points, hundredths } = selectConversion(state);
-    const hint = field === 'points' ? selectPointsHint(state) : null;
-    if (selectAnchor(state) === field) {
-        return selectProblem(state) ?? hint ?? (base ? null : whyNoTable(selectRace(state)));
-    }
-    const passesAnHour = base && points !== null && hundredths === null;
-    return passesAnHour && !selectIsTyping(state) ? 'This time would pass an hour' : hint;
-}
+const HEIGHTS = { large: MIN_TARGET, small: 34, tight: 20, brief: 0 };
 
-const CAPTIONS: Record<Field, (state: RootState) => string> = {
-    time(state) {
-        const { base } = selectConversion(state);
-        return base
-            ? dotted(`1000 points = ${formatTime(base.hundredths, selectSeparator(state))}`, caveatOf(base))
-            : '';
-    },
-    points(state) {
-        const powerPoints = selectPowerPoints(state);
-        return powerPoints === null ? 'What this score means' : powerPointsLine(powerPoints);
-    }
-};
-
-/** The foot of a tile: what is wrong, or else what the score stands on. */
-export function TileCaption({ field, isLarge, onExplain, style }: Props): ReactElement {
+/** The foot of a tile: what is wrong, the way back to the swim that was typed, or else what the score stands on. */
+export function TileCaption({ field, form, onExplain, style }: Props): ReactElement {
+    const dispatch = useAppDispatch();
     const message = useAppSelector((state) => selectMessage(state, field));
+    const back = useAppSelector((state) => (field === 'time' ? selectBackToSwim(state) : null));
     const hasTable = useAppSelector((state) => selectConversion(state).base !== null);
+    const isLarge = form === 'large';
     const text = { variant: isLarge ? 'label' : 'caption', tone: 'onFill', style: styles.text } as const;
+    const iconSize = isLarge ? 18 : 15;
+    // A button keeps its size without taking the height from the numerals.
+    const reach = MIN_TARGET - HEIGHTS[form];
+    const button = [styles.button, { marginTop: -reach, paddingTop: reach }];
+    const prompt = form === 'tight' ? '' : 'What this score means';
+    const caption = <StoreText {...text} fitted select={(state) => selectCaption(state, field, isLarge) || prompt} />;
+    const hasCaption = hasTable && message === null && back === null;
 
     return (
-        <View style={[isLarge ? styles.largeFoot : styles.foot, style]}>
+        <View style={[styles.foot, { minHeight: HEIGHTS[form] }, style]}>
             <LiveRegion text={message}>
                 {message !== null && (
                     <AppText {...text} bold capped testID={`${field}-message`}>
@@ -69,25 +49,28 @@ export function TileCaption({ field, isLarge, onExplain, style }: Props): ReactE
                     </AppText>
                 )}
             </LiveRegion>
-            {message === null && hasTable && (
-                <Tap
-                    onPress={onExplain}
-                    testID={`${field}-caption`}
-                    style={[styles.caption, !isLarge && styles.reachesUp]}>
-                    <Icon name="information-circle-outline" size={isLarge ? 18 : 15} tone="onFill" />
-                    <StoreText {...text} fitted select={CAPTIONS[field]} />
+            {back !== null && (
+                <Tap onPress={() => dispatch(swimRecalled())} testID="back-to-swim" style={button}>
+                    <Icon name="arrow-undo" size={iconSize} tone="onFill" />
+                    <AppText {...text} bold clipped>
+                        {back}
+                    </AppText>
+                </Tap>
+            )}
+            {hasCaption && form === 'tight' && <View testID={`${field}-caption`}>{caption}</View>}
+            {hasCaption && form !== 'tight' && (
+                <Tap onPress={onExplain} testID={`${field}-caption`} style={button}>
+                    <Icon name="information-circle-outline" size={iconSize} tone="onFill" />
+                    {caption}
                 </Tap>
             )}
         </View>
     );
 }
 
-const SMALL_FOOT = 34;
-
 const styles = StyleSheet.create({
-    foot: { minHeight: SMALL_FOOT, justifyContent: 'center' },
-    largeFoot: { minHeight: MIN_TARGET, justifyContent: 'center' },
-    caption: {
+    foot: { justifyContent: 'center' },
+    button: {
         maxWidth: '100%',
         minHeight: MIN_TARGET,
         alignSelf: 'flex-start',
@@ -95,7 +78,5 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: space.xs
     },
-    // The target keeps its size without taking the height from the numerals.
-    reachesUp: { marginTop: SMALL_FOOT - MIN_TARGET, paddingTop: MIN_TARGET - SMALL_FOOT },
     text: { flexShrink: 1 }
 });

@@ -25,7 +25,7 @@ function selectStatus(state: RootState, field: Field): 'empty' | 'finished' | nu
     const { reading } = selectConversion(state);
     if (input.focus !== field) return null;
     if (reading === 'empty') return 'empty';
-    return reading === 'valid' && isComplete(input) ? 'finished' : null;
+    return isComplete(input) ? 'finished' : null;
 }
 
 /** The field's name, with what to type into it, or the sign that the next digit starts a new value. */

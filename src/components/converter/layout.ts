@@ -16,12 +16,18 @@ export function panelWidthOf({ width }: Window, pickers: PickersPlace): number {
 }
 
 /** The measured size from which the results show each part, at normal text size. */
-const ROOM_FOR = { tiles: 250, oneCard: 360, ladder: 500, twoCards: 660, largeType: 480 };
+const ROOM_FOR = { tiles: 264, fullCard: 330, captions: 380, ladder: 500, twoCards: 660, largeType: 480 };
+
+/** A `tight` tile has no room for its caption to be a button, and a `brief` one is the name and the number alone. */
+export type TileForm = 'large' | 'small' | 'tight' | 'brief';
+
+/** What a card of equal times holds. `slim` is the other pools, in one row with their title. */
+export type CardKind = 'pools' | 'ages' | 'both' | 'slim';
 
 export interface ResultsLayout {
-    cards: 0 | 1 | 2;
+    form: TileForm;
     hasLadder: boolean;
-    hasLargeType: boolean;
+    cards: CardKind[];
 }
 
 /** The numerals do not grow with large text, so only about half of the height does. */
@@ -30,11 +36,17 @@ const growthAt = (fontScale: number): number => (1 + fontScale) / 2;
 /** With any less, the screen scrolls instead. */
 export const leastResultsHeight = (fontScale: number): number => ROOM_FOR.tiles * growthAt(fontScale);
 
-export function layOutResults({ width, height }: Size, fontScale: number): ResultsLayout {
+export function layOutResults({ width, height }: Size, fontScale: number, isUnderSheet: boolean): ResultsLayout {
     const room = height / growthAt(fontScale);
+    if (room < ROOM_FOR.captions) {
+        // The pickers' sheet would cover the points, so the tiles move up side by side.
+        if (isUnderSheet) return { form: 'brief', hasLadder: false, cards: [] };
+        return { form: 'tight', hasLadder: false, cards: [room < ROOM_FOR.fullCard ? 'slim' : 'both'] };
+    }
+    const hasLadder = room >= ROOM_FOR.ladder;
     return {
-        cards: room >= ROOM_FOR.twoCards ? 2 : room >= ROOM_FOR.oneCard ? 1 : 0,
-        hasLadder: room >= ROOM_FOR.ladder,
-        hasLargeType: width >= ROOM_FOR.largeType && room >= ROOM_FOR.ladder
+        form: hasLadder && width >= ROOM_FOR.largeType ? 'large' : 'small',
+        hasLadder,
+        cards: room >= ROOM_FOR.twoCards ? ['pools', 'ages'] : ['both']
     };
 }

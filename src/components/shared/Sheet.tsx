@@ -1,15 +1,16 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useGestures } from '../../hooks/useGestures';
+import { useWindow } from '../../hooks/useWindow';
 import { HEADER_HEIGHT, radius, space, themedStyles } from '../../theme';
 
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { pressOnce, spotOf } from './tapGuard';
 import { TitleBar } from './TitleBar';
-import { ToastOutlet } from './ToastOutlet';
 
 export interface SheetSide {
     edge: 'left' | 'right';
@@ -30,11 +31,12 @@ const MAX_WIDTH = 640;
 const SLIDE = { duration: 220 };
 
 /** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, isSheer, side, children }: Props): ReactElement | null {
-    const gestures = useGestures();
+export function Sheet({ title, onClose, isSheer, side, children }: Props): ReactElement {
     const styles = useStyles();
-    const { width } = useWindowDimensions();
+    const window = useWindow();
     const insets = useSafeAreaInsets();
+    const sheet = useRef<BottomSheet>(null);
+    const width = insets.left + window.width + insets.right;
     const sheetWidth = side ? side.width + insets[side.edge] : Math.min(width, MAX_WIDTH);
     const spare = width - sheetWidth;
     const marginLeft = side ? Number(side.edge === 'right') * spare : spare / 2;
@@ -42,20 +44,15 @@ export function Sheet({ title, onClose, isSheer, side, children }: Props): React
     const paddingRight = space.md + Math.max(0, insets.right - (spare - marginLeft));
 
     // The library's own handle and background present themselves to screen readers as sliders.
-    const Handle = useCallback(
-        () => (
-            <View style={[styles.handle, { paddingLeft, paddingRight }]}>
-                <View style={styles.grip} />
-                <TitleBar title={title}>
-                    <Button title="Done" kind="plain" onPress={onClose} testID="sheet-done" />
-                </TitleBar>
-            </View>
-        ),
-        [styles, title, onClose, paddingLeft, paddingRight]
+    const handle = (): ReactElement => (
+        <View style={[styles.handle, { paddingLeft, paddingRight }]}>
+            <View style={styles.grip} />
+            <TitleBar title={title}>
+                <Button title="Done" kind="plain" onPress={onClose} testID="sheet-done" />
+            </TitleBar>
+        </View>
     );
 
-    if (!gestures) return null;
-    const { BottomSheet, BottomSheetScrollView, GestureHandlerRootView } = gestures;
     return (
         <Overlay label={title} onClose={onClose}>
             <GestureHandlerRootView>
@@ -67,6 +64,9 @@ export function Sheet({ title, onClose, isSheer, side, children }: Props): React
                     onResponderRelease={(event) => pressOnce({ onPress: onClose }, spotOf(event))}
                 />
                 <BottomSheet
+                    ref={sheet}
+                    // The library keeps the place that it had in a window of another size.
+                    key={`${width} ${window.height}`}
                     accessible={false}
                     accessibilityRole="none"
                     accessibilityLabel={null}
@@ -78,11 +78,13 @@ export function Sheet({ title, onClose, isSheer, side, children }: Props): React
                     animationConfigs={SLIDE}
                     topInset={insets.top + (side ? 0 : HEADER_HEIGHT)}
                     onClose={onClose}
-                    handleComponent={Handle}
+                    handleComponent={handle}
                     backgroundComponent={null}
                     style={[styles.sheet, { marginLeft, marginRight: spare - marginLeft }]}>
                     <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="always">
                         <View
+                            // On Android the sheet sometimes fails to rise by itself.
+                            onLayout={() => sheet.current?.snapToIndex(0)}
                             style={[
                                 styles.content,
                                 { paddingLeft, paddingRight, paddingBottom: insets.bottom + space.sm }
@@ -91,7 +93,6 @@ export function Sheet({ title, onClose, isSheer, side, children }: Props): React
                         </View>
                     </BottomSheetScrollView>
                 </BottomSheet>
-                <ToastOutlet />
             </GestureHandlerRootView>
         </Overlay>
     );

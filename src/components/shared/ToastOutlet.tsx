@@ -1,117 +1,95 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import Toast from 'react-native-toast-message';
 
-import { useWindow } from '../../hooks/useWindow';
+import { useSize } from '../../hooks/useSize';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { type Notice, noticeWithdrawn } from '../../store/notices';
-import { HEADER_HEIGHT, MIN_TARGET, radius, READING_WIDTH, space, themedStyles } from '../../theme';
+import { noticeWithdrawn } from '../../store/notices';
+import { radius, space, themedStyles } from '../../theme';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Button } from './Button';
+import { Icon } from './Icon';
 import { LiveRegion } from './LiveRegion';
-import { Tap } from './Tap';
 
-const ICONS: Record<Notice['tone'], IconName> = {
-    info: 'information-circle',
-    success: 'checkmark-circle',
-    problem: 'warning'
-};
+const ICONS = { info: 'information-circle', success: 'checkmark-circle', problem: 'warning' } as const;
+const SHOWN_FOR_MS = { success: 2000, info: 5000, problem: 8000 };
+// A slide would be drawn in the same frames as the next keys.
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
-export interface ToastProps {
-    notice: Notice;
-    /** Counts the notices, so that the same words are spoken again on a second Save. */
-    serial: number;
+interface Props {
+    isSmall?: boolean;
+    /** A box over words that can be spared. Without one, the toast takes a row of its own. */
+    floatsIn?: StyleProp<ViewStyle>;
 }
 
-/** Only its Undo takes a tap. The rest lets taps through to the screen. */
-function Bubble({ notice, serial }: Partial<ToastProps>): ReactElement {
+function Outlet({ isSmall, floatsIn }: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const isTrue = useAppSelector((state) => state.notice === notice);
-    const shown = isTrue ? notice : undefined;
+    const notice = useAppSelector((state) => state.notice);
+    const [size, measured] = useSize();
+    useLayoutEffect(() => {
+        if (!notice) return;
+        const onHide = (): void => void dispatch(noticeWithdrawn());
+        // An Undo never times out, or a late tap would land on whatever took its place.
+        Toast.show({ visibilityTime: SHOWN_FOR_MS[notice.tone], autoHide: !notice.undo, onHide });
+    }, [dispatch, notice]);
 
     function undo(): void {
-        if (shown?.undo) dispatch(shown.undo);
+        if (notice?.undo) dispatch(notice.undo);
         dispatch(noticeWithdrawn());
     }
 
-    return (
-        <LiveRegion text={shown?.text ?? null} serial={serial} style={styles.region}>
-            {shown && (
-                <View key={serial} testID="toast" style={styles.bubble}>
-                    <View style={styles.words}>
-                        <Icon name={ICONS[shown.tone]} tone="onInverse" />
-                        <AppText variant="label" tone="onInverse" bold capped style={styles.text}>
-                            {shown.text}
-                        </AppText>
-                    </View>
-                    {shown.undo && (
-                        <Tap onPress={undo} testID="undo" style={styles.undo}>
-                            <AppText variant="label" tone="link" bold fitted>
-                                Undo
-                            </AppText>
-                        </Tap>
-                    )}
+    const region = (
+        <LiveRegion
+            {...(!floatsIn && measured)}
+            text={notice?.text ?? null}
+            serial={notice?.serial}
+            style={styles.region}>
+            {notice && (
+                <View
+                    key={notice.serial}
+                    testID="toast"
+                    style={[styles.bubble, floatsIn ? styles.floating : styles.row]}>
+                    <Icon name={ICONS[notice.tone]} size={isSmall ? 15 : 22} tone="onInverse" />
+                    <AppText variant={isSmall ? 'caption' : 'label'} tone="onInverse" bold capped style={styles.text}>
+                        {notice.text}
+                    </AppText>
+                    {notice.undo && <Button title="Undo" onPress={undo} testID="undo" />}
                 </View>
             )}
         </LiveRegion>
     );
-}
-
-// A slide would be drawn in the same frames as the next keys.
-const AT_ONCE = { type: 'timing', duration: 0 } as const;
-const CONFIG: ToastConfig = { success: ({ isVisible, props }) => <Bubble {...(isVisible && props)} /> };
-
-/** Where toasts show. A modal covers the app's outlet, so each brings its own; the newest one is used. */
-export function ToastOutlet(): ReactElement {
-    const { top } = useSafeAreaInsets();
-    const hasUndo = useAppSelector((state) => state.notice?.undo !== undefined);
-    // On a phone, anywhere under the header is on top of the time. An Undo up there would be on top of a tab.
-    const offset = useWindow().isCompact && !hasUndo ? space.sm : HEADER_HEIGHT;
     return (
-        <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-            <Toast config={CONFIG} topOffset={top + offset} swipeable={false} animationConfig={AT_ONCE} />
+        <View pointerEvents={floatsIn ? 'none' : 'auto'} style={floatsIn ?? { height: notice ? size?.height : 0 }}>
+            <Toast
+                config={{ success: () => region }}
+                position="bottom"
+                bottomOffset={0}
+                avoidKeyboard={false}
+                swipeable={false}
+                animationConfig={AT_ONCE}
+            />
         </View>
     );
 }
 
+/** Where a screen shows the store's notice, so that it covers no tab, number or button. */
+export function ToastOutlet(props: Props): ReactElement | null {
+    return useIsFocused() ? <Outlet {...props} /> : null;
+}
+
 const useStyles = themedStyles((colors) => ({
-    region: {
-        minHeight: MIN_TARGET,
-        width: '100%',
-        maxWidth: READING_WIDTH,
-        alignItems: 'center',
-        paddingHorizontal: space.sm,
-        pointerEvents: 'box-none'
-    },
+    region: { width: '100%' },
     bubble: {
-        maxWidth: '100%',
-        minHeight: MIN_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
-        borderRadius: radius.card,
-        backgroundColor: colors.inverse,
-        boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)',
-        pointerEvents: 'box-none'
-    },
-    words: {
-        flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.sm,
-        paddingHorizontal: space.lg,
-        paddingVertical: space.sm,
-        pointerEvents: 'none'
+        borderRadius: radius.control,
+        backgroundColor: colors.inverse
     },
-    text: { flexShrink: 1, minWidth: 0 },
-    undo: {
-        minHeight: MIN_TARGET,
-        justifyContent: 'center',
-        margin: space.xs,
-        paddingHorizontal: space.lg,
-        borderRadius: radius.card - space.xs,
-        backgroundColor: colors.card
-    }
+    row: { margin: space.sm, padding: space.sm },
+    floating: { maxWidth: '100%', alignSelf: 'flex-end', paddingHorizontal: space.sm, paddingVertical: space.xs },
+    text: { flexGrow: 1, flexShrink: 1, minWidth: 0 }
 }));

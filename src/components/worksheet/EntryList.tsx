@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView as Root } from 'react-native-gesture-handler';
 
-import { useGestures } from '../../hooks/useGestures';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectEntryIds, selectReadStatus } from '../../store/worksheets/selectors';
 import { loadWorksheets } from '../../store/worksheets/thunks';
@@ -42,7 +42,6 @@ function Rows({ worksheetId, ids, onEdit }: RowsProps): ReactElement {
 }
 
 export function EntryList({ worksheetId }: { worksheetId: string }): ReactElement {
-    const Root = useGestures()?.GestureHandlerRootView ?? View;
     const dispatch = useAppDispatch();
     const ids = useAppSelector((state) => selectEntryIds(state, worksheetId));
     const status = useAppSelector((state) => selectReadStatus(state, worksheetId));

@@ -10,7 +10,8 @@ import { selectEntry, selectIsUnstored } from '../../store/worksheets/selectors'
 import { type EntryPlace, entryToggled } from '../../store/worksheets/slice';
 import { deleteEntry, openEntry } from '../../store/worksheets/thunks';
 import { space, themedStyles } from '../../theme';
-import { counted, dateName, SOURCE_NAMES, spokenEvent, spokenRace } from '../../wording/names';
+import { dateName } from '../../wording/dates';
+import { counted, SOURCE_NAMES, spokenEvent, spokenRace } from '../../wording/names';
 import { pastEditionName } from '../../wording/provenance';
 import { Button } from '../shared/Button';
 import { Icon } from '../shared/Icon';

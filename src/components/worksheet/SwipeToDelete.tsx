@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useGestures } from '../../hooks/useGestures';
 import { Button } from '../shared/Button';
 
 interface Props {
@@ -11,14 +11,11 @@ interface Props {
 }
 
 export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
-    const Swipeable = useGestures()?.Swipeable;
     const [isRevealed, setIsRevealed] = useState(false);
     // Stable, since a new handler would rebuild the gesture in the middle of a swipe.
     const reveal = (): void => setIsRevealed(true);
     const conceal = (): void => setIsRevealed(false);
     const row = children((press) => (isRevealed ? undefined : press()));
-    // The swims show whether or not the swipe has loaded.
-    if (!Swipeable) return row;
     return (
         <Swipeable
             overshootRight={false}

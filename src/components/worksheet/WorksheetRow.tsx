@@ -7,7 +7,7 @@ import type { Worksheet } from '../../store/worksheets/model';
 import { selectActiveId, selectChangedAt, selectIsUnstored } from '../../store/worksheets/selectors';
 import { loadWorksheets } from '../../store/worksheets/thunks';
 import { MAX_ROW_FONT_SCALE, space, themedStyles } from '../../theme';
-import { dateName } from '../../wording/names';
+import { dateName } from '../../wording/dates';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Icon } from '../shared/Icon';

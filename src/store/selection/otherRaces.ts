@@ -8,6 +8,7 @@ import {
     equivalentIn,
     inPool,
     isSameGroup,
+    offersPool,
     POOLS,
     type Race
 } from '../../scoring';
@@ -32,7 +33,7 @@ function suggestedAges(ageKey: AgeKey): (AgeKey | undefined)[] {
 }
 
 export const selectOtherPools = createSelector([selectRace], (race) =>
-    POOLS.filter((pool) => pool !== race.pool).map((pool) => inPool(race, pool))
+    POOLS.filter((pool) => pool !== race.pool && offersPool(race.source, pool)).map((pool) => inPool(race, pool))
 );
 
 export const selectOtherAges = createSelector([selectRace, selectColumns], (race, columns) => {

@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { hundredthsOf } from '../../../test/checks';
 import { launch, settle } from '../../../test/launch';
 import { MemoryStorage } from '../../../test/MemoryStorage';
 import { after, DELETE, GIRL, run, SWAP, WAIT } from '../../../test/steps';
@@ -23,8 +22,9 @@ import { settingsChanged } from '../settings';
 import { saveSwim } from '../worksheets/saving';
 import { selectSavedSwim } from '../worksheets/selectors';
 
+import { selectBackToSwim, selectMessage } from './captions';
 import { selectOtherAges, selectPoolsAndNextAge } from './otherRaces';
-import { selectPointsHint, selectProblem, selectProgress, selectResult, selectSwimBehind } from './selectors';
+import { selectProblem, selectProgress, selectResult } from './selectors';
 import {
     categoryChosen,
     columnToggled,
@@ -95,8 +95,8 @@ describe('typing', () => {
     });
 
     test('a score over 1500 is hinted at after a pause, saves up to 9999, and clamps when locked', () => {
-        expect(selectPointsHint(after('3000').state)).toBeNull();
-        expect(selectPointsHint(after('3000', 1000).state)).toMatch('check the time and event');
+        expect(selectMessage(after('3000').state, 'points')).toBeNull();
+        expect(selectMessage(after('3000', 1000).state, 'points')).toMatch('check the time and event');
         expect(selectResult(after('3000').state).points).toBe(3699);
         expect(selectResult(after('500').state)).toBeNull();
         expect(after('3000', LOCK_POINTS).fields).toEqual(['40.53', '1500']);
@@ -250,13 +250,10 @@ describe('the anchor', () => {
         ['an equal time over 1500 points', '30.00', [levelLoaded({ ...after().race, distance: 200 })]],
         ['a pool with no table', '55.37', [LOCK_POINTS, pool('SCY')]]
     ])('after %s, one tap leads back to %s and locks it', (_, time, steps) => {
-        expect(selectSwimBehind(after(time, steps).state)).toEqual({
-            race: after().race,
-            hundredths: hundredthsOf(time)
-        });
+        expect(selectBackToSwim(after(time, steps).state)).toMatch(`Back to ${time} · 100 Free`);
         const back = after(time, steps, swimRecalled());
         expect([back.race, back.fields[0], back.anchor]).toEqual([after().race, time, 'time']);
-        expect([selectSwimBehind(back.state), selectResult(back.state).isTarget]).toEqual([null, false]);
+        expect([selectBackToSwim(back.state), selectResult(back.state).isTarget]).toEqual([null, false]);
     });
 
     test('the swim is saved as typed when its points are locked under the other source', () => {

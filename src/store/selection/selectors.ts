@@ -8,15 +8,11 @@ import {
     isOnScale,
     isOverScale,
     type Level,
-    MAX_POINTS,
     MAX_SHOWN_POINTS,
-    MIN_POINTS,
     pointsOf,
-    powerPointsIn,
     type Progress,
     progressOf,
-    type Race,
-    type Swim
+    type Race
 } from '../../scoring';
 import { DASH } from '../../wording/names';
 import { whyNoTable } from '../../wording/provenance';
@@ -46,21 +42,10 @@ export const selectLevelPoints = (state: RootState): number | null => pointsOnce
 
 export const selectIsOverScale = (state: RootState): boolean => isOverScale(selectConversion(state).points);
 
-/** The swim that was typed, while the Converter shows something else that was worked out from it. */
-export function selectSwimBehind({ selection }: RootState): Swim | null {
-    return showsTypedTime(selection) ? null : selection.input.swim;
-}
-
-function selectTimeOnScale(state: RootState): number | null {
+/** A time off the scale has no place among the marks, so that nothing flashes while its digits are typed. */
+export function selectProgress(state: RootState): Progress {
     const { points, hundredths } = selectConversion(state);
-    return isOnScale(points) ? hundredths : null;
-}
-
-export const selectProgress = (state: RootState): Progress => progressOnce(selectRace(state), selectTimeOnScale(state));
-
-export function selectPowerPoints(state: RootState): number | null {
-    const hundredths = selectTimeOnScale(state);
-    return hundredths === null ? null : powerPointsIn(selectRace(state), hundredths);
+    return progressOnce(selectRace(state), isOnScale(points) ? hundredths : null);
 }
 
 export function selectFieldText(state: RootState, field: Field): string {
@@ -83,17 +68,6 @@ export function selectProblem(state: RootState): string | null {
     const { reading, reason } = selectConversion(state);
     if (!reason || (reading === 'incomplete' && selectIsTyping(state))) return null;
     return reason.replace(/\.(?=\d)/g, selectSeparator(state));
-}
-
-export const OFF_SCALE_HINT = `Over ${MAX_POINTS}: check the time and event`;
-
-/** What there is to say of points at or past the ends of the scale. */
-export function selectPointsHint(state: RootState): string | null {
-    const { clamped, points } = selectConversion(state);
-    if (clamped) return `Points run from ${MIN_POINTS} to ${MAX_POINTS}`;
-    if (selectIsTyping(state)) return null;
-    if (isOverScale(points)) return OFF_SCALE_HINT;
-    return points === 0 ? 'Under 1 point: check the time and event' : null;
 }
 
 type Result = Pick<Entry, 'timeHundredths' | 'points' | 'tableVersion' | 'isTarget'>;

@@ -2,7 +2,8 @@ import { categoryOf, isOverScale } from '../../scoring';
 import { newId } from '../newId';
 import { noticeRaised } from '../notices';
 import { now } from '../now';
-import { OFF_SCALE_HINT, selectRace, selectResult } from '../selection/selectors';
+import { OVER_SCALE_HINT } from '../selection/captions';
+import { selectRace, selectResult } from '../selection/selectors';
 import type { AppThunk, Listen } from '../store';
 
 import { MAX_ENTRIES } from './model';
@@ -62,7 +63,7 @@ export function tellOfSaves(listen: Listen): void {
             if (!entry) return;
             const saved = `Saved to ${selectWorksheet(getState(), worksheetId)?.name}`;
             const isOffScale = isOverScale(entry.points);
-            const text = isOffScale ? `${saved}. ${OFF_SCALE_HINT}` : saved;
+            const text = isOffScale ? `${saved}. ${OVER_SCALE_HINT}` : saved;
             dispatch(noticeRaised({ tone: isOffScale ? 'info' : 'success', text, topic: 'worksheets' }));
         }
     });

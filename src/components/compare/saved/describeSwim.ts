@@ -9,7 +9,8 @@ import {
     type Swim
 } from '../../../scoring';
 import { isSameSwim, type ScoredSwim } from '../../../store/compare/savedSwims';
-import { counted, DASH, dateName, dotted, eventName, groupName, spokenRace } from '../../../wording/names';
+import { dateName } from '../../../wording/dates';
+import { counted, DASH, dotted, eventName, groupName, spokenRace } from '../../../wording/names';
 
 /** A row of Saved swims, in words. */
 export interface DescribedSwim {

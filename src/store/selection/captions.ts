@@ -1,0 +1,77 @@
+import {
+    categoryOf,
+    formatTime,
+    isOnScale,
+    isOverScale,
+    isSameGroup,
+    MAX_POINTS,
+    MIN_POINTS,
+    pointsIn,
+    powerPointsIn
+} from '../../scoring';
+import { dotted, eventName, groupName, SOURCE_NAMES } from '../../wording/names';
+import { caveatOf, whyNoTable } from '../../wording/provenance';
+import { selectSeparator } from '../settings';
+import type { RootState } from '../store';
+
+import { showsTypedTime } from './conversion';
+import { selectAnchor, selectConversion, selectIsTyping, selectProblem, selectRace } from './selectors';
+import type { Field } from './state';
+
+// The words at the foot of the Converter's tiles.
+
+export const OVER_SCALE_HINT = `Over ${MAX_POINTS}: check the time and event`;
+
+/** What there is to say of points at or past the ends of the scale. */
+function selectPointsHint(state: RootState): string | null {
+    const { clamped, points } = selectConversion(state);
+    if (clamped) return `Points run from ${MIN_POINTS} to ${MAX_POINTS}`;
+    if (selectIsTyping(state)) return null;
+    if (isOverScale(points)) return OVER_SCALE_HINT;
+    return points === 0 ? 'Under 1 point: check the time and event' : null;
+}
+
+/** What is wrong with a field, if anything. */
+export function selectMessage(state: RootState, field: Field): string | null {
+    const { base, points, hundredths } = selectConversion(state);
+    const hint = field === 'points' ? selectPointsHint(state) : null;
+    if (selectAnchor(state) === field) {
+        return selectProblem(state) ?? hint ?? (base ? null : whyNoTable(selectRace(state)));
+    }
+    const passesAnHour = base && points !== null && hundredths === null;
+    return passesAnHour && !selectIsTyping(state) ? 'This time would pass an hour' : hint;
+}
+
+/** Names the swim that was typed, by what sets it apart, while the Converter shows something worked out from it. */
+export function selectBackToSwim(state: RootState): string | null {
+    const { race: shown, input } = state.selection;
+    if (!input.swim || showsTypedTime(state.selection)) return null;
+    const { race, hundredths } = input.swim;
+    return dotted(
+        `Back to ${formatTime(hundredths, selectSeparator(state))}`,
+        eventName(race),
+        race.pool !== shown.pool && race.pool,
+        !isSameGroup(race, shown) && groupName(race),
+        race.source !== shown.source && race.source
+    );
+}
+
+/** The other scores that people quote for this swim. */
+function selectOtherScores(state: RootState, isInFull: boolean): string {
+    const { hundredths, points } = selectConversion(state);
+    if (hundredths === null || !isOnScale(points)) return '';
+    const race = selectRace(state);
+    const power = powerPointsIn(race, hundredths);
+    const world =
+        categoryOf(race.ageKey) === 'Youth' && pointsIn({ ...race, source: 'WA', ageKey: 'open' }, hundredths);
+    return dotted(
+        power !== null && `Power Points: about\u00a0${power}`,
+        typeof world === 'number' && `${isInFull || power === null ? SOURCE_NAMES.WA : 'WA'}: ${world}`
+    );
+}
+
+export function selectCaption(state: RootState, field: Field, isInFull: boolean): string {
+    if (field === 'points') return selectOtherScores(state, isInFull);
+    const { base } = selectConversion(state);
+    return base ? dotted(`1000 points = ${formatTime(base.hundredths, selectSeparator(state))}`, caveatOf(base)) : '';
+}
