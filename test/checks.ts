@@ -5,9 +5,9 @@ import { parse } from 'csv-parse/sync';
 export const readData = (name) => parse(readFileSync(`data/${name}.csv`), { columns: true });
 export const readChecks = (name) => readData(`checks/${name}`);
 
-/** Reads a clean `m:ss.hh` without the parser under test. */
+/** Reads `m:ss.hh`, and any mark after it, without the parser under test. */
 export function hundredthsOf(text) {
-    const [hundredths, seconds, minutes = 0] = text.split(/[:.]/).map(Number).reverse();
+    const [hundredths, seconds, minutes = 0] = text.split(/[:.]/).map(parseFloat).reverse();
     return minutes * 6000 + seconds * 100 + hundredths;
 }
 

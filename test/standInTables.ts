@@ -20,8 +20,11 @@ export default {
         'WA:Masters:35-39:M:LCM': {version: 'wa-masters-2026-09-01', standing: 'record', times: {'FR-50': 2240, 'FR-100': 5055, 'BK-100': 5646}},
         'WA:Masters:40-44:M:LCM': {version: 'wa-masters-2026-09-01', standing: 'record', times: {'FR-50': 2314, 'FR-100': 5073, 'BK-100': 5838}},
         'WA:Masters:60-64:M:SCM': {version: 'wa-masters-2026-09-01', standing: 'record', times: {'FR-50': 2490, 'FR-100': 5573, 'BK-100': 6306}},
+        'WA:Open:open:F:LCM': {version: 'wa-lcm-2026', standing: 'official', times: {'FR-100': 5171}},
+        'USA:Open:open:F:LCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-100': 5317}, derivations: {'FR-100': ['age18']}},
+        'USA:Youth:8:M:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2971}, derivations: {'FR-50': ['under10']}},
         'USA:Youth:8:F:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 3066, 'FR-100': 6810, 'BK-100': 7838}, derivations: {'FR-50': ['under10'], 'FR-100': ['under10'], 'BK-100': ['under10']}},
-        'USA:Youth:10:M:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2476, 'FR-100': 5571, 'FR-500': 32033, 'BK-100': 6341, 'IM-100': 6341, 'IM-200': 13770}},
+        'USA:Youth:10:M:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2476, 'FR-100': 5571, 'FR-200': 12040, 'FR-500': 32033, 'BK-100': 6341, 'IM-100': 6341, 'IM-200': 13770}},
         'USA:Youth:12:F:SCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2571, 'FR-100': 5619, 'FR-400': 26033, 'BK-100': 6397, 'IM-100': 6413, 'IM-200': 13826}},
         'USA:Youth:12:F:LCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2651, 'FR-100': 5833, 'FR-400': 26732, 'BK-100': 6730, 'IM-200': 14342}},
         'USA:Youth:12:M:LCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2547, 'FR-100': 5587, 'FR-400': 25930, 'BK-100': 6500, 'IM-200': 13826}},
@@ -35,9 +38,9 @@ export default {
     },
     standards: {
         '12:F:SCY': {'FR-100': [7469, 6939, 6409, 6139, 5869, 5609]},
-        '11-12:F:SCY': {'FR-100': [7469, 6939, 6399, 6139, 5869, 5599]},
+        '11-12:F:SCY': {'FR-50': [3399, 3169, 2929, 2809, 2699, 2579], 'FR-100': [7469, 6939, 6399, 6139, 5869, 5599]},
         '10-under:F:SCY': {'FR-100': [9079, 8109, 7149, 6829, 6499, 6179]},
-        '13:F:SCY': {'IM-200': [17669, 16409, 15139, 14509, 13879, 13249]},
-        '10:M:SCY': {'FR-50': [3829, 3479, 3119, 2999, 2879, 2759]}
+        '13-14:F:SCY': {'FR-50': [3249, 3019, 2789, 2669, 2559, 2439], 'FR-100': [7099, 6589, 6089, 5829, 5579, 5329], 'IM-200': [17179, 15949, 14719, 14109, 13499, 12879]},
+        '10-under:M:SCY': {'FR-50': [3819, 3459, 3109, 2989, 2869, 2749]}
     }
 };

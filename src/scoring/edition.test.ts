@@ -2,16 +2,23 @@ import { hundredthsOf, raceIn, readChecks } from '../../test/checks';
 
 import bundled from './tables.json';
 
-import { atAge, baseTimeOf, equivalentIn, formatTime, inPool, pointsIn, powerPointsIn, progressOf } from '.';
+import {
+    atAge,
+    baseTimeOf,
+    createScorer,
+    equivalentIn,
+    formatTime,
+    inPool,
+    pointsIn,
+    powerPointsIn,
+    progressOf
+} from '.';
 
 // Every figure that depends on the season is in this file, and goes through the bundled tables.
 jest.unmock('./tables.json');
 
 const GIRL = { source: 'USA', ageKey: '12', gender: 'F', pool: 'SCY', stroke: 'FR', distance: 100 };
 const MAN = { source: 'WA', ageKey: 'open', gender: 'M', pool: 'LCM', stroke: 'FR', distance: 100 };
-
-/** The editions that the results in `wa-results.csv` were printed under. */
-const RESULTS_EDITIONS = ['wa-lcm-2026', 'wa-scm-2026'];
 
 function medianPercent(errors) {
     const sorted = errors.sort((one, other) => one - other);
@@ -38,14 +45,46 @@ test('no base time changes without its edition’s sum, so a typo cannot pass un
     });
 });
 
-test('all 557 published World Aquatics results are exact', () => {
-    const rows = readChecks('wa-results').filter((row) =>
-        RESULTS_EDITIONS.includes(baseTimeOf(raceIn(row, 'WA')).version)
-    );
-    expect(rows).toHaveLength(557);
-    expect(rows.filter((row) => pointsIn(raceIn(row, 'WA'), hundredthsOf(row.time)) !== Number(row.points))).toEqual(
-        []
-    );
+describe('the 557 published World Aquatics results', () => {
+    const rows = readChecks('wa-results');
+
+    test('are exact on the base times that they were printed under, whatever edition is bundled', () => {
+        const pointsOf = ({ base, time }) =>
+            createScorer({ then: { times: { 'FR-50': hundredthsOf(base) } } }).pointsFromTime(
+                'then',
+                'FR',
+                50,
+                hundredthsOf(time)
+            );
+        expect([rows.length, rows.filter((row) => pointsOf(row) !== Number(row.points))]).toEqual([557, []]);
+    });
+
+    test('were printed under the bundled base times, where the edition is still that of 2026', () => {
+        const differs = (row) => {
+            const { version, hundredths } = baseTimeOf(raceIn(row, 'WA'));
+            return version.endsWith('-2026') && hundredths !== hundredthsOf(row.base);
+        };
+        expect(rows.filter(differs)).toEqual([]);
+    });
+});
+
+test('all 159 letters that USA Swimming’s times database printed are exact', () => {
+    const rows = readChecks('printed-letters');
+    const letterOf = (row) => progressOf(raceIn(row), hundredthsOf(row.time)).letter ?? 'none';
+    expect([rows.length, rows.filter((row) => letterOf(row) !== row.printed)]).toEqual([159, []]);
+});
+
+test.each([
+    [{}, '1:05.00', { letter: 'BB', next: { name: 'A', gap: 101 }, nextAge: { ageKey: '13', letter: 'BB' } }],
+    [{}, '1:03.50', { letter: 'A', nextAge: { ageKey: '13', letter: 'BB' } }],
+    [{ ageKey: '13' }, '1:03.50', { letter: 'BB', next: { name: 'A', gap: 261 }, nextAge: null }],
+    [{ ageKey: '11', stroke: 'BK', distance: 200 }, '2:35.40', { letter: 'BB', standards: { group: '11-12' } }],
+    [{ gender: 'M', ageKey: '9', distance: 50 }, '34.70', { letter: 'B', nextAge: null }],
+    [{ gender: 'M', ageKey: '10', distance: 50 }, '34.70', { letter: 'B', nextAge: { ageKey: '11', letter: null } }],
+    [{ stroke: 'IM' }, '1:15.00', { nextAge: null }],
+    [{ ageKey: '18' }, '1:00.00', { nextAge: null }]
+])('%j in %s has its age group’s letter', (change, time, progress) => {
+    expect(progressOf({ ...GIRL, ...change }, hundredthsOf(time))).toMatchObject(progress);
 });
 
 test('487 of 489 published Power Points are within one point', () => {
@@ -88,9 +127,8 @@ test('equal times follow real Masters age-ups', () => {
     expect([errors.length, medianPercent(errors)]).toEqual([1268, '2.6']);
 });
 
-test('1:05.00 at 12 has its points, letter, next mark and equals', () => {
+test('1:05.00 at 12 has its points and its equals', () => {
     expect([pointsIn(GIRL, 6500), powerPointsIn(GIRL, 6500)]).toEqual([479, 395]);
-    expect(progressOf(GIRL, 6500)).toMatchObject({ letter: 'BB', next: { name: 'A', gap: 91 } });
     const groups = ['F 13', 'F 16', 'F open', 'M 10', 'M 8', 'F 45-49'].map((group) => group.split(' '));
     const races = [
         ...groups.map(([gender, ageKey]) => atAge(GIRL, { gender, ageKey })),

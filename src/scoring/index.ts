@@ -33,5 +33,6 @@ export const {
     equivalentIn,
     equivalents,
     standardsOf,
+    singleAgeTimesOf,
     progressOf
 } = createScorer(tables, standards);

@@ -1,4 +1,5 @@
-import { MAX_POINTS } from './limits';
+import { type AgeKey, AGES } from './ages';
+import { isOnScale, isOverScale, MAX_POINTS } from './limits';
 import type { Race } from './race';
 import { type Letter, letterOf, LETTERS, type Standards } from './standards';
 
@@ -15,11 +16,13 @@ export interface Mark {
 
 /** Where a swim stands among the marks of its race. */
 export interface Progress {
-    /** The standards that the letter comes from, if the race has any. */
+    /** The age group's standards, if the race has any. */
     standards: Standards | null;
     letter: Letter | null;
     next: { name: Mark['name']; gap: number } | null;
-    /** Six marks, slowest first. */
+    /** In an age group's last year, the same time's letter in the next group. */
+    nextAge: { ageKey: AgeKey; letter: Letter | null } | null;
+    /** Up to six marks, slowest first. None is off the scale. */
     ladder: Mark[];
     /** The swim's place on the ladder: 0 at its first mark, 1.5 halfway from the second to the third. */
     place: number | null;
@@ -29,7 +32,7 @@ export interface Progress {
 interface Scale {
     pointsIn: (race: Race, hundredths: number) => number | null;
     timeIn: (race: Race, points: number) => number | null;
-    standardsOf: (race: Race) => Standards[];
+    standardsOf: (race: Race) => Standards | null;
 }
 
 /** Past either end, the nearest pair of marks sets the scale. */
@@ -40,25 +43,35 @@ function placeAmong(ladder: Mark[], hundredths: number): number {
     return slower && faster && slower > faster ? index + (slower - hundredths) / (slower - faster) : index;
 }
 
-/** A time off the scale has no place, so that nothing flashes while its digits are typed. */
+function afterAgeingUp(scale: Scale, race: Race, { group }: Standards, hundredths: number): Progress['nextAge'] {
+    const ageKey = AGES[AGES.indexOf(race.ageKey) + 1];
+    const older = ageKey && scale.standardsOf({ ...race, ageKey });
+    return ageKey && older && older.group !== group ? { ageKey, letter: letterOf(older.times, hundredths) } : null;
+}
+
+/** A time off the scale has no letter, next mark or place, so that nothing flashes while its digits are typed. */
 export function findProgress(scale: Scale, race: Race, hundredths: number | null): Progress {
-    const standards = scale.standardsOf(race)[0] ?? null;
-    const lettered = standards && LETTERS.map((name, index) => ({ name, hundredths: standards.times[index] ?? null }));
+    const standards = scale.standardsOf(race);
+    const lettered = standards?.times
+        .map((time, index) => ({ name: LETTERS[index] ?? 'B', hundredths: time }))
+        .filter((mark) => !isOverScale(scale.pointsIn(race, mark.hundredths)));
     const markAt = (points: number): Mark => ({ name: points, hundredths: scale.timeIn(race, points) });
 
     const points = hundredths === null ? null : scale.pointsIn(race, hundredths);
-    if (hundredths === null || points === null || points > MAX_POINTS) {
-        return { standards, letter: null, next: null, ladder: lettered ?? OPENING_POINTS.map(markAt), place: null };
+    if (hundredths === null || !isOnScale(points)) {
+        const ladder = lettered ?? OPENING_POINTS.map(markAt);
+        return { standards, letter: null, next: null, nextAge: null, ladder, place: null };
     }
 
-    const nextPoints = points - (points % POINTS_STEP) + POINTS_STEP;
-    const lowest = Math.max(POINTS_STEP, nextPoints - 3 * POINTS_STEP);
-    const ladder = lettered ?? LETTERS.map((_, index) => markAt(lowest + index * POINTS_STEP));
-    const next = ladder.find((mark) => (mark.hundredths ?? Infinity) < hundredths) ?? markAt(nextPoints);
+    const nextPoints = Math.min(MAX_POINTS, points - (points % POINTS_STEP) + POINTS_STEP);
+    const lowest = Math.max(POINTS_STEP, Math.min(nextPoints, MAX_POINTS - 2 * POINTS_STEP) - 3 * POINTS_STEP);
+    const ladder: Mark[] = lettered ?? LETTERS.map((_, index) => markAt(lowest + index * POINTS_STEP));
+    const next = [...ladder, markAt(nextPoints)].find((mark) => (mark.hundredths ?? Infinity) < hundredths);
     return {
         standards,
-        letter: standards && letterOf(standards, hundredths),
-        next: next.hundredths === null ? null : { name: next.name, gap: hundredths - next.hundredths },
+        letter: standards && letterOf(standards.times, hundredths),
+        next: next?.hundredths ? { name: next.name, gap: hundredths - next.hundredths } : null,
+        nextAge: standards && afterAgeingUp(scale, race, standards, hundredths),
         ladder,
         place: placeAmong(ladder, hundredths)
     };

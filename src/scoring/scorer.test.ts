@@ -82,22 +82,25 @@ describe('points', () => {
 describe('marks', () => {
     test.each([
         ['slower than B', GIRL, 8000, null, { name: 'B', gap: 531 }],
-        ['on a standard', GIRL, 6409, 'A', { name: 'AA', gap: 270 }],
-        ['past AAAA', GIRL, 5600, 'AAAA', { name: 750, gap: 2 }],
+        ['on a standard', GIRL, 6399, 'A', { name: 'AA', gap: 260 }],
+        ['past AAAA', GIRL, 5599, 'AAAA', { name: 750, gap: 1 }],
         ['at 8, on the 10-and-under standards', { ...GIRL, ageKey: '8' }, 8100, 'BB', { name: 'A', gap: 951 }],
         ['with no standards', MAN, 5000, null, { name: 800, gap: 2 }],
         ['on a round number', MAN, 5225, null, { name: 750, gap: 119 }],
-        ['at 0 points', MAN, 60000, null, { name: 50, gap: 47406 }],
+        ['at 0 points', MAN, 60000, null, null],
+        ['near the top of the scale', MAN, 4060, null, { name: 1500, gap: 7 }],
+        ['at its top', MAN, 4053, null, null],
         ['off the scale', GIRL, 1050, null, null]
     ])('%s', (_, race, time, letter, next) => {
         expect(progressOf(race, time)).toMatchObject({ letter, next });
     });
 
     test('the ladder shows what the marks need before there is a swim, and then its place', () => {
-        expect(progressOf(GIRL, null)).toMatchObject({ place: null, ladder: { 2: { name: 'A', hundredths: 6409 } } });
+        expect(progressOf(GIRL, null)).toMatchObject({ place: null, ladder: { 2: { name: 'A', hundredths: 6399 } } });
         expect(progressOf(MAN, null).ladder[4]).toEqual({ name: 700, hundredths: 5225 });
-        expect(progressOf(GIRL, 6674).place).toBe(1.5);
+        expect(progressOf(GIRL, 6669).place).toBe(1.5);
         expect(progressOf(MAN, 5000).ladder.map(({ name }) => name)).toEqual([650, 700, 750, 800, 850, 900]);
+        expect(progressOf(MAN, 4060).ladder.at(-1).name).toBe(1500);
     });
 });
 

@@ -4,7 +4,7 @@ import { MAX_HUNDREDTHS, MAX_SHOWN_POINTS, MIN_HUNDREDTHS, MIN_POINTS } from './
 import { findProgress, type Progress } from './marks';
 import { isSameRace, type Race, raceOf, type Swim, tableIdOf } from './race';
 import { FALLBACK_SOURCE, type Source, SOURCES } from './sources';
-import { findStandards, type Standards } from './standards';
+import { findStandards, findTimes, type Standards } from './standards';
 import type { BaseTime, Derivation, ScoringTables, StandardTables } from './tables';
 
 /** A level of performance: a swim, or points alone. */
@@ -39,7 +39,8 @@ export interface Scorer {
     /** The time that equals one level in a race, or in each of several. */
     equivalentIn: (level: Level | null, race: Race) => Equivalent;
     equivalents: (level: Level | null, races: readonly Race[]) => Equivalent[];
-    standardsOf: (race: Race) => Standards[];
+    standardsOf: (race: Race) => Standards | null;
+    singleAgeTimesOf: (race: Race) => number[] | null;
     progressOf: (race: Race, hundredths: number | null) => Progress;
 }
 
@@ -122,6 +123,7 @@ export function createScorer(tables: ScoringTables, standards: StandardTables = 
             return races.map((race) => equivalentIn(level, race, points));
         },
         standardsOf: (race) => findStandards(standards, race),
+        singleAgeTimesOf: (race) => findTimes(standards, race, race.ageKey),
         progressOf: (race, hundredths) => findProgress(scorer, race, hundredths)
     };
     return scorer;

@@ -10,10 +10,9 @@ export const STANDARD_GROUPS = ['10-under', '11-12', '13-14', '15-16', '17-18'] 
 export type Letter = (typeof LETTERS)[number];
 export type StandardGroup = (typeof STANDARD_GROUPS)[number];
 
-/** One event's standards, for a single age or for an age group. */
+/** One event's standards for an age group, which are the ones that meets print. */
 export interface Standards {
-    /** `null` for a single age. */
-    group: StandardGroup | null;
+    group: StandardGroup;
     /** One for each letter. */
     times: number[];
 }
@@ -22,18 +21,19 @@ export function standardsIdOf(ages: AgeKey | StandardGroup, gender: Gender, pool
     return `${ages}:${gender}:${pool}`;
 }
 
-/** The standards published for a race. The first, the single-age ones where they exist, give a swim its letter. */
-export function findStandards(tables: StandardTables, race: Race): Standards[] {
-    const { ageKey, gender, pool } = race;
-    if (categoryOf(ageKey) !== 'Youth') return [];
-    const ageGroup = STANDARD_GROUPS[Math.max(0, Math.ceil((Number(ageKey) - 10) / 2))];
-    return [null, ageGroup].flatMap((group) => {
-        const times = tables[standardsIdOf(group ?? ageKey, gender, pool)]?.[eventKey(race)];
-        return times ? { group: group ?? null, times } : [];
-    });
+/** The times published for a race, for one age or one age group. */
+export function findTimes(tables: StandardTables, race: Race, ages: AgeKey | StandardGroup): number[] | null {
+    return tables[standardsIdOf(ages, race.gender, race.pool)]?.[eventKey(race)] ?? null;
+}
+
+export function findStandards(tables: StandardTables, race: Race): Standards | null {
+    if (categoryOf(race.ageKey) !== 'Youth') return null;
+    const group = STANDARD_GROUPS[Math.max(0, Math.ceil((Number(race.ageKey) - 10) / 2))];
+    const times = group && findTimes(tables, race, group);
+    return group && times ? { group, times } : null;
 }
 
 /** Equalling a standard meets it. */
-export function letterOf({ times }: Standards, hundredths: number): Letter | null {
+export function letterOf(times: number[], hundredths: number): Letter | null {
     return LETTERS[times.filter((time) => hundredths <= time).length - 1] ?? null;
 }

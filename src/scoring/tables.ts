@@ -15,7 +15,7 @@ export interface Edition {
     version: string;
     /** Names the tables of the edition, as About lists them. */
     title: string;
-    /** Short enough to stand beside a score. */
+    /** Says in plain words whose scale it is, beside a score. */
     label: string;
     origin: string;
 }

@@ -4,17 +4,19 @@ import {
     categoryOf,
     type DecimalSeparator,
     formatTime,
+    isOnScale,
     letterOf,
     LETTERS,
-    MAX_POINTS,
+    offersPool,
     type Pool,
     powerPointsIn,
+    type Progress,
     progressOf,
     type Race,
-    standardsOf
+    singleAgeTimesOf
 } from '../scoring';
 
-import { progressSentences, standardsName } from './marks';
+import { letterName, progressSentences, standardsName, withArticle } from './marks';
 import { counted, eventName, groupName } from './names';
 import { DERIVATIONS, editionOf, NO_TABLE, whyNoTable } from './provenance';
 
@@ -30,74 +32,91 @@ export interface Score {
     points: number | null;
 }
 
-interface Subject extends Score {
+interface Subject {
+    race: Race;
     base: BaseTime;
+    /** `null` unless there is one on the scale. */
+    swim: { hundredths: number; points: number } | null;
+    progress: Progress;
     separator: DecimalSeparator;
 }
 
 const POOL_SIZES: Record<Pool, string> = { SCY: '25-yard', SCM: '25-metre', LCM: '50-metre' };
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'highest'];
+const LEVELS = 'USA Swimming’s six levels';
 
 function sentences(...parts: (string | false | null | undefined)[]): string {
     return parts.filter(Boolean).join(' ');
 }
 
-function meaning({ race, base, hundredths, points, separator }: Subject): Passage {
-    const swim = `${groupName(race)} ${eventName(race)} in a ${POOL_SIZES[race.pool]} pool`;
-    const yardstick = `a 1000-point swim: ${formatTime(base.hundredths, separator)}, about record level for ${swim}`;
-    if (hundredths === null || points === null || points > MAX_POINTS) {
-        return { heading: 'What points mean', text: `Points say how near a time is to ${yardstick}.` };
-    }
-    const percent = Math.round((100 * Math.abs(hundredths - base.hundredths)) / base.hundredths);
-    const gap = percent === 0 ? 'within 1% of' : `${percent}% ${points < 1000 ? 'slower' : 'faster'} than`;
+function letters({ race, swim, progress, separator }: Subject): Passage[] {
+    const { standards, letter } = progress;
+    if (!standards) return [];
+    const group = standardsName(standards);
+    const times = standards.times.map((time, index) => `${LETTERS[index]}\u00a0${formatTime(time, separator)}`);
+    const ownAge = singleAgeTimesOf(race);
+    const ownLetter = swim && ownAge && letterOf(ownAge, swim.hundredths);
+    return [
+        {
+            heading: `What ${swim ? `“${letterName(letter)}”` : 'the letter'} means`,
+            text: sentences(
+                `${letter ?? 'B'} is the ${ORDINALS[LETTERS.indexOf(letter ?? 'B')]} of ${LEVELS}, which meets print beside a time.`,
+                `For ${race.gender} ${group} they are ${times.join(', ')}.`,
+                ...progressSentences(progress, separator)
+            )
+        },
+        {
+            heading: 'Why the points and the letter can differ',
+            text: sentences(
+                `The points are for age ${race.ageKey} alone, and the letter is for the whole ${group} group.`,
+                'So a younger swimmer’s BB can score more than an older one’s A.',
+                ownLetter && `On the standards for age ${race.ageKey} alone, this time is ${withArticle(ownLetter)}.`
+            )
+        }
+    ];
+}
+
+function points({ race, base, swim, progress, separator }: Subject): Passage {
+    const event = `${groupName(race)} ${eventName(race)} in a ${POOL_SIZES[race.pool]} pool`;
+    const best = `a 1000-point swim: ${formatTime(base.hundredths, separator)}, about record level for ${event}`;
+    const whose = race.source === 'USA' && 'This scale is the app’s own, and no meet prints it.';
+    if (!swim)
+        return { heading: 'What points mean', text: sentences(`Points say how near a time is to ${best}.`, whose) };
+    const percent = Math.round((100 * Math.abs(swim.hundredths - base.hundredths)) / base.hundredths);
+    const gap = percent === 0 ? 'within 1% of' : `${percent}% ${swim.points < 1000 ? 'slower' : 'faster'} than`;
     return {
-        heading: `What ${counted(points, 'point')} means`,
+        heading: `What ${counted(swim.points, 'point')} means`,
         text: sentences(
-            `${formatTime(hundredths, separator)} is ${gap} ${yardstick}.`,
-            ...progressSentences(progressOf(race, hundredths), separator)
+            `${formatTime(swim.hundredths, separator)} is ${gap} ${best}.`,
+            whose,
+            ...(progress.standards ? [] : progressSentences(progress, separator))
         )
     };
 }
 
-function standards({ race, hundredths, points, separator }: Subject): Passage[] {
-    return standardsOf(race).map((each) => {
-        const times = each.times.map((time, index) => `${LETTERS[index]}\u00a0${formatTime(time, separator)}`);
-        const isScored = hundredths !== null && points !== null && points <= MAX_POINTS;
-        const verdict = isScored && `: ${letterOf(each, hundredths) ?? 'not yet a B'}`;
-        return {
-            heading: `USA Swimming’s ${standardsName(each)} standards${verdict || ''}`,
-            text: sentences(`${times.join(', ')}.`, each.group && 'Most meets print these age-group standards.')
-        };
-    });
-}
-
-function masters({ race, base, separator }: Subject): Passage[] {
-    if (categoryOf(race.ageKey) !== 'Masters') return [];
-    const age = `Use the swimmer’s age ${race.pool === 'SCY' ? 'on the day' : 'on 31 December'}.`;
-    if (race.source === 'WA') {
-        const text = `A meet may print other points: some freeze the records each year, and some use Open or national tables. ${age} Swimmers of 19 to 24 use Open.`;
-        return [{ heading: 'At a Masters meet', text }];
-    }
-    const curve = `The curve through all the bands’ records gives ${formatTime(base.hundredths, separator)}, so that one great swimmer does not make a band harder than a younger one.`;
-    const heading = `The record is ${formatTime(base.record ?? base.hundredths, separator)}`;
-    return [{ heading, text: sentences(base.record ? curve : 'At this age it is the base time itself.', age) }];
-}
-
-function formula({ base, separator }: Subject): Passage {
-    return {
-        heading: `1000 points = ${formatTime(base.hundredths, separator)}`,
-        text: sentences(
-            editionOf(base)?.origin,
-            ...base.derivations.map((rule) => DERIVATIONS[rule]),
-            'Points are 1000 × (this base time ÷ the swim’s time)³, rounded down.'
-        )
+function age({ race }: Subject): Passage {
+    const YOUNG_MASTERS = 'Masters swimmers of 19 to 24 use Open.';
+    const rules = {
+        Youth: 'Use the child’s age on the meet’s first day.',
+        Open: `Open is one table for all ages. ${YOUNG_MASTERS}`,
+        Masters: `Use the swimmer’s age ${race.pool === 'SCY' ? 'on the day' : 'on 31 December'}. ${YOUNG_MASTERS}`
     };
+    return { heading: 'Which age', text: rules[categoryOf(race.ageKey)] };
 }
 
-function powerPoints({ race, base }: Subject): Passage[] {
-    if (powerPointsIn(race, base.hundredths) === null) return [];
-    const text =
-        'USA Swimming’s Power Points are another scale, which weighs events differently. They can be above or below this score by 150 or more, and are usually well below it for slower swims. The figure shown is fitted to published results.';
-    return [{ heading: 'Why Power Points differ', text }];
+function otherScores({ race, base }: Subject): Passage[] {
+    const category = categoryOf(race.ageKey);
+    const text = sentences(
+        powerPointsIn(race, base.hundredths) !== null &&
+            'USA Swimming’s Power Points weigh events differently. They can be above or below this score by 150 or more, and are usually well below it for slower swims. The figure shown is fitted to published results.',
+        category === 'Youth' &&
+            offersPool('WA', race.pool) &&
+            'World Aquatics (WA) points, which European clubs use, measure a child against the adults’ world record.',
+        category === 'Masters' &&
+            race.source === 'WA' &&
+            'A Masters meet may print other points: some freeze the records each year, and some use Open or national tables.'
+    );
+    return text ? [{ heading: 'Other scores', text }] : [];
 }
 
 const COMPARING: Passage = {
@@ -105,10 +124,25 @@ const COMPARING: Passage = {
     text: 'Equal points are the same level, not a forecast. They do not say what a swimmer will do at another age, and across pools they are not a meet’s entry-time conversion.'
 };
 
+function formula({ base, separator }: Subject): Passage {
+    return {
+        heading: `1000 points = ${formatTime(base.hundredths, separator)}`,
+        text: sentences(
+            editionOf(base)?.origin,
+            base.record !== undefined &&
+                `The record itself is ${formatTime(base.record, separator)}. Smoothing keeps one great swimmer from making a band harder than a younger one.`,
+            ...base.derivations.map((rule) => DERIVATIONS[rule]),
+            'Points are 1000 × (this base time ÷ the swim’s time)³, rounded down.'
+        )
+    };
+}
+
 /** What a score means and stands on, in plain words, and only what concerns its race. */
 export function explainScore(score: Score, separator: DecimalSeparator): Passage[] {
-    const base = baseTimeOf(score.race);
-    if (!base) return [{ heading: NO_TABLE, text: `${whyNoTable(score.race)}.` }, COMPARING];
-    const subject = { ...score, base, separator };
-    return [meaning, standards, masters, formula, powerPoints].flatMap((write) => write(subject)).concat(COMPARING);
+    const { race, hundredths } = score;
+    const base = baseTimeOf(race);
+    if (!base) return [{ heading: NO_TABLE, text: `${whyNoTable(race)}.` }, COMPARING];
+    const swim = hundredths !== null && isOnScale(score.points) ? { hundredths, points: score.points } : null;
+    const subject = { race, base, swim, progress: progressOf(race, swim?.hundredths ?? null), separator };
+    return [letters, points, age, otherScores, () => COMPARING, formula].flatMap((write) => write(subject));
 }

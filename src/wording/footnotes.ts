@@ -1,9 +1,9 @@
-import { categoryOf, type Equivalent, groupKey, MAX_POINTS, type Source } from '../scoring';
+import { categoryOf, type Equivalent, isSameRace, MAX_POINTS, type Source } from '../scoring';
 
 import { counted, DASH, eventName, groupName, SOURCE_NAMES } from './names';
 import { CAVEAT_SIGNS, caveatOf, DERIVATIONS, whyNoTime } from './provenance';
 
-/** One age's figures: a column of the grid, with the current event first, or a single stop on the curve. */
+/** One age's figures: a column of the grid, with the current event first if that is in view, or a single stop on the curve. */
 type AgeFigures = Equivalent[];
 
 export const SAME_TIME_NOTE = `“Its points” scores the same time in each event; ${MAX_POINTS}+ is off the scale.`;
@@ -47,9 +47,9 @@ function sourceNotes(source: Source, figures: Equivalent[]): string[] {
 
 /** Why the figures in view on Compare may surprise. The grid's notes come before the curve's. */
 export function footnotesFor(source: Source, columns: AgeFigures[], curve: Equivalent[]): string[] {
-    const inGrid = new Set(columns.flatMap(([figure]) => (figure ? groupKey(figure.race) : [])));
+    const inGrid = columns.flat();
     const stops = curve.map((stop) => [stop]);
-    const stopsOfTheirOwn = stops.filter(([stop]) => stop && !inGrid.has(groupKey(stop.race)));
+    const stopsOfTheirOwn = stops.filter(([stop]) => stop && !inGrid.some(({ race }) => isSameRace(race, stop.race)));
     const saidOfGrid = orderNotes(columns.map((column) => column.slice(0, 1)));
     const curveOrder = orderNotes(stops).filter((note) => !saidOfGrid.includes(note));
     return [
@@ -60,7 +60,7 @@ export function footnotesFor(source: Source, columns: AgeFigures[], curve: Equiv
             ...stopsOfTheirOwn.flatMap(dashNotes),
             ...stops.flatMap(caveatNotes),
             ...curveOrder,
-            ...sourceNotes(source, [...columns.flat(), ...curve])
+            ...sourceNotes(source, [...inGrid, ...curve])
         ])
     ];
 }

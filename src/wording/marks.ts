@@ -1,23 +1,38 @@
-import { type DecimalSeparator, formatTime, type Progress, type Standards } from '../scoring';
+import { type DecimalSeparator, formatTime, type Letter, type Progress, type Standards } from '../scoring';
 
 export function standardsName({ group }: Standards): string {
-    return group === null ? 'single-age' : group.replace('-under', '-and-under');
+    return group.replace('-under', ' & under');
 }
 
-/** `0.91 faster is an A`, or `0.02 faster is 800`. */
-export function nextMarkLine({ next }: Progress, separator: DecimalSeparator): string | null {
+export function letterName(letter: Letter | null): string {
+    return letter ?? 'Not yet a B';
+}
+
+/** `an A`, or `a BB`. */
+export function withArticle(letter: Letter): string {
+    return `${letter.startsWith('A') ? 'an' : 'a'} ${letter}`;
+}
+
+/** `1.01 faster is an A`, or where space is short, `1.01 to A`. */
+export function nextMarkLine({ next }: Progress, separator: DecimalSeparator, isShort = false): string | null {
     if (!next) return null;
-    const { name, gap } = next;
-    const mark = typeof name === 'number' ? name : `${name.startsWith('A') ? 'an' : 'a'} ${name}`;
-    return `${formatTime(gap, separator)} faster is ${mark}`;
+    const { name } = next;
+    const gap = formatTime(next.gap, separator);
+    return isShort ? `${gap} to ${name}` : `${gap} faster is ${typeof name === 'number' ? name : withArticle(name)}`;
+}
+
+/** `At 13: BB`. */
+export function nextAgeLine({ nextAge }: Progress): string | null {
+    return nextAge && `At ${nextAge.ageKey}: ${nextAge.letter ?? 'not yet a B'}`;
 }
 
 /** The letter and the next mark as sentences, to be read or spoken. */
 export function progressSentences(progress: Progress, separator: DecimalSeparator): string[] {
-    const { standards, letter } = progress;
+    const { standards, letter, nextAge } = progress;
     const next = nextMarkLine(progress, separator);
     return [
         standards && letter && `It meets the ${standardsName(standards)} ${letter} standard.`,
-        next && `${next}${typeof progress.next?.name === 'number' ? ' points' : ''}.`
+        next && `${next}${typeof progress.next?.name === 'number' ? ' points' : ''}.`,
+        nextAge && `${nextAgeLine(progress)}.`
     ].filter((sentence) => sentence !== null);
 }

@@ -7,22 +7,12 @@ import {
     type Equivalent,
     isSwumIn,
     offersPool,
-    type Race,
-    type Standing
+    type Race
 } from '../scoring';
 
-import { dotted, eventName, groupName, listed, SOURCE_NAMES } from './names';
+import { eventName, groupName, listed, SOURCE_NAMES } from './names';
 
 export const NO_TABLE = 'No table for this selection';
-
-const STANDINGS: Record<Standing, string> = {
-    official: 'official',
-    record: 'record',
-    standard: 'A is 500',
-    curve: 'record curve',
-    derived: 'derived',
-    estimate: 'estimate'
-};
 
 /** A base time with no figure of its own is marked wherever it shows: by a word, or a sign where space is short. */
 export type Caveat = 'derived' | 'estimate';
@@ -41,10 +31,6 @@ export function caveatOf(base: BaseTime | null): Caveat | null {
 
 export function editionOf(base: BaseTime): Edition | undefined {
     return EDITIONS.find(({ version }) => version === base.version);
-}
-
-export function editionLine(base: BaseTime): string {
-    return dotted(editionOf(base)?.label, STANDINGS[base.standing]);
 }
 
 /** Names an edition that is no longer bundled, of which only the id is known. */

@@ -77,7 +77,7 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
                             onPress={startAnew}
                         />
                     )}
-                    {numerals && hasMarks && <NextMark isLarge={isLarge} left={numerals.width} />}
+                    {numerals && hasMarks && <NextMark form={form} left={numerals.width} />}
                     {!hasTable && !isAnchor && <NoTable isLarge={isLarge} hasOffer={!isBrief} />}
                 </View>
                 {hasMarks && hasLadder && <Ladder />}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { LETTERS } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
 import { selectProgress } from '../../store/selection/selectors';
 import { selectSeparator } from '../../store/settings';
@@ -10,7 +9,6 @@ import { space, themedStyles } from '../../theme';
 import { timeOrDash } from '../../wording/names';
 import { StoreText } from '../shared/StoreText';
 
-const RUNGS = LETTERS.map((_, index) => index);
 const KNOB = 20;
 const TRACK = 8;
 
@@ -20,8 +18,8 @@ function selectTime(state: RootState, rung: number): string {
 
 /** How far along the track the swim is, as a percentage. Each mark stands in the middle of its share. */
 function selectReach(state: RootState): number | null {
-    const { place } = selectProgress(state);
-    return place === null ? null : Math.min(99, Math.max(1, (100 * (place + 0.5)) / RUNGS.length));
+    const { place, ladder } = selectProgress(state);
+    return place === null ? null : Math.min(99, Math.max(1, (100 * (place + 0.5)) / ladder.length));
 }
 
 function Reach(): ReactElement | null {
@@ -38,11 +36,12 @@ function Reach(): ReactElement | null {
 /** The marks of the race with what each needs, and the swim's place among them. */
 export function Ladder(): ReactElement {
     const styles = useStyles();
+    const length = useAppSelector((state) => selectProgress(state).ladder.length);
     return (
         <View style={styles.ladder}>
             <View style={styles.track} />
             <View role="list" aria-label="Marks" style={styles.rungs}>
-                {RUNGS.map((rung) => (
+                {Array.from({ length }, (_, rung) => (
                     <View key={rung} role="listitem" accessible style={styles.rung}>
                         <View style={styles.notch} />
                         <StoreText

@@ -6,11 +6,13 @@ import { selectAnchor, selectConversion, selectProgress } from '../../store/sele
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme';
-import { nextMarkLine, standardsName } from '../../wording/marks';
+import { letterName, nextAgeLine, nextMarkLine, standardsName } from '../../wording/marks';
 import { AppText } from '../shared/AppText';
 
+import type { TileForm } from './layout';
+
 interface Props {
-    isLarge: boolean;
+    form: TileForm;
     /** Where the points end. */
     left: number;
 }
@@ -18,53 +20,57 @@ interface Props {
 /** Beside a small tile's numerals there is room for little more. */
 const SMALL_TILE_FONT_SCALE = 1.15;
 
-function selectStandardsName(state: RootState): string | null {
-    const { standards, next } = selectProgress(state);
-    return standards && next ? standardsName(standards) : null;
+function selectGroup(state: RootState): string | null {
+    const { standards, place } = selectProgress(state);
+    return standards && place !== null ? standardsName(standards) : null;
 }
 
 /** How good the swim is: its letter, and what the next mark needs. It is out of the flow, so nothing shifts for it. */
-export function NextMark({ isLarge, left }: Props): ReactElement | null {
+export function NextMark({ form, left }: Props): ReactElement | null {
+    const isLarge = form === 'large';
     const letter = useAppSelector((state) => selectProgress(state).letter);
-    const standards = useAppSelector(selectStandardsName);
-    const line = useAppSelector((state) => nextMarkLine(selectProgress(state), selectSeparator(state)));
+    const group = useAppSelector(selectGroup);
+    const nextAge = useAppSelector((state) => nextAgeLine(selectProgress(state)));
+    const line = useAppSelector((state) =>
+        nextMarkLine(selectProgress(state), selectSeparator(state), form === 'tight')
+    );
     const awaitsTime = useAppSelector(
         (state) => selectAnchor(state) === 'time' && selectConversion(state).reading === 'empty'
     );
 
     if (awaitsTime) {
         return (
-            <AppText variant={isLarge ? 'title' : 'label'} tone="onFillMuted" capped style={styles.promise}>
+            <AppText variant={isLarge ? 'title' : 'label'} tone="onFillMuted" capped style={styles.plain}>
                 The points show here as you type
             </AppText>
         );
     }
-    const maxFontSizeMultiplier = isLarge ? MAX_CONTROL_FONT_SCALE : SMALL_TILE_FONT_SCALE;
+    const words = {
+        variant: isLarge ? 'label' : 'caption',
+        tone: 'onFill',
+        maxFontSizeMultiplier: isLarge ? MAX_CONTROL_FONT_SCALE : SMALL_TILE_FONT_SCALE
+    } as const;
     return (
         <View style={[styles.marks, { left }]}>
-            {standards && (
-                <AppText
-                    variant={isLarge ? 'label' : 'caption'}
-                    tone="onFill"
-                    maxFontSizeMultiplier={maxFontSizeMultiplier}
-                    testID="standard">
-                    <AppText
-                        variant="title"
-                        tone="onFill"
-                        maxFontSizeMultiplier={maxFontSizeMultiplier}
-                        style={isLarge ? styles.largeLetter : styles.letter}>
-                        {letter ?? 'No letter'}
+            {group && (
+                <View style={styles.letters}>
+                    <AppText {...words} testID="standard">
+                        <AppText
+                            {...words}
+                            style={[styles.bold, letter && (isLarge ? styles.largeLetter : styles.letter)]}>
+                            {letterName(letter)}
+                        </AppText>
+                        {` ${group}`}
                     </AppText>
-                    {` ${standards}${isLarge && letter ? ' standard' : ''}`}
-                </AppText>
+                    {nextAge && (
+                        <AppText {...words} tone="onFillMuted" testID="standard-next-age">
+                            {nextAge}
+                        </AppText>
+                    )}
+                </View>
             )}
             {line && (
-                <AppText
-                    variant={isLarge ? 'title' : 'caption'}
-                    tone="onFill"
-                    maxFontSizeMultiplier={maxFontSizeMultiplier}
-                    testID="next-mark"
-                    style={isLarge && styles.line}>
+                <AppText {...words} variant={isLarge ? 'title' : 'caption'} testID="next-mark" style={styles.plain}>
                     {line}
                 </AppText>
             )}
@@ -73,7 +79,8 @@ export function NextMark({ isLarge, left }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-    promise: { fontWeight: '400' },
+    plain: { fontWeight: '400' },
+    bold: { fontWeight: '700' },
     marks: {
         position: 'absolute',
         top: -space.md,
@@ -83,7 +90,7 @@ const styles = StyleSheet.create({
         paddingLeft: space.xs,
         pointerEvents: 'none'
     },
+    letters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
     letter: { fontSize: 17 },
-    largeLetter: { fontSize: 34 },
-    line: { fontWeight: '400' }
+    largeLetter: { fontSize: 34 }
 });

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectRace } from '../../store/selection/selectors';
 import { space } from '../../theme';
 import { raceName, SOURCE_NAMES, spokenRace } from '../../wording/names';
-import { editionLine } from '../../wording/provenance';
+import { editionOf } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 
 export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
@@ -24,7 +24,7 @@ export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
                 {raceName(race)}
             </AppText>
             <AppText variant={isLarge ? 'label' : 'caption'} tone="secondary" fitted testID="edition">
-                {base ? editionLine(base) : SOURCE_NAMES[race.source]}
+                {base ? editionOf(base)?.label : SOURCE_NAMES[race.source]}
             </AppText>
         </View>
     );

@@ -3,11 +3,11 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 
 import { type Size, useSize } from '../../hooks/useSize';
 import { useWindow } from '../../hooks/useWindow';
-import { MIN_TARGET, space } from '../../theme';
+import { MIN_TARGET } from '../../theme';
 
 import { Button } from './Button';
-import { Icon } from './Icon';
-import { snapping, type Span, spanFrom } from './snapping';
+import { snapping } from './snapping';
+import { openingOf, type Span, spanFrom } from './span';
 
 export interface RowView extends Span {
     itemWidth: number;
@@ -21,47 +21,24 @@ interface Props {
     leastItemWidth: number;
     /** The item to keep in view. */
     current: number;
+    /** An item to have in view as well, where that fits. */
+    landmark?: number;
     onSpan?: (span: Span) => void;
     style?: StyleProp<ViewStyle>;
     /** Each item takes `itemWidth` and `snapping.item`. */
     children: (view: RowView) => ReactNode;
 }
 
-interface ArrowProps {
-    direction: 'back' | 'forward';
-    label: string;
-    hasMore: boolean;
-    onPress: () => void;
-}
-
-/** A phone has no room for a button, so there the arrow only shows that there is more. */
-function Arrow({ direction, label, hasMore, onPress }: ArrowProps): ReactElement {
-    const icon = `chevron-${direction}` as const;
-    if (useWindow().isCompact) {
-        return <View style={styles.cue}>{hasMore && <Icon name={icon} size={space.lg} tone="link" />}</View>;
-    }
-    const name = `${direction === 'back' ? 'Earlier' : 'More'} ${label}`;
-    return <Button kind="plain" icon={icon} label={name} disabled={!hasMore} repeats onPress={onPress} />;
-}
-
-function MeasuredRow({
-    label,
-    count,
-    leastItemWidth,
-    current,
-    onSpan,
-    children,
-    size
-}: Props & { size: Size }): ReactElement {
-    const { isCompact, fontScale } = useWindow();
+function MeasuredRow(props: Props & { size: Size }): ReactElement {
+    const { label, count, leastItemWidth, current, landmark, onSpan, children, size } = props;
+    const { fontScale } = useWindow();
     const least = leastItemWidth * fontScale;
     const overflows = count * least > size.width;
-    const width = size.width - (overflows ? 2 * (isCompact ? space.lg : MIN_TARGET) : 0);
+    const width = size.width - (overflows ? 2 * MIN_TARGET : 0);
     const shown = Math.max(1, Math.min(count, Math.floor(width / least)));
     const itemWidth = Math.floor(width / shown);
 
-    // What follows the current item is more often wanted than what comes before it.
-    const around = current - Math.floor((shown - 1) / 3);
+    const around = openingOf(current, shown, landmark);
     const [scrolledTo, setScrolledTo] = useState(around);
     const { first, end } = spanFrom(scrolledTo, shown, count);
     const scroller = useRef<ScrollView>(null);
@@ -78,16 +55,20 @@ function MeasuredRow({
     useLayoutEffect(() => reveal(), [current, itemWidth]);
     useEffect(() => onSpan?.({ first, end }), [onSpan, first, end]);
 
+    const arrow = (icon: 'chevron-back' | 'chevron-forward', name: string, hasMore: boolean, to: number): ReactNode =>
+        overflows && (
+            <Button
+                kind="plain"
+                icon={icon}
+                label={`${name} ${label}`}
+                disabled={!hasMore}
+                repeats
+                onPress={() => scrollTo(to, true)}
+            />
+        );
     return (
         <>
-            {overflows && (
-                <Arrow
-                    direction="back"
-                    label={label}
-                    hasMore={first > 0}
-                    onPress={() => scrollTo(first - shown, true)}
-                />
-            )}
+            {arrow('chevron-back', 'Earlier', first > 0, first - shown)}
             <ScrollView
                 ref={scroller}
                 horizontal
@@ -101,9 +82,7 @@ function MeasuredRow({
                 style={[styles.scroller, snapping.scroller, { width: shown * itemWidth }]}>
                 {children({ first, end, itemWidth, height: size.height })}
             </ScrollView>
-            {overflows && (
-                <Arrow direction="forward" label={label} hasMore={end < count} onPress={() => scrollTo(end, true)} />
-            )}
+            {arrow('chevron-forward', 'More', end < count, end)}
         </>
     );
 }
@@ -120,6 +99,5 @@ export function ScrollRow(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
     row: { minHeight: MIN_TARGET, flexDirection: 'row', justifyContent: 'center' },
-    scroller: { flexGrow: 0, flexShrink: 1 },
-    cue: { width: space.lg, justifyContent: 'center' }
+    scroller: { flexGrow: 0, flexShrink: 1 }
 });

@@ -7,15 +7,3 @@ export const snapping = StyleSheet.create({
     scroller: inBrowser({ scrollSnapType: 'x mandatory' }),
     item: inBrowser({ scrollSnapAlign: 'start' })
 });
-
-/** The items that are wholly in view: from `first` up to, but not including, `end`. */
-export interface Span {
-    first: number;
-    end: number;
-}
-
-/** As many as fit from `first`, held inside the row. */
-export function spanFrom(first: number, shown: number, count: number): Span {
-    const start = Math.max(0, Math.min(first, count - shown));
-    return { first: start, end: Math.min(count, start + shown) };
-}

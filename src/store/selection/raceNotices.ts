@@ -30,8 +30,9 @@ function effectOnLevel(before: RootState, after: RootState): string {
     const [was, is] = [selectConversion(before), selectConversion(after)];
     const [oldTime, time] = [selectFieldText(before, 'time'), selectFieldText(after, 'time')];
     if (is.points === null || is.hundredths === null) return '';
-    if (selectAnchor(after) === 'points') return `: ${is.points} points is ${time}${oldTime && `, not ${oldTime}`}`;
-    return `: ${time} is ${formatPoints(is.points)} points${was.points === null ? '' : `, not ${formatPoints(was.points)}`}`;
+    const inPool = `${time} in ${selectRace(after).pool}`;
+    if (selectAnchor(after) === 'points') return `: ${is.points} points is ${inPool}${oldTime && `, not ${oldTime}`}`;
+    return `: ${inPool} is ${formatPoints(is.points)} points${was.points === null ? '' : `, not ${formatPoints(was.points)}`}`;
 }
 
 function noticeOfChange(action: UnknownAction, before: RootState, after: RootState): Omit<Notice, 'tone'> | null {
@@ -44,9 +45,7 @@ function noticeOfChange(action: UnknownAction, before: RootState, after: RootSta
         return { text: switched + effectOnLevel(before, after), undo: compareSourceChosen(was.source) };
     }
     if (showsSwim(action)) return { text: `${switched} for this swim` };
-    if (choosesAge(action)) {
-        return { text: `${switched}: ${lacks(was, is)}, and its points use ${COMMON_GROUND.category} at any age` };
-    }
+    if (choosesAge(action)) return { text: `${switched}: ${lacks(was, is)}` };
     const losesYouth = sourceChosen.match(action) && categoryOf(was.ageKey) === 'Youth';
     return losesYouth ? { text: `Switched to ${COMMON_GROUND.category}: ${lacks(is, was)}` } : null;
 }

@@ -22,8 +22,8 @@ import { settingsChanged } from '../settings';
 import { saveSwim } from '../worksheets/saving';
 import { selectSavedSwim } from '../worksheets/selectors';
 
-import { selectBackToSwim, selectMessage } from './captions';
-import { selectOtherAges, selectPoolsAndNextAge } from './otherRaces';
+import { selectBackToSwim, selectCaption, selectMessage } from './captions';
+import { selectOtherAges, selectOtherPools, selectPoolsAndNextAge } from './otherRaces';
 import { selectProblem, selectProgress, selectResult } from './selectors';
 import {
     categoryChosen,
@@ -112,6 +112,12 @@ describe('typing', () => {
             (keys) => selectProgress(after(GIRL, keys).state).next?.name
         );
         expect(marks).toEqual([undefined, undefined, undefined, undefined, 'A']);
+    });
+
+    test('a child in metres also gets her World Aquatics points', () => {
+        const { fields, state } = after(GIRL, pool('LCM'), '11454');
+        expect([fields[1], selectCaption(state, 'points', true)]).toEqual(['479', 'World Aquatics: 333']);
+        expect(selectCaption(after(GIRL, '10500').state, 'points', true)).toBe('Power Points: about\u00a0395');
     });
 
     test('a course letter sets the pool, with a notice', () => {
@@ -315,8 +321,10 @@ describe('pickers', () => {
         expect(after('56', away, WAIT, sourceChosen('USA')).race.ageKey).toBe('15');
     });
 
-    test('Youth says why the source changed, and what World Aquatics does instead', () => {
-        expect(after(categoryChosen('Youth')).notice).toMatch(/^Switched to USA Swimming: .* Open at any age$/);
+    test('Youth says why the source changed', () => {
+        expect(after(categoryChosen('Youth')).notice).toBe(
+            'Switched to USA Swimming: World Aquatics has no Youth table'
+        );
     });
 
     test('each category remembers its age', () => {
@@ -392,6 +400,10 @@ describe('the cards', () => {
             'LCM12',
             'SCY13'
         ]);
+    });
+
+    test('hold no place for yards under World Aquatics', () => {
+        expect(selectOtherPools(after().state).map((race) => race.pool)).toEqual(['SCM']);
     });
 
     test('load the figure that is tapped', () => {

@@ -5,7 +5,6 @@ import {
     formatPoints,
     formatTime,
     formatTypedTime,
-    isOnScale,
     isOverScale,
     type Level,
     MAX_SHOWN_POINTS,
@@ -42,10 +41,8 @@ export const selectLevelPoints = (state: RootState): number | null => pointsOnce
 
 export const selectIsOverScale = (state: RootState): boolean => isOverScale(selectConversion(state).points);
 
-/** A time off the scale has no place among the marks, so that nothing flashes while its digits are typed. */
 export function selectProgress(state: RootState): Progress {
-    const { points, hundredths } = selectConversion(state);
-    return progressOnce(selectRace(state), isOnScale(points) ? hundredths : null);
+    return progressOnce(selectRace(state), selectConversion(state).hundredths);
 }
 
 export function selectFieldText(state: RootState, field: Field): string {

@@ -2,24 +2,24 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type AgeKey, categoryOf, formatPoints, type Gender, MAX_POINTS } from '../../../scoring';
+import type { CurveStop } from '../../../store/compare/curve';
 import { useAppDispatch } from '../../../store/hooks';
 import { columnToggled } from '../../../store/selection/slice';
 import { explain } from '../../../store/selection/thunks';
-import { MIN_TARGET, radius, themedStyles } from '../../../theme';
-import { ageName, DASH, groupName, spokenGroup } from '../../../wording/names';
+import { radius, themedStyles } from '../../../theme';
+import { ageName, DASH, dotted, groupName, spokenGroup } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import { snapping } from '../../shared/snapping';
 import { Tap } from '../../shared/Tap';
 
 import type { Described } from './describe';
 
-export const CHIP_HEIGHT = MIN_TARGET;
+/** Three lines: the age, its points and its letter. */
+export const CHIP_HEIGHT = 54;
 
-interface Props extends Described {
+interface Props extends Described, Pick<CurveStop, 'points' | 'letter'> {
     gender: Gender;
     ageKey: AgeKey;
-    /** What the swimmer's own time would score at this age. */
-    points: number | null;
     isOwn: boolean;
     isChosen: boolean;
     width: number;
@@ -30,7 +30,7 @@ interface Props extends Described {
 
 /** One age: its time on the curve and its chip on the strip, as a single target. */
 export function AgeStop(props: Props): ReactElement {
-    const { gender, ageKey, text, spoken, sign, points, isOwn, width, chipHeight, rise } = props;
+    const { gender, ageKey, text, spoken, sign, points, letter, isOwn, width, chipHeight, rise } = props;
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const group = { gender, ageKey };
@@ -48,7 +48,7 @@ export function AgeStop(props: Props): ReactElement {
             <Tap
                 role={isOwn ? 'button' : 'checkbox'}
                 isOn={isOwn ? undefined : isChosen}
-                label={`${spokenGroup(group)}${isOwn ? ', this swimmer' : ''}: ${spoken}${score ? `; the same time scores ${score}` : ''}`}
+                label={`${spokenGroup(group)}${isOwn ? ', this swimmer' : ''}: ${spoken}${score ? `; the same time scores ${dotted(score, letter)}` : ''}`}
                 onPress={press}
                 testID={`compare-age-${ageKey}`}
                 style={styles.stop}>
@@ -81,6 +81,15 @@ export function AgeStop(props: Props): ReactElement {
                         testID={`compare-age-points-${ageKey}`}>
                         {score ?? DASH}
                     </AppText>
+                    {letter && (
+                        <AppText
+                            variant="caption"
+                            tone={isChosen ? 'onInverse' : 'text'}
+                            fitted
+                            testID={`compare-letter-${ageKey}`}>
+                            {letter}
+                        </AppText>
+                    )}
                 </View>
             </Tap>
         </View>

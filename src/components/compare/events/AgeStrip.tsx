@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
 import { AGES, isSameGroup } from '../../../scoring';
-import { selectCurve } from '../../../store/compare/grid';
+import { selectCurve } from '../../../store/compare/curve';
 import { useAppSelector } from '../../../store/hooks';
 import { selectColumns, selectRace } from '../../../store/selection/selectors';
 import { selectSeparator } from '../../../store/settings';
 import { space } from '../../../theme';
 import { type RowView, ScrollRow } from '../../shared/ScrollRow';
-import type { Span } from '../../shared/snapping';
+import type { Span } from '../../shared/span';
 import { layOutFrame } from '../CompareFrame';
 
 import { AgeStop, CHIP_HEIGHT } from './AgeStop';
@@ -19,7 +19,7 @@ import { describeTime } from './describe';
 import { useIsFirstFrame } from './useIsFirstFrame';
 
 /** Wide enough for `59:59.99*` and `100-104`. */
-const LEAST_STOP_WIDTH = 66;
+const LEAST_STOP_WIDTH = 64;
 const TIME_HEIGHT = 16;
 const DOT_CLEARANCE = 8;
 
@@ -63,6 +63,7 @@ function Curve({ first, end, itemWidth, height }: RowView): ReactElement {
                             key={stop.race.ageKey}
                             {...describeTime(stop, separator)}
                             points={stop.points}
+                            letter={stop.letter}
                             gender={stop.race.gender}
                             ageKey={stop.race.ageKey}
                             isOwn={isSameGroup(stop.race, own)}
@@ -89,10 +90,13 @@ export function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactEle
             count={AGES.length}
             leastItemWidth={LEAST_STOP_WIDTH}
             current={ownIndex}
+            landmark={AGES.indexOf('open')}
             onSpan={onSpan}
-            style={
+            style={[
+                // On a phone the arrows reach into the card's padding, which leaves room for a fourth age.
+                window.isCompact && { marginHorizontal: -window.gap },
                 layOutFrame(window).isBeside ? styles.fill : { height: curveHeight + CHIP_HEIGHT * window.fontScale }
-            }>
+            ]}>
             {(view) => <Curve {...view} />}
         </ScrollRow>
     );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { categoryOf } from '../../../scoring';
-import type { GridColumn } from '../../../store/compare/grid';
+import type { GridColumn } from '../../../store/compare/columns';
 import { useAppDispatch } from '../../../store/hooks';
 import { columnToggled } from '../../../store/selection/slice';
 import { space } from '../../../theme';

@@ -8,11 +8,10 @@ import {
     type ColumnKind,
     type GridColumn,
     holdsEqualTimes,
-    openCell,
     selectGridColumns,
     selectOwnColumn
-} from '../../../store/compare/grid';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+} from '../../../store/compare/columns';
+import { useAppSelector } from '../../../store/hooks';
 import { selectAnchor, selectLevel, selectLevelPoints } from '../../../store/selection/selectors';
 import { selectSeparator } from '../../../store/settings';
 import { MIN_TARGET } from '../../../theme';
@@ -45,7 +44,6 @@ const ID_PARTS: Record<ColumnKind, string> = {
 };
 
 export function CompareGrid({ width }: { width: number }): ReactElement {
-    const dispatch = useAppDispatch();
     const own = useAppSelector(selectOwnColumn);
     const columns = useAppSelector(selectGridColumns);
     const level = useAppSelector(selectLevel);
@@ -59,14 +57,13 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
     const { pool } = own.race;
     const events = eventsOf(pool);
     const currentRow = events.findIndex((event) => isSameEvent(event, own.race));
-    const { scroller, span, showFrom, ...handlers } = useGridScrolling(columns, currentRow, metrics);
+    const { scroller, span, rows, showFrom, ...handlers } = useGridScrolling(columns, currentRow, metrics);
     const isFirstFrame = useIsFirstFrame();
     const firstRows = rowsAround(currentRow, window.height * TABLE_SHARE, events.length);
     const restingReach = columns.length <= FEW_COLUMNS ? FEW_COLUMNS : REACH;
     const reach = isFirstFrame ? 0 : restingReach;
     const from = Math.max(0, span.first - reach);
     const drawn = columns.slice(from, span.end + reach);
-    const open = (key: string, event: SwimEvent): void => void dispatch(openCell(key, event));
 
     function layOutRow(event: SwimEvent, row: number): PinnedRow {
         const [key, spoken, isCurrent] = [eventKey(event), spokenEvent({ ...event, pool }), row === currentRow];
@@ -74,7 +71,7 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
             const blank = <View style={styles.undrawn} />;
             return { key, isCurrent, pinned: blank, cells: blank };
         }
-        const shared = { ...event, isCompact, onPress: open };
+        const shared = { ...event, isCompact };
 
         function drawCell(column: GridColumn): ReactElement {
             const { kind, race } = column;
@@ -86,7 +83,7 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
                 <GridCell
                     {...shared}
                     key={column.key}
-                    column={column.key}
+                    column={column}
                     width={columnWidth}
                     text={described.text}
                     sign={described.sign}
@@ -107,7 +104,7 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
                         {...shared}
                         isEvent
                         isBold
-                        column={own.key}
+                        column={own}
                         width={eventWidth}
                         text={eventName(event)}
                         label={spoken}
@@ -154,7 +151,7 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
                 metrics={metrics}
                 {...handlers}
             />
-            <GridFooter span={span} count={columns.length} onShowFrom={showFrom} />
+            <GridFooter span={span} count={columns.length} rows={rows} onShowFrom={showFrom} />
         </>
     );
 }

@@ -15,7 +15,7 @@ import {
 import { radius, space, themedStyles, useColors } from '../../../theme';
 import { dotted } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
-import type { Span } from '../../shared/snapping';
+import type { Span } from '../../shared/span';
 
 import { dotsAt, pathThrough } from './curveGeometry';
 import { useIsFirstFrame } from './useIsFirstFrame';

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { selectCompareGender, selectComparePool, selectViewedRace } from '../../../store/compare/grid';
+import { selectCompareGender, selectComparePool, selectViewedRace } from '../../../store/compare/columns';
 import { selectConversion, selectFieldText, selectLevelPoints, selectRace } from '../../../store/selection/selectors';
 import type { RootState } from '../../../store/store';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../../theme';
 import { counted, dotted, eventName } from '../../../wording/names';
 import { StoreText } from '../../shared/StoreText';
 
-function selectTitle(state: RootState): string {
+function selectTitle(state: RootState, isCompact: boolean): string {
     const race = selectViewedRace(state);
     const points = selectLevelPoints(state);
-    const level = points === null ? '' : ` at ${counted(points, 'point')}`;
-    return dotted(`${selectCompareGender(state)} ${eventName(race)}${level}, by age`, race.source);
+    const level = points === null ? '' : ` at ${counted(points, isCompact ? 'pt' : 'point')}`;
+    return dotted(`${selectCompareGender(state)} ${eventName(race)} ${race.pool}${level}, by age`, race.source);
 }
 
 function selectSubtitle(state: RootState, isCompact: boolean): string {
@@ -22,7 +22,7 @@ function selectSubtitle(state: RootState, isCompact: boolean): string {
     const swim = selectFieldText(state, 'time') + (selectComparePool(state) === pool ? '' : ` in ${pool}`);
     return isCompact
         ? `Under each age: points for ${swim}`
-        : `Under each age: what ${swim} would score there. Not a forecast.`;
+        : `Under each age: what ${swim} would score there, and its age group’s letter. Not a forecast.`;
 }
 
 export function CurveTitle(): ReactElement {
@@ -33,7 +33,7 @@ export function CurveTitle(): ReactElement {
         <View style={[styles.words, !isCompact && styles.oneLine]}>
             <StoreText
                 role="heading"
-                select={selectTitle}
+                select={(state) => selectTitle(state, isCompact)}
                 variant={isCompact ? 'label' : 'title'}
                 bold
                 capped

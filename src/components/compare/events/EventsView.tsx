@@ -2,7 +2,7 @@ import { type ReactElement, use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { selectCompareGender, selectComparePool } from '../../../store/compare/grid';
+import { selectCompareGender, selectComparePool } from '../../../store/compare/columns';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectColumns } from '../../../store/selection/selectors';
 import { compareChanged } from '../../../store/selection/slice';

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SwimEvent } from '../../../scoring';
-import type { GridColumn } from '../../../store/compare/grid';
+import type { GridColumn } from '../../../store/compare/columns';
+import { openCell } from '../../../store/compare/openCell';
+import { useAppDispatch } from '../../../store/hooks';
 import { MIN_TARGET, space } from '../../../theme';
 import { AppText } from '../../shared/AppText';
 import { Tap } from '../../shared/Tap';
@@ -17,19 +19,17 @@ interface Props extends SwimEvent {
     isBold?: boolean;
     isMuted?: boolean;
     sign?: string;
-    /** The cell names its own place, so that one handler serves the grid and unchanged cells are not redrawn. */
-    column: GridColumn['key'];
-    onPress: (column: GridColumn['key'], event: SwimEvent) => void;
+    column: GridColumn;
 }
 
 export function GridCell(props: Props): ReactElement {
-    const { text, label, testID, width, isCompact, isEvent, isBold, isMuted, sign, column, stroke, distance, onPress } =
-        props;
+    const { text, label, testID, width, isCompact, isEvent, isBold, isMuted, sign, column, stroke, distance } = props;
+    const dispatch = useAppDispatch();
     return (
         <View role={isEvent ? 'rowheader' : 'cell'} style={{ width }}>
             <Tap
                 label={label}
-                onPress={() => onPress(column, { stroke, distance })}
+                onPress={() => dispatch(openCell(column, { stroke, distance }))}
                 style={[styles.cell, isEvent && styles.event]}>
                 <AppText
                     style={isCompact && styles.compact}

@@ -2,63 +2,57 @@ import { type ReactElement, use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import {
-    footnotesInView,
-    selectCurve,
-    selectGridColumns,
-    selectObstacle,
-    selectOwnColumn
-} from '../../../store/compare/grid';
+import { eventsOf } from '../../../scoring';
+import { selectGridColumns, selectOwnColumn } from '../../../store/compare/columns';
+import { selectCurve } from '../../../store/compare/curve';
+import { footnotesInView } from '../../../store/compare/notes';
+import { selectObstacle } from '../../../store/compare/obstacle';
 import { useAppSelector } from '../../../store/hooks';
 import { selectLevel } from '../../../store/selection/selectors';
 import { MIN_TARGET, space } from '../../../theme';
-import { counted } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
 import { ExplanationSheet } from '../../shared/ExplanationSheet';
 import { Icon } from '../../shared/Icon';
-import type { Span } from '../../shared/snapping';
+import type { Span } from '../../shared/span';
 import { Tap } from '../../shared/Tap';
-import { Obstacle } from '../Obstacle';
 import { TableFooter } from '../TableFooter';
 
 import { AgesInView } from './agesInView';
+import { Obstacle } from './Obstacle';
 import { useIsFirstFrame } from './useIsFirstFrame';
 
 interface Props {
-    /** The columns in view, out of `count`. */
+    /** The columns in view, out of `count`, and the rows. */
     span: Span;
     count: number;
+    rows: Span;
     onShowFrom: (column: number) => void;
 }
 
-/** About two lines of notes fit for each point of width. The rest are a tap away. */
-const CHARACTERS_A_POINT = 0.3;
-
-function Footnotes({ span, isCrowded }: { span: Span; isCrowded: boolean }): ReactElement {
-    const { width, isCompact } = useWindow();
+/** Always two lines high, or a longer note would change which rows are in view. The rest is a tap away. */
+function Footnotes({ span, rows }: Props): ReactElement {
+    const { fontScale } = useWindow();
     const ages = use(AgesInView);
     const level = useAppSelector(selectLevel);
     const own = useAppSelector(selectOwnColumn);
     const columns = useAppSelector(selectGridColumns).slice(span.first, span.end);
     const stops = useAppSelector(selectCurve).slice(ages.first, ages.end);
-    const notes = useIsFirstFrame() ? [] : footnotesInView(level, own, columns, stops);
+    const events = eventsOf(own.race.pool).slice(rows.first, rows.end);
+    const notes = useIsFirstFrame() ? [] : footnotesInView(level, { own, columns, events, stops });
     const [isOpen, setIsOpen] = useState(false);
-    const close = (): void => setIsOpen(false);
-
-    const room = (isCompact ? 300 : width) * CHARACTERS_A_POINT * (isCrowded ? 0.6 : 1);
-    const shown = notes.filter((_, index) => notes.slice(0, index + 1).join('').length <= room);
-    const rest = notes.length - shown.length;
-    const more = shown.length ? `${rest} more…` : `${counted(rest, 'note')} on these figures`;
     return (
         <>
-            <Tap onPress={() => setIsOpen(true)} testID="compare-notes" style={styles.notes}>
+            <Tap
+                onPress={() => setIsOpen(true)}
+                testID="compare-notes"
+                style={[styles.notes, { height: MIN_TARGET * fontScale }]}>
                 <Icon name="information-circle-outline" size={18} tone="link" />
-                <AppText variant="caption" tone="secondary" capped style={styles.text}>
-                    {[...shown, ...(rest ? [more] : [])].join('\u2003') || 'How this is scored'}
+                <AppText variant="caption" tone="secondary" clipped numberOfLines={2}>
+                    {notes.join('\u2003') || 'How this is scored'}
                 </AppText>
             </Tap>
-            {isOpen && <ExplanationSheet notes={notes} onClose={close} />}
+            {isOpen && <ExplanationSheet notes={notes} onClose={() => setIsOpen(false)} />}
         </>
     );
 }
@@ -85,26 +79,16 @@ function Pager({ span: { first, end }, count, onShowFrom }: Props): ReactElement
 /** Says what stands in the way of comparing, or else why the figures in view may surprise. */
 export function GridFooter(props: Props): ReactElement {
     const obstacle = useAppSelector(selectObstacle);
-    const { span, count } = props;
-    const overflows = span.end - span.first < count;
     if (obstacle) return <Obstacle {...obstacle} />;
     return (
         <TableFooter>
-            <Footnotes span={span} isCrowded={overflows} />
-            {overflows && <Pager {...props} />}
+            <Footnotes {...props} />
+            {props.span.end - props.span.first < props.count && <Pager {...props} />}
         </TableFooter>
     );
 }
 
 const styles = StyleSheet.create({
-    notes: {
-        flex: 1,
-        minHeight: MIN_TARGET,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.sm,
-        paddingVertical: space.xs
-    },
-    text: { flex: 1 },
+    notes: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
     pager: { paddingHorizontal: space.xs }
 });

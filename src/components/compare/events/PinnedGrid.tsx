@@ -5,20 +5,19 @@ import { useGridStyles } from './gridStyles';
 import type { PinnedGridProps } from './pinnedGridProps';
 
 /** The pinned columns stand outside the sideways scroller, and the header follows that on the native thread. */
-export function PinnedGrid({
-    ref,
-    label,
-    header,
-    rows,
-    metrics,
-    onScrollX,
-    onBodyHeight
-}: PinnedGridProps): ReactElement {
+export function PinnedGrid({ ref, label, header, rows, metrics, ...on }: PinnedGridProps): ReactElement {
+    const { onScrollX, onScrollY, onBodyHeight } = on;
     const grid = useGridStyles();
     const vertical = useRef<ScrollView>(null);
     const horizontal = useRef<ScrollView>(null);
+    // Android scrolls before it mounts a new column, so the scroll is repeated once the content has grown.
+    const wantedX = useRef(0);
+    const scrollAcross = (): void => horizontal.current?.scrollTo({ x: wantedX.current, animated: false });
     useImperativeHandle(ref, () => ({
-        scrollToX: (x) => horizontal.current?.scrollTo({ x, animated: false }),
+        scrollToX(x) {
+            wantedX.current = x;
+            scrollAcross();
+        },
         scrollToY: (y) => vertical.current?.scrollTo({ y, animated: false })
     }));
 
@@ -49,6 +48,8 @@ export function PinnedGrid({
             <ScrollView
                 ref={vertical}
                 onLayout={({ nativeEvent }) => onBodyHeight(nativeEvent.layout.height)}
+                onScroll={({ nativeEvent }) => onScrollY(nativeEvent.contentOffset.y)}
+                testID="grid-rows"
                 contentContainerStyle={styles.body}>
                 <View testID="grid-pinned" style={metrics.overflows && grid.edge}>
                     {part('pinned')}
@@ -59,6 +60,7 @@ export function PinnedGrid({
                     bounces={false}
                     snapToInterval={metrics.columnWidth}
                     onScroll={follow}
+                    onContentSizeChange={scrollAcross}
                     testID="grid-columns"
                     contentContainerStyle={styles.cells}>
                     {part('cells')}

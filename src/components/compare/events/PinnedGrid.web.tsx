@@ -9,15 +9,8 @@ import type { PinnedGridProps } from './pinnedGridProps';
 const HEADER_CLEARANCE = 64;
 
 /** A browser has no native thread to keep a header in step, so it scrolls one real table and pins by itself. */
-export function PinnedGrid({
-    ref,
-    label,
-    header,
-    rows,
-    metrics,
-    onScrollX,
-    onBodyHeight
-}: PinnedGridProps): ReactElement {
+export function PinnedGrid({ ref, label, header, rows, metrics, ...on }: PinnedGridProps): ReactElement {
+    const { onScrollX, onScrollY, onBodyHeight } = on;
     const grid = useGridStyles();
     const scroller = useRef<ScrollView>(null);
     // Its own `scrollTo` would move both ways at once.
@@ -37,7 +30,10 @@ export function PinnedGrid({
         <ScrollView
             ref={scroller}
             onLayout={({ nativeEvent }) => onBodyHeight(nativeEvent.layout.height - HEADER_CLEARANCE)}
-            onScroll={({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)}
+            onScroll={({ nativeEvent: { contentOffset } }) => {
+                onScrollX(contentOffset.x);
+                onScrollY(contentOffset.y);
+            }}
             scrollEventThrottle={16}
             testID="compare-grid"
             style={[styles.scroller, snapping.scroller, clearance as ViewStyle]}

@@ -1,4 +1,4 @@
-import type { Span } from '../../shared/snapping';
+import type { Span } from '../../shared/span';
 
 /** Places each time between 0 (the fastest in view, at the top) and 1 (the slowest). The others stop at the edge. */
 export function depthsOf(times: (number | null)[], { first, end }: Span): (number | null)[] {

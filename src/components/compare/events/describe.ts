@@ -1,5 +1,5 @@
 import { type DecimalSeparator, type Equivalent, formatPoints, formatTime, MAX_POINTS } from '../../../scoring';
-import type { Cell, ColumnKind } from '../../../store/compare/grid';
+import type { Cell, ColumnKind } from '../../../store/compare/columns';
 import { DASH } from '../../../wording/names';
 import { CAVEAT_SIGNS, caveatOf } from '../../../wording/provenance';
 

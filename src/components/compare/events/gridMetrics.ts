@@ -1,6 +1,6 @@
 import type { Window } from '../../../hooks/useWindow';
 import { MIN_TARGET } from '../../../theme';
-import { type Span, spanFrom } from '../../shared/snapping';
+import { type Span, spanFrom } from '../../shared/span';
 
 export const ROW_HEIGHT = MIN_TARGET + 1;
 

@@ -1,19 +1,20 @@
 import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 
-import type { GridColumn } from '../../../store/compare/grid';
-import { type Span, spanFrom } from '../../shared/snapping';
+import type { GridColumn } from '../../../store/compare/columns';
+import { type Span, spanFrom } from '../../shared/span';
 
 import { type GridMetrics, ROW_HEIGHT, rowsAround } from './gridMetrics';
 import type { GridScroller, PinnedGridProps } from './pinnedGridProps';
 
-export interface GridScrolling extends Pick<PinnedGridProps, 'onScrollX' | 'onBodyHeight'> {
+export interface GridScrolling extends Pick<PinnedGridProps, 'onScrollX' | 'onScrollY' | 'onBodyHeight'> {
     scroller: RefObject<GridScroller | null>;
-    /** The columns in view. */
+    /** The columns and the rows in view. */
     span: Span;
+    rows: Span;
     showFrom: (column: number) => void;
 }
 
-/** Follows which columns are in view, brings a new one into view, and keeps the current row there as a tablet turns. */
+/** Follows what is in view, brings a new column there, and keeps the current row there as a tablet turns. */
 export function useGridScrolling(
     columns: GridColumn[],
     currentRow: number,
@@ -36,14 +37,23 @@ export function useGridScrolling(
         else showFrom(added < 0 ? span.first : Math.min(added, span.first));
     });
 
-    // Not at a slight change of height, or a footnote that wraps would undo the user's scrolling.
-    const revealedAt = useRef(-Infinity);
-    function onBodyHeight(height: number): void {
-        if (height <= 0 || Math.abs(height - revealedAt.current) < ROW_HEIGHT / 2) return;
-        revealedAt.current = height;
-        scroller.current?.scrollToY(rowsAround(currentRow, height, Infinity).first * ROW_HEIGHT);
+    const [topRow, setTopRow] = useState(0);
+    const [height, setHeight] = useState(0);
+    function onBodyHeight(measured: number): void {
+        if (measured <= 0) return;
+        setHeight(measured);
+        // Not as a toast takes its row, which would undo the user's scrolling.
+        if (height && Math.abs(measured - height) < 2 * ROW_HEIGHT) return;
+        scroller.current?.scrollToY(rowsAround(currentRow, measured, Infinity).first * ROW_HEIGHT);
     }
 
-    const onScrollX = (x: number): void => setScrolledTo(Math.round(x / columnWidth));
-    return { scroller, span, showFrom, onScrollX, onBodyHeight };
+    return {
+        scroller,
+        span,
+        rows: { first: topRow, end: topRow + Math.round(height / ROW_HEIGHT) },
+        showFrom,
+        onScrollX: (x) => setScrolledTo(Math.round(x / columnWidth)),
+        onScrollY: (y) => setTopRow(Math.max(0, Math.round(y / ROW_HEIGHT))),
+        onBodyHeight
+    };
 }

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
 import { MAX_POINTS } from '../../../scoring';
-import { selectLevelObstacle } from '../../../store/compare/grid';
 import {
     type ScoredSwim,
     selectConverterSwim,
@@ -12,13 +11,12 @@ import {
     selectSwimRows
 } from '../../../store/compare/savedSwims';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectConversion, selectRace } from '../../../store/selection/selectors';
+import { selectRace } from '../../../store/selection/selectors';
 import { loadList, loadWorksheets } from '../../../store/worksheets/thunks';
 import { counted } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
 import { NothingListed } from '../../worksheet/NothingListed';
-import { Obstacle } from '../Obstacle';
 import { TableFooter } from '../TableFooter';
 
 import { rowHeightOf } from './swimColumns';
@@ -39,8 +37,6 @@ export function SwimTable(): ReactElement {
     const ids = useAppSelector(selectScopeIds);
     const { loading, unread } = useAppSelector(selectScopeProgress);
     const listStatus = useAppSelector((state) => state.worksheets.listStatus);
-    const obstacle = useAppSelector(selectLevelObstacle);
-    const isEmpty = useAppSelector((state) => selectConversion(state).reading === 'empty');
     const arrangement = useAppSelector(({ selection: { compare } }) =>
         [compare.scope, compare.order, compare.note].join()
     );
@@ -92,9 +88,6 @@ export function SwimTable(): ReactElement {
                     </AppText>
                     <Button title="Try again" onPress={retry} />
                 </TableFooter>
-            )}
-            {obstacle && (
-                <Obstacle {...obstacle} {...(isEmpty && { text: 'Tap a swim to measure the others against it.' })} />
             )}
         </>
     );

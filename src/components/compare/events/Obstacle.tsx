@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useWindow } from '../../hooks/useWindow';
-import type { Obstacle as Reason } from '../../store/compare/grid';
-import { useAppDispatch } from '../../store/hooks';
-import { compareSourceChosen } from '../../store/selection/slice';
-import { goTypeATime } from '../../store/selection/thunks';
-import { SOURCE_NAMES } from '../../wording/names';
-import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
-
-import { TableFooter } from './TableFooter';
+import { useWindow } from '../../../hooks/useWindow';
+import type { Obstacle as Reason } from '../../../store/compare/obstacle';
+import { useAppDispatch } from '../../../store/hooks';
+import { compareSourceChosen } from '../../../store/selection/slice';
+import { goTypeATime } from '../../../store/selection/thunks';
+import { SOURCE_NAMES } from '../../../wording/names';
+import { AppText } from '../../shared/AppText';
+import { Button } from '../../shared/Button';
+import { TableFooter } from '../TableFooter';
 
 /** Says what stands in the way of comparing, and offers the way past it. */
 export function Obstacle({ text, offer, needsTime }: Reason): ReactElement {
