@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -23,6 +23,14 @@ const withRoomForWorksheets: ConfigPlugin = (config) =>
         const key = 'AsyncStorage_db_size_in_MB';
         const others = gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key);
         return { ...gradle, modResults: [...others, { type: 'property', key, value: '128' }] };
+    });
+
+/** The field keeps the focus, so Android would raise its keyboard over the keypad on each return to the app. */
+const withKeyboardHidden: ConfigPlugin = (config) =>
+    withAndroidManifest(config, (manifest) => {
+        const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest.modResults);
+        activity.$['android:windowSoftInputMode'] = 'stateAlwaysHidden|adjustResize';
+        return manifest;
     });
 
 const config: ExpoConfig = {
@@ -58,4 +66,4 @@ const config: ExpoConfig = {
     ]
 };
 
-export default withRoomForWorksheets(config);
+export default withKeyboardHidden(withRoomForWorksheets(config));

@@ -31,6 +31,12 @@ describe('a release', () => {
         expect(scenes).toEqual([expect.objectContaining({ UISceneDelegateClassName: expect.any(String) })]);
     });
 
+    test('does not raise Android’s keyboard on a return to the app', () => {
+        expect(android.manifest.manifest.application[0].activity[0].$['android:windowSoftInputMode']).toBe(
+            'stateAlwaysHidden|adjustResize'
+        );
+    });
+
     test('has room on Android for every worksheet', () => {
         expect(android.gradleProperties).toContainEqual({
             type: 'property',

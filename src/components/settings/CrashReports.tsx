@@ -21,7 +21,8 @@ export function CrashReports(): ReactElement {
             <View style={styles.toggle}>
                 <AppText style={styles.label}>Keep crash reports</AppText>
                 <Switch
-                    aria-label="Keep crash reports"
+                    // A device's switch does not take `aria-label`.
+                    accessibilityLabel="Keep crash reports"
                     value={isOn}
                     onValueChange={(crashReports) => void dispatch(settingsChanged({ crashReports }))}
                     trackColor={{ false: colors.disabled, true: colors.accent }}
