@@ -1,26 +1,9 @@
-import type { RefObject } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
-
 export interface Range {
     start: number;
     end: number;
 }
 
 export type Edit = { kind: 'key'; key: string } | { kind: 'delete' } | { kind: 'replace'; text: string };
-
-export interface CaretOptions {
-    inputRef: RefObject<TextInput | null>;
-    text: string;
-    /** The field that typing goes to, on the screen that is showing. */
-    isActive: boolean;
-    onEdit: (edit: Edit) => void;
-}
-
-export interface Caret {
-    /** What was selected when the edit that gave this text began. */
-    rangeBefore: (after: string) => Range;
-    onSelectionChange?: TextInputProps['onSelectionChange'];
-}
 
 /**
  * Works out what a hardware keyboard or a paste did to a field. The field shows 0.50 where the keys were 50, so its

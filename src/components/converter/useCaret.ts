@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef } from 'react';
 
-import type { Caret, CaretOptions } from './readEdit';
+import type { Caret, CaretOptions } from './caret';
 
 /** Follows the caret, for a hardware keyboard and for paste. */
 export function useCaret({ inputRef, text }: CaretOptions): Caret {

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 
-import type { Caret, CaretOptions, Range } from './readEdit';
+import type { Caret, CaretOptions } from './caret';
+import type { Range } from './readEdit';
 
 const EVERYTHING: Range = { start: 0, end: Infinity };
 const KEYPAD_KEYS = /^([\d:.,]|Backspace)$/;

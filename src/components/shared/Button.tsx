@@ -5,7 +5,7 @@ import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
-import type { TapProps } from './tapGuard';
+import type { TapProps } from './tapProps';
 
 interface Props extends Omit<TapProps, 'children'> {
     /** Without a title, `label` names the icon. */

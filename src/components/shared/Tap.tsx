@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { pressOnce, spotOf, type TapProps } from './tapGuard';
+import { pressOnce, spotOf } from './tapGuard';
+import type { TapProps } from './tapProps';
 
 /** Everything that can be pressed, so that roles, states, feedback and the double-tap guard are set in one place. */
 export function Tap(props: TapProps): ReactElement {

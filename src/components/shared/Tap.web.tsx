@@ -2,7 +2,8 @@ import type { DOMAttributes, MouseEvent, ReactElement, SyntheticEvent } from 're
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 
-import { pressOnce, type TapProps } from './tapGuard';
+import { pressOnce } from './tapGuard';
+import type { TapProps } from './tapProps';
 
 const LONG_PRESS_MS = 500;
 

@@ -1,27 +1,10 @@
-import type { ReactNode } from 'react';
-import type { GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
+
+import type { TapProps } from './tapProps';
 
 const DOUBLE_TAP_MS = 350;
 /** How far from the first tap the second of a double tap may land. */
 export const FINGERTIP = 30;
-
-export interface TapProps {
-    role?: 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
-    /** The spoken name, where the text inside is not enough. */
-    label?: string;
-    /** Checked or selected, as the role has it. */
-    isOn?: boolean;
-    disabled?: boolean;
-    /** Pressed in the course of typing: it leaves the focus in the field, and may be held. */
-    isKey?: boolean;
-    /** It is still under the finger after a tap, and a second one means something. So it is with any choice. */
-    repeats?: boolean;
-    onPress: () => void;
-    onLongPress?: () => void;
-    testID?: string;
-    style?: StyleProp<ViewStyle>;
-    children: ReactNode;
-}
 
 /** Where in the window a finger or a mouse tapped, and when, by the event's own clock. */
 export interface Spot {
