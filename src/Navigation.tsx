@@ -11,6 +11,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { UnsavedChanges } from './components/shared/UnsavedChanges';
 import { TabHeader } from './components/shell/TabHeader';
 import { selectRoutes, type TabsParams, usePlaceRouting } from './components/shell/usePlaceRouting';
 import { CompareScreen } from './screens/CompareScreen';
@@ -38,6 +39,7 @@ function TabsFrame({ navigation, state, children }: FrameProps): ReactElement {
         <SafeAreaView style={styles.fill}>
             <TabHeader onOpenSettings={openSettings} />
             <View role="main" style={styles.fill}>
+                <UnsavedChanges />
                 {children}
             </View>
         </SafeAreaView>

@@ -4,6 +4,11 @@ export class MemoryStorage {
     quota = Infinity;
     /** `(operation, key)` returns true to reject, or a promise to wait for first. */
     fault = () => false;
+    /** As iOS does, it reads back what it has refused, until the next launch. */
+    echoesRefusals = false;
+    refused = new Map();
+    /** Keys that exist, and yet read as null. */
+    blanks = new Set();
 
     constructor(initial = {}) {
         this.map = new Map(Object.entries(initial));
@@ -36,12 +41,28 @@ export class MemoryStorage {
         return act();
     }
 
-    getItem = (key) => this.attempt('read', key, () => this.map.get(key) ?? null);
-    getAllKeys = () => this.attempt('read', '*', () => [...this.map.keys()]);
-    setItem = async (key, value) => {
-        const growth = this.map.has(key) ? value.length - this.map.get(key).length : key.length + value.length;
-        if (this.used + growth > this.quota) throw new Error('full');
-        return this.attempt('write', key, () => void this.map.set(key, value));
-    };
-    multiRemove = (keys) => this.attempt('remove', keys[0], () => keys.forEach((key) => this.map.delete(key)));
+    peek(key) {
+        if (this.blanks.has(key)) return null;
+        return this.echoesRefusals && this.refused.has(key) ? this.refused.get(key) : (this.map.get(key) ?? null);
+    }
+
+    async change(operation, key, value, act) {
+        try {
+            const growth = this.map.has(key) ? value?.length - this.map.get(key).length : key.length + value?.length;
+            if (this.used + growth > this.quota) throw new Error('full');
+            await this.attempt(operation, key, act);
+            this.refused.delete(key);
+        } catch (error) {
+            this.refused.set(key, value);
+            throw error;
+        }
+    }
+
+    getItem = (key) => this.attempt('read', key, () => this.peek(key));
+    getAllKeys = () =>
+        this.attempt('read', '*', () =>
+            [...this.map.keys()].filter((key) => this.blanks.has(key) || this.peek(key) !== null)
+        );
+    setItem = (key, value) => this.change('write', key, value, () => this.map.set(key, value));
+    multiRemove = (keys) => this.change('remove', keys[0], null, () => keys.forEach((key) => this.map.delete(key)));
 }

@@ -1,8 +1,8 @@
 import { openSession } from '../src/session';
 import { textReplaced } from '../src/store/selection/slice';
+import { worksheetsWanted } from '../src/store/worksheets/requests';
 import { saveSwim } from '../src/store/worksheets/saving';
-import { selectEntries, selectWorksheets } from '../src/store/worksheets/selectors';
-import { loadWorksheets } from '../src/store/worksheets/thunks';
+import { selectEntries, selectWorksheetIds, selectWorksheets } from '../src/store/worksheets/selectors';
 
 import { MemoryStorage } from './MemoryStorage';
 
@@ -22,9 +22,8 @@ export async function launch(storage = new MemoryStorage()) {
     await settle();
 
     async function act(action) {
-        const result = dispatch(action);
+        dispatch(action);
         await settle();
-        return result instanceof Promise ? undefined : result;
     }
 
     async function save(time) {
@@ -32,9 +31,15 @@ export async function launch(storage = new MemoryStorage()) {
         await act(saveSwim());
     }
 
+    async function readAll() {
+        const ids = selectWorksheetIds(getState());
+        dispatch(worksheetsWanted(ids));
+        await jest.advanceTimersByTimeAsync(50 + ids.length);
+    }
+
     /** The times in each worksheet, by its name. */
     async function times() {
-        await Promise.all(selectWorksheets(getState()).map(({ id }) => dispatch(loadWorksheets([id]))));
+        await readAll();
         const worksheets = selectWorksheets(getState());
         return Object.fromEntries(
             worksheets.map(({ id, name }) => [name, selectEntries(getState(), id).map((entry) => entry.timeHundredths)])
@@ -42,5 +47,5 @@ export async function launch(storage = new MemoryStorage()) {
     }
 
     const relaunch = () => launch(new MemoryStorage(storage.snapshot()));
-    return { ...session, storage, getState, notices, act, save, times, relaunch };
+    return { ...session, storage, getState, notices, act, save, readAll, times, relaunch };
 }

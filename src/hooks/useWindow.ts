@@ -33,6 +33,8 @@ export interface Window {
     isLandscape: boolean;
     /** Narrow or short: type and spacing are a size smaller. */
     isCompact: boolean;
+    /** Narrow but not short, as an upright phone is: what would stand side by side is stacked. */
+    isStacked: boolean;
     /** The margin around a screen. */
     gutter: number;
     /** The space inside a card, and between cards. */
@@ -56,6 +58,7 @@ export function describeWindow(frame: Size, insets: EdgeInsets, fontScale: numbe
         isWide: width >= BREAKPOINTS.wide,
         isLandscape: width >= BREAKPOINTS.twoColumns && width > height + 2 * HEADER_HEIGHT,
         isCompact,
+        isStacked: isNarrow && !isShort,
         gutter: isCompact ? space.sm : space.lg,
         gap: isCompact ? space.sm : space.md,
         fontScale: Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE)

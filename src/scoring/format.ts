@@ -15,9 +15,10 @@ function joinParts(minutes: string, seconds: string, fraction: string, separator
 }
 
 export function formatTime(hundredths: number, separator: DecimalSeparator = '.'): string {
-    const minutes = Math.floor(hundredths / 6000);
-    const seconds = Math.floor(hundredths / 100) % 60;
-    return joinParts(minutes ? String(minutes) : '', String(seconds), String(hundredths % 100), separator);
+    const hours = Math.floor(hundredths / 360000);
+    const minutes = String(Math.floor(hundredths / 6000) % 60);
+    const lead = hours ? `${hours}:${minutes.padStart(2, '0')}` : minutes.replace(/^0$/, '');
+    return joinParts(lead, String(Math.floor(hundredths / 100) % 60), String(hundredths % 100), separator);
 }
 
 /** Shows a time that is still being typed: bare digits fill from the right, and anything else stays as it is. */

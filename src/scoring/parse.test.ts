@@ -132,6 +132,10 @@ describe('times', () => {
     });
 });
 
+test('a total over an hour shows its hours', () => {
+    expect([359999, 360000, 2624750].map((time) => formatTime(time))).toEqual(['59:59.99', '1:00:00.00', '7:17:27.50']);
+});
+
 describe('points', () => {
     test.each([
         ['600', 600, false],

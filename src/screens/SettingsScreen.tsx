@@ -10,6 +10,7 @@ import { Button } from '../components/shared/Button';
 import { Page } from '../components/shared/Page';
 import { TitleBar } from '../components/shared/TitleBar';
 import { ToastOutlet } from '../components/shared/ToastOutlet';
+import { UnsavedChanges } from '../components/shared/UnsavedChanges';
 import { space } from '../theme';
 
 export function SettingsScreen(): ReactElement {
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
         <SafeAreaProvider>
             <SafeAreaView role="main" style={styles.screen}>
                 <View style={styles.top} />
+                <UnsavedChanges />
                 <Page>
                     <TitleBar title="Settings">
                         <Button

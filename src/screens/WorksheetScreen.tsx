@@ -8,8 +8,8 @@ import { EntryList } from '../components/worksheet/EntryList';
 import { TotalsFooter } from '../components/worksheet/TotalsFooter';
 import { WorksheetBar } from '../components/worksheet/WorksheetBar';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { worksheetsWanted } from '../store/worksheets/requests';
 import { selectWorksheet } from '../store/worksheets/selectors';
-import { loadWorksheets } from '../store/worksheets/thunks';
 
 interface Props {
     route: { params: { id: string } };
@@ -19,9 +19,7 @@ export function WorksheetScreen({ route }: Props): ReactElement | null {
     const { id } = route.params;
     const dispatch = useAppDispatch();
     const worksheet = useAppSelector((state) => selectWorksheet(state, id));
-    useEffect(() => {
-        dispatch(loadWorksheets([id]));
-    }, [dispatch, id]);
+    useEffect(() => void dispatch(worksheetsWanted([id])), [dispatch, id]);
 
     if (!worksheet) return null;
     return (

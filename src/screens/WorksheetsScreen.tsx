@@ -1,5 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../components/shared/Button';
 import { Card } from '../components/shared/Card';
@@ -11,28 +11,32 @@ import { NothingListed } from '../components/worksheet/NothingListed';
 import { WaitingSwims } from '../components/worksheet/WaitingSwims';
 import { WorksheetRow } from '../components/worksheet/WorksheetRow';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectWorksheets } from '../store/worksheets/selectors';
-import { checkRoomForWorksheet, createWorksheet, loadList } from '../store/worksheets/thunks';
+import { worksheetsWanted } from '../store/worksheets/requests';
+import { selectWorksheetIds, selectWorksheets } from '../store/worksheets/selectors';
+import { checkRoomForWorksheet, createWorksheet } from '../store/worksheets/thunks';
 
 export function WorksheetsScreen(): ReactElement {
     const dispatch = useAppDispatch();
     const worksheets = useAppSelector(selectWorksheets);
     const status = useAppSelector((state) => state.worksheets.listStatus);
     const [isNaming, setIsNaming] = useState(false);
+    const ids = useAppSelector(selectWorksheetIds);
+    useEffect(() => void dispatch(worksheetsWanted([...ids].reverse())), [dispatch, ids]);
 
     return (
         <Page>
             <TitleBar title="Worksheets" />
             <Card clips style={styles.list}>
-                <FlatList
-                    data={[...worksheets].reverse()}
-                    keyExtractor={({ id }) => id}
-                    renderItem={({ item }) => <WorksheetRow worksheet={item} />}
-                    windowSize={3}
-                    contentContainerStyle={styles.content}
-                    ListHeaderComponent={WaitingSwims}
-                    ListEmptyComponent={<NothingListed status={status} onRetry={() => dispatch(loadList())} />}
-                />
+                {/* Every row is drawn, since a list that draws as it goes stops a flick short of its end. */}
+                <ScrollView testID="worksheet-list" contentContainerStyle={styles.content}>
+                    <WaitingSwims />
+                    {[...worksheets].reverse().map((worksheet) => (
+                        <WorksheetRow key={worksheet.id} worksheet={worksheet} />
+                    ))}
+                    {worksheets.length === 0 && (
+                        <NothingListed status={status} onRetry={() => dispatch(worksheetsWanted([]))} />
+                    )}
+                </ScrollView>
                 <ToastOutlet />
             </Card>
             <Button

@@ -1,62 +1,71 @@
 import { noticeRaised, noticeWithdrawn } from '../store/notices';
-import type { AppDispatch } from '../store/store';
-import { SAVE_FAILED } from '../store/worksheets/thunks';
+import type { AppStore } from '../store/store';
+import { NEWER_FORMAT, SAVE_FAILED } from '../store/worksheets/saving';
+import { unsavedChangesFound } from '../store/worksheets/slice';
 
-const ONE_FRAME_MS = 16;
+import type { Savable } from './StoredDocument';
+import type { WorksheetShelf } from './WorksheetShelf';
+
 const RETRY_MS = 3000;
+/** A write that takes longer than this is shown as not saved yet. */
+const LATE_MS = 1000;
 
-/** Resolves to whether it succeeded. */
-type Write = () => Promise<boolean>;
-
-/** Runs named writes, and tries each refused one again until it lands. */
+/** Storage's one queue. It writes whatever differs from what is stored, and tries again until all of that has landed. */
 export class Saver {
-    private readonly due = new Map<string, Write>();
-    private readonly refused = new Map<string, Write>();
-    private timer: ReturnType<typeof setTimeout> | undefined;
+    private queue: Promise<unknown> = Promise.resolve();
+    private refused: Savable[] = [];
     private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    constructor(private readonly dispatch: AppDispatch) {}
+    /** A refusal of one of the `minor` documents is told once, and raises no standing sign. */
+    constructor(
+        private readonly store: AppStore,
+        private readonly shelf: WorksheetShelf,
+        private readonly settings: Savable,
+        private readonly minor: Savable[]
+    ) {}
 
-    /** Writes at once. A refusal is reported every time, since the user has just asked for this. */
-    async save(name: string, write: Write): Promise<void> {
-        if (!(await this.attempt(name, write))) this.reportRefusal();
+    /** Steps run one at a time, so a slow write cannot land after a later one. */
+    run<Result>(step: () => Promise<Result>): Promise<Result> {
+        const outcome = this.queue.then(step);
+        this.queue = outcome.catch(() => {});
+        return outcome;
     }
 
-    /** Writes after a frame, so that quick keys make one write. */
-    saveSoon(name: string, write: Write): void {
-        this.due.set(name, write);
-        this.timer ??= setTimeout(() => this.flush(), ONE_FRAME_MS);
+    /** `isAsked` where the user has just made a change, and so is told of a refusal even if it is not the first. */
+    async flush(isAsked = false): Promise<void> {
+        const late = setTimeout(() => this.showSign(this.hasUnsavedChanges), LATE_MS);
+        await this.run(() => this.writeAll(isAsked));
+        clearTimeout(late);
     }
 
-    /** Writes what is due and what was refused. Only a first refusal is reported, or its toast would never leave. */
-    async flush(): Promise<void> {
-        clearTimeout(this.timer);
-        this.timer = undefined;
-        const writes = [...new Map([...this.refused, ...this.due])];
-        this.due.clear();
-        await Promise.all(
-            writes.map(([name, write]) => (this.refused.has(name) ? this.attempt(name, write) : this.save(name, write)))
-        );
+    private get major(): Savable[] {
+        return [...this.shelf.documents, this.settings];
     }
 
-    /** Tries the refused writes again because the user asked to. */
-    async retry(): Promise<void> {
-        await Promise.all([...this.refused].map(([name, write]) => this.save(name, write)));
+    private get hasUnsavedChanges(): boolean {
+        return this.major.some(({ isUnsaved }) => isUnsaved) || this.store.getState().worksheets.waiting.length > 0;
     }
 
-    private reportRefusal(): void {
-        this.dispatch(noticeRaised({ tone: 'problem', text: SAVE_FAILED, topic: 'storage' }));
+    private showSign(isShown: boolean): void {
+        if (isShown === this.store.getState().worksheets.hasUnsavedChanges) return;
+        this.store.dispatch(unsavedChangesFound(isShown));
+        if (!isShown) this.store.dispatch(noticeWithdrawn('storage'));
     }
 
-    private async attempt(name: string, write: Write): Promise<boolean> {
-        const isSaved = await write();
-        if (!isSaved) {
-            this.refused.set(name, write);
-            clearTimeout(this.retryTimer);
-            this.retryTimer = setTimeout(() => this.flush(), RETRY_MS);
-        } else if (this.refused.delete(name) && this.refused.size === 0) {
-            this.dispatch(noticeWithdrawn('storage'));
+    private async writeAll(isAsked: boolean): Promise<void> {
+        const refused = await this.shelf.prepare();
+        for (const document of [...this.major, ...this.minor]) {
+            if (document.isUnsaved && !(await document.save())) refused.push(document);
         }
-        return isSaved;
+
+        const isMajor = refused.some((document) => !this.minor.includes(document));
+        this.showSign(isMajor || (this.store.getState().worksheets.hasUnsavedChanges && this.hasUnsavedChanges));
+        if ((isAsked && isMajor) || (refused.length > 0 && this.refused.length === 0)) {
+            const text = refused[0]?.status === 'newer' ? NEWER_FORMAT : SAVE_FAILED;
+            this.store.dispatch(noticeRaised({ tone: 'problem', text, topic: 'storage' }));
+        }
+        this.refused = refused;
+        clearTimeout(this.retryTimer);
+        if (refused.length > 0) this.retryTimer = setTimeout(() => this.flush(), RETRY_MS);
     }
 }

@@ -25,18 +25,20 @@ export interface Binding<Value> {
     onDamage: (text: string, salvaged: Value) => void;
     /** Each window keeps its own value once it has read one. */
     perWindow?: boolean;
-    /** While this is false, nothing is written. */
-    isWanted?: () => boolean;
     onStatus?: (status: ReadStatus) => void;
     onStored?: (value: Value) => void;
 }
 
+/** Any document, whatever it holds. */
+export type Savable = Pick<StoredDocument<object>, 'isUnsaved' | 'status' | 'save'>;
+
+const failed = (): boolean => false;
+
 /**
  * One key, kept in step with the store. Every write first reads the key and merges what it finds, so nothing unread
- * is overwritten. Steps run one at a time, so a slow write cannot land after a later one.
+ * is overwritten. Each step resolves to whether it succeeded, and `Saver` runs them one at a time.
  */
 export class StoredDocument<Value extends object> {
-    readonly key: string;
     status: ReadStatus = 'loading';
     /** What the key held when it was last read or written. */
     stored: Value;
@@ -46,14 +48,14 @@ export class StoredDocument<Value extends object> {
     /** Damaged text is `found`, then `setAside` under a key of its own, and only then overwritten. */
     private damage: 'found' | 'setAside' | null = null;
     private storedText: string | null | undefined;
+    /** What a refused write or removal would have left. iOS reads that back as if it had been stored. */
+    private refusedText: string | null | undefined;
     private readonly empty: Value;
-    private queue: Promise<unknown> = Promise.resolve();
 
     constructor(
         private readonly storage: KeyValueStore,
-        private readonly binding: Binding<Value>
+        readonly binding: Binding<Value>
     ) {
-        this.key = binding.key;
         this.empty = v.parse(binding.format.schema, {});
         this.stored = this.empty;
     }
@@ -62,64 +64,56 @@ export class StoredDocument<Value extends object> {
         return this.storedText === null;
     }
 
-    /** `load`, `save` and `remove` resolve to whether they succeeded. A repair that fails does not fail a load. */
+    /** After a refusal the key may hold anything, so only a write that succeeds counts. */
+    get isUnsaved(): boolean {
+        return this.refusedText !== undefined || !isEqual(this.binding.current(), this.stored);
+    }
+
+    /** A repair that fails does not fail the load. */
     async load(): Promise<boolean> {
-        const isRead = await this.enqueue(() => this.read());
-        if (isRead && this.damage) await this.save();
+        const isRead = await this.read();
+        if (isRead && this.damage) await this.write().catch(failed);
         return isRead;
     }
 
-    save(): Promise<boolean> {
-        return this.enqueue(async () => {
-            await this.read();
-            if (this.binding.isWanted?.() === false) return;
-            await this.write();
-            this.binding.onStored?.(this.stored);
-        });
+    async save(): Promise<boolean> {
+        return (await this.read()) && this.write().catch(failed);
     }
 
-    /** Takes the key and its set-aside copies in one step, which needs no room. `onRemoved` runs before any other. */
-    remove(onRemoved: () => void): Promise<boolean> {
-        return this.enqueue(async () => {
-            // What could not be read is not removed unseen.
-            await this.read();
-            const copies = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.copyPrefix));
-            await this.storage.multiRemove([this.key, ...copies]);
-            onRemoved();
-        });
+    /** Takes the key and its set-aside copies in one step, which needs no room. Nothing unread is removed. */
+    async remove(): Promise<boolean> {
+        const keys = (await this.read()) && (await this.storage.getAllKeys().catch(() => null));
+        if (!keys) return false;
+        this.refusedText = null;
+        const copies = keys.filter((key) => key.startsWith(this.copyPrefix));
+        return this.storage.multiRemove([this.binding.key, ...copies]).then(() => true, failed);
     }
 
     private get copyPrefix(): string {
-        return `damaged/${this.key}/`;
+        return `damaged/${this.binding.key}/`;
     }
 
-    private enqueue(step: () => Promise<void>): Promise<boolean> {
-        const outcome = this.queue.then(step).then(
-            () => true,
-            () => false
-        );
-        this.queue = outcome;
-        return outcome;
-    }
-
-    private setStatus(status: ReadStatus): void {
-        if (status === this.status) return;
+    private setStatus(status: ReadStatus): boolean {
+        if (status !== this.status) this.binding.onStatus?.(status);
         this.status = status;
-        this.binding.onStatus?.(status);
+        return status === 'ready';
     }
 
-    private async read(): Promise<void> {
-        const { format, current, adopt, merge, perWindow, onDamage } = this.binding;
-        const text = await this.storage.getItem(this.key).catch((error: unknown) => {
-            if (this.status !== 'ready') this.setStatus('failed');
-            throw error;
-        });
-        if (text !== this.storedText) {
+    /** A null for a key that exists is a failed read, not an empty key. */
+    private async fetch(key: string): Promise<string | null | undefined> {
+        const text = await this.storage.getItem(key);
+        return text ?? ((await this.storage.getAllKeys()).includes(key) ? undefined : null);
+    }
+
+    private async read(): Promise<boolean> {
+        const { key, format, current, adopt, merge, perWindow, onDamage } = this.binding;
+        const text = await this.fetch(key).catch(() => undefined);
+        // What has been read once is still there to show.
+        if (text === undefined) return this.status !== 'ready' && this.setStatus('failed');
+
+        if (text !== this.storedText && text !== this.refusedText) {
             const decoded = text === null ? { value: this.empty, isDamaged: false } : decode(format, text);
-            if (decoded === 'newer') {
-                this.setStatus('newer');
-                throw new Error(`${this.key} was written by a later release`);
-            }
+            if (decoded === 'newer') return this.setStatus('newer');
             this.wasIncomplete = text === null || decoded.isDamaged;
             if (!perWindow || this.storedText === undefined) {
                 // What a missing or damaged key lacks was lost, not deleted, so it must not be taken from memory too.
@@ -127,24 +121,27 @@ export class StoredDocument<Value extends object> {
                 if (!isEqual(merged, current())) adopt(merged);
             }
             this.stored = decoded.value;
-            this.storedText = text;
             this.damage = decoded.isDamaged ? 'found' : null;
             if (decoded.isDamaged) onDamage(text ?? '', current());
         }
-        this.setStatus('ready');
+        this.storedText = text;
+        return this.setStatus('ready');
     }
 
-    private async write(): Promise<void> {
+    private async write(): Promise<boolean> {
+        const { key, format, current, onStored } = this.binding;
         if (this.damage === 'found') {
             await this.storage.setItem(this.copyPrefix + newId(), this.storedText ?? '');
             this.damage = 'setAside';
         }
-        const value = this.binding.current();
-        if (!this.damage && isEqual(value, this.stored)) return;
-        const text = encode(this.binding.format, value);
-        await this.storage.setItem(this.key, text);
+        const value = current();
+        const text = (this.refusedText = encode(format, value));
+        await this.storage.setItem(key, text);
         this.stored = value;
         this.storedText = text;
+        this.refusedText = undefined;
         this.damage = null;
+        onStored?.(value);
+        return true;
     }
 }

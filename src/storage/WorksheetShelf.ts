@@ -3,18 +3,22 @@ import * as v from 'valibot';
 import { id as idSchema } from '../store/fields';
 import { noticeRaised } from '../store/notices';
 import type { AppStore } from '../store/store';
-import { selectIsUnstored, selectWorksheet } from '../store/worksheets/selectors';
+import { fileWaitingSwims } from '../store/worksheets/saving';
+import { selectActiveId, selectIsUnsaved, selectWorksheet } from '../store/worksheets/selectors';
 import { worksheetDeleted, worksheetRecovered } from '../store/worksheets/slice';
+import { activateLastChanged } from '../store/worksheets/thunks';
 
 import type { StoredList, StoredWorksheet } from './formats';
-import { type KeyValueStore, StoredDocument } from './StoredDocument';
+import { type KeyValueStore, type Savable, StoredDocument } from './StoredDocument';
 import { bindList, bindWorksheet, WORKSHEET_PREFIX } from './worksheetBindings';
+
+/** Between two worksheets, so that reading many never holds up a tap. */
+export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 /** The list and the worksheets' own keys. A worksheet exists while its key does, and the list follows. */
 export class WorksheetShelf {
     readonly list: StoredDocument<StoredList>;
     private readonly worksheets = new Map<string, StoredDocument<StoredWorksheet>>();
-    private isReconciled = false;
 
     constructor(
         private readonly storage: KeyValueStore,
@@ -23,39 +27,51 @@ export class WorksheetShelf {
         this.list = new StoredDocument(storage, bindList(store));
     }
 
-    async loadList(): Promise<boolean> {
-        await this.list.load();
-        if (this.list.status !== 'ready') return false;
-        this.isReconciled ||= await this.reconcile();
-        return true;
+    /** Those in memory. The list comes last, since a new worksheet joins it only once its own key is written. */
+    get documents(): Savable[] {
+        const { list, contents } = this.store.getState().worksheets;
+        return [...list.ids.filter((id) => contents[id]).map((id) => this.documentOf(id)), this.list];
+    }
+
+    async loadList(): Promise<void> {
+        const isFirst = this.list.status !== 'ready';
+        if ((await this.list.load()) && isFirst) await this.reconcile();
     }
 
     async load(id: string): Promise<void> {
         const document = this.documentOf(id);
-        if (document.status === 'ready' || !(await document.load()) || !document.isMissing) return;
+        if (!(await document.load()) || !document.isMissing) return;
         const worksheet = selectWorksheet(this.store.getState(), id);
-        if (!worksheet || selectIsUnstored(this.store.getState(), id)) return;
+        if (!worksheet || selectIsUnsaved(this.store.getState(), id)) return;
         this.store.dispatch(worksheetDeleted(id));
         const text = `“${worksheet.name}” is no longer in storage, so it has been taken off the list.`;
         this.store.dispatch(noticeRaised({ tone: 'problem', text }));
     }
 
-    /** The list is read first, so that a worksheet which another window has deleted is not written back. */
-    async save(id: string): Promise<boolean> {
-        await this.list.load();
-        return this.documentOf(id).save();
+    /**
+     * Comes before any write. It reads the list, so that a worksheet which another window has deleted is not written
+     * back, and files the waiting swims. Resolves to the document that keeps them waiting, if one does.
+     */
+    async prepare(): Promise<Savable[]> {
+        const isWaiting = this.store.getState().worksheets.waiting.length > 0;
+        if (isWaiting || this.documents.some(({ isUnsaved }) => isUnsaved)) await this.loadList();
+        if (!isWaiting) return [];
+        if (this.list.status !== 'ready') return [this.list];
+        const id = await this.findActive();
+        return this.store.dispatch(fileWaitingSwims()) || !id ? [] : [this.documentOf(id)];
     }
 
-    remove(id: string): Promise<boolean> {
-        return this.documentOf(id).remove(() => {
-            this.worksheets.delete(id);
-            this.store.dispatch(worksheetDeleted(id));
-        });
+    async remove(id: string): Promise<boolean> {
+        if (!(await this.documentOf(id).remove())) return false;
+        this.worksheets.delete(id);
+        this.store.dispatch(worksheetDeleted(id));
+        await this.findActive();
+        return true;
     }
 
     /** Takes in what another window has written under a key. */
     async refresh(key: string): Promise<void> {
-        await [this.list, ...this.worksheets.values()].find((document) => document.key === key)?.load();
+        await [this.list, ...this.worksheets.values()].find(({ binding }) => binding.key === key)?.load();
     }
 
     private documentOf(id: string): StoredDocument<StoredWorksheet> {
@@ -64,17 +80,28 @@ export class WorksheetShelf {
         return document;
     }
 
-    /** Brings the list into line with the keys, after a kill or a loss. Says whether it could see them all. */
-    private async reconcile(): Promise<boolean> {
+    /** Reads the active worksheet. With none, it reads them all, and the one last changed takes over. */
+    private async findActive(): Promise<string | null> {
+        const { list, activeId, contents } = this.store.getState().worksheets;
+        for (const id of (activeId ? [activeId] : list.ids).filter((each) => !contents[each])) {
+            await this.load(id);
+            await nextTask();
+        }
+        this.store.dispatch(activateLastChanged());
+        return selectActiveId(this.store.getState());
+    }
+
+    /** Brings the list into line with the keys, after a kill or a loss. */
+    private async reconcile(): Promise<void> {
         const listed = this.store.getState().worksheets.list.ids;
         const keys = await this.storage.getAllKeys().catch(() => null);
-        if (!keys) return false;
+        if (!keys) return;
         const present = keys
             .filter((key) => key.startsWith(WORKSHEET_PREFIX))
             .map((key) => key.slice(WORKSHEET_PREFIX.length))
             .filter((id) => v.is(idSchema, id));
         const unlisted = present.filter((id) => !listed.includes(id));
-        await Promise.all([...unlisted, ...listed.filter((id) => !present.includes(id))].map((id) => this.load(id)));
+        for (const id of [...unlisted, ...listed.filter((each) => !present.includes(each))]) await this.load(id);
 
         const recovered = unlisted
             .map((id) => ({ id, document: this.documentOf(id) }))
@@ -82,6 +109,5 @@ export class WorksheetShelf {
             .map(({ id, document: { stored } }) => ({ id, name: stored.name, createdAt: stored.createdAt }))
             .sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
         for (const worksheet of recovered) this.store.dispatch(worksheetRecovered(worksheet));
-        return recovered.length === unlisted.length;
     }
 }

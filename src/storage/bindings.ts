@@ -30,7 +30,8 @@ function toStored({ race, lastAges, input, compare, place }: SelectionState): St
         columns: compare.columns,
         swimScope: compare.scope,
         swimOrder: compare.order,
-        swimNote: compare.note,
+        swimNote: compare.nameKey,
+        yardstickId: compare.yardstickId,
         ...place
     };
 }
@@ -58,7 +59,8 @@ function fromStored(stored: StoredSelection, { input }: SelectionState): Selecti
             columns: stored.columns,
             scope: stored.swimScope,
             order: stored.swimOrder,
-            note: stored.swimNote
+            nameKey: stored.swimNote,
+            yardstickId: stored.yardstickId
         },
         place: { tab: stored.tab, openWorksheetId: stored.openWorksheetId }
     };

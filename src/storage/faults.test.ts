@@ -3,20 +3,21 @@ import * as fc from 'fast-check';
 import { launch } from '../../test/launch';
 import { MemoryStorage } from '../../test/MemoryStorage';
 import { storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
-import { now } from '../store/now';
 import { selectFieldText } from '../store/selection/selectors';
 import { keyTyped, raceChosen } from '../store/selection/slice';
 import { settingsChanged } from '../store/settings';
-import { saveSwim } from '../store/worksheets/saving';
+import { deletionAsked } from '../store/worksheets/requests';
+import { NEWER_FORMAT, SAVE_FAILED, saveSwim } from '../store/worksheets/saving';
+import { selectEntries, selectIsUnsaved, selectReadStatus, selectTotals } from '../store/worksheets/selectors';
 import {
-    selectEntries,
-    selectEntryIds,
-    selectIsUnstored,
-    selectReadStatus,
-    selectTotals
-} from '../store/worksheets/selectors';
-import { entryDeleted, entryToggled, everyEntrySelected } from '../store/worksheets/slice';
-import { createWorksheet, deleteWorksheet, SAVE_FAILED } from '../store/worksheets/thunks';
+    entryDeleted,
+    entryNoted,
+    entryToggled,
+    everyEntrySelected,
+    worksheetActivated,
+    worksheetRenamed
+} from '../store/worksheets/slice';
+import { createWorksheet, undoDeletion } from '../store/worksheets/thunks';
 
 import { READ_FAILED } from './attachStorage';
 import { decode } from './codec';
@@ -38,14 +39,27 @@ const KEYS = ['selection', 'settings', 'crashes', 'worksheets', FIRST_KEY];
 const UNTOUCHED = { 'Meet 0': [5000, 5000], 'Meet 1': [5000] };
 const WITH_NEW_SWIM = { ...UNTOUCHED, 'Meet 0': [5000, 5000, 15100] };
 
-function storageWith(changes = {}, fault = () => false) {
-    return Object.assign(new MemoryStorage({ ...STORED, ...changes }), { fault });
+// Every fault is tried on storage that reads back what it refused, as iOS does. The random runs try both kinds.
+function storageWith(changes = {}, fault = () => false, echoesRefusals = true) {
+    return Object.assign(new MemoryStorage({ ...STORED, ...changes }), { fault, echoesRefusals });
 }
 
 const delay = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+const hasSign = (app) => app.getState().worksheets.hasUnsavedChanges;
 const timesAfterRelaunch = async (app) => (await app.relaunch()).times();
 const copiesOf = ({ storage }, key) =>
     [...storage.map].filter(([name]) => name.startsWith(`damaged/${key}/`)).map(([, text]) => text);
+
+/** All that a user could see of the worksheets that have been read, and of the settings. */
+async function onScreen(app, ids = app.getState().worksheets.list.ids) {
+    await app.readAll();
+    return seen(app.getState(), ids);
+}
+
+function seen(state, ids) {
+    const { list, activeId } = state.worksheets;
+    return { list, activeId, entries: ids.map((id) => selectEntries(state, id)), settings: state.settings };
+}
 
 describe('a rejected write', () => {
     test('shows the toast, keeps the calculation, and is saved by the next change', async () => {
@@ -91,13 +105,49 @@ describe('full storage', () => {
         await app.save('23100');
         await app.act(saveSwim());
         await app.act(saveSwim());
-        expect(selectTotals(app.getState(), FIRST)).toMatchObject({ all: { count: 2, points: 2 * 799 }, unsaved: 1 });
+        expect(selectTotals(app.getState(), FIRST)).toMatchObject({ swims: { count: 2, points: 2 * 799 }, unsaved: 1 });
         expect(app.notices.at(-1)).toBe(SAVE_FAILED);
 
-        await app.act(deleteWorksheet(worksheetIdOf(1)));
+        await app.act(deletionAsked(worksheetIdOf(1)));
         expect(app.getState().notice.text).toBe('Saved to Meet 0');
         expect(selectTotals(app.getState(), FIRST).unsaved).toBe(0);
         expect(await timesAfterRelaunch(app)).toEqual({ 'Meet 0': WITH_NEW_SWIM['Meet 0'] });
+    });
+
+    test('is not taken to have a swim because it reads it back', async () => {
+        const app = await launch(storageWith().fill());
+        await app.save('23100');
+        await jest.advanceTimersByTimeAsync(10000);
+        expect([app.notices, selectTotals(app.getState(), FIRST).unsaved]).toEqual([[SAVE_FAILED], 1]);
+        app.storage.quota = Infinity;
+        await jest.advanceTimersByTimeAsync(3000);
+        expect(await timesAfterRelaunch(app)).toEqual(WITH_NEW_SWIM);
+    });
+
+    test.each([
+        ['a note', (entry) => entryNoted({ ...entry, note: 'Lane 1' })],
+        ['a name', () => worksheetRenamed({ worksheetId: FIRST, name: 'A longer name' })],
+        ['an untick', entryToggled],
+        ['a setting', () => settingsChanged({ keypadSide: 'right' })]
+    ])('leaves a standing sign for %s, until there is room', async (_, change) => {
+        const app = await launch(storageWith(storedWorksheets([2, 1], { selected: true, isTarget: false })).fill());
+        await app.act(change(selectEntries(app.getState(), FIRST)[0]));
+        await jest.advanceTimersByTimeAsync(9000);
+        expect(hasSign(app)).toBe(true);
+        app.storage.quota = Infinity;
+        await jest.advanceTimersByTimeAsync(3000);
+        expect([hasSign(app), await onScreen(await app.relaunch())]).toEqual([false, await onScreen(app)]);
+    });
+
+    test('with two swims waiting shows a deletion as not saved, and can undo it', async () => {
+        const app = await launch(storageWith().fill());
+        await app.save('23100');
+        await app.save('23200');
+        const [entry] = selectEntries(app.getState(), FIRST);
+        await app.act(entryDeleted(entry));
+        expect([hasSign(app), (await app.times())['Meet 0']]).toEqual([true, [5000, 15100, 15200]]);
+        await app.act(undoDeletion(entry));
+        expect((await app.times())['Meet 0']).toEqual([5000, 5000, 15100, 15200]);
     });
 
     test('does not list a new worksheet whose key it refused', async () => {
@@ -111,21 +161,21 @@ describe('full storage', () => {
 describe('a deletion', () => {
     test('with writes refused leaves the worksheet gone, never emptied', async () => {
         const app = await launch(storageWith({}, (operation) => operation === 'write'));
-        await app.act(deleteWorksheet(FIRST));
+        await app.act(deletionAsked(FIRST));
         expect(await timesAfterRelaunch(app)).toEqual({ 'Meet 1': [5000] });
     });
 
     test('that is refused leaves it whole, on screen too, and says so', async () => {
         const app = await launch(storageWith({}, (operation) => operation !== 'read'));
-        await app.act(deleteWorksheet(FIRST));
+        await app.act(deletionAsked(FIRST));
         expect([await app.times(), await timesAfterRelaunch(app)]).toEqual([UNTOUCHED, UNTOUCHED]);
-        expect(app.notices).toEqual([expect.stringContaining('was not deleted')]);
+        expect(app.getState().notice.text).toMatch('was not deleted');
     });
 
     test.each(['with room', 'with none'])('of a damaged worksheet takes its copy too, %s', async (room) => {
         const storage = storageWith({ [FIRST_KEY]: '{"for' });
         const app = await launch(room === 'with none' ? storage.fill() : storage);
-        await app.act(deleteWorksheet(FIRST));
+        await app.act(deletionAsked(FIRST));
         expect([...storage.map.keys()].filter((key) => key.includes(FIRST))).toEqual([]);
         const next = await app.relaunch();
         expect([await next.times(), next.notices]).toEqual([{ 'Meet 1': [5000] }, []]);
@@ -135,7 +185,7 @@ describe('a deletion', () => {
         const app = await launch(storageWith({}, (operation) => operation === 'write'));
         await app.save('23100');
         app.storage.fault = () => false;
-        await app.act(deleteWorksheet(FIRST));
+        await app.act(deletionAsked(FIRST));
         await jest.advanceTimersByTimeAsync(5000);
         expect(app.storage.map.has(FIRST_KEY)).toBe(false);
     });
@@ -157,7 +207,26 @@ test.each(['constructor', '__proto__', 'toString'])('a worksheet with the id %s 
 });
 
 describe('a read that fails or is slow', () => {
-    test.each([...KEYS, '*'])('under %s, followed by a Save, overwrites nothing', async (failing) => {
+    test('of the keys alone lists no worksheet as gone', async () => {
+        const app = await launch(storageWith({}, (_, key) => key === '*'));
+        await app.save('23100');
+        expect([await timesAfterRelaunch(app), app.notices]).toEqual([WITH_NEW_SWIM, ['Saved to Meet 0']]);
+    });
+
+    test.each(KEYS)('that gives null for %s, which exists, overwrites nothing', async (key) => {
+        const storage = storageWith();
+        storage.blanks.add(key);
+        const app = await launch(storage);
+        await app.act(settingsChanged({ crashReports: true }));
+        await app.crashSink.record(new Error('fault'));
+        await app.save('23100');
+        expect(storage.map.get(key)).toBe(STORED[key]);
+        storage.blanks.clear();
+        await jest.advanceTimersByTimeAsync(3100);
+        expect(await timesAfterRelaunch(app)).toEqual(WITH_NEW_SWIM);
+    });
+
+    test.each(KEYS)('under %s, followed by a Save, overwrites nothing', async (failing) => {
         const app = await launch(storageWith({}, (operation, key) => operation === 'read' && key === failing));
         await app.save('23100');
         expect(app.storage.map.get(failing)).toBe(STORED[failing]);
@@ -179,10 +248,11 @@ describe('a read that fails or is slow', () => {
     test('of one worksheet is still known after a Save to it', async () => {
         const app = await launch(storageWith({}, (operation, key) => operation === 'read' && key === FIRST_KEY));
         await app.save('23100');
-        expect([selectReadStatus(app.getState(), FIRST), selectTotals(app.getState(), FIRST).unsaved]).toEqual([
-            'failed',
-            1
-        ]);
+        expect([
+            selectReadStatus(app.getState(), FIRST),
+            app.getState().worksheets.waiting.length,
+            hasSign(app)
+        ]).toEqual(['failed', 1, true]);
     });
 
     test('is reported, and a Save that it blocks is not called saved', async () => {
@@ -327,9 +397,17 @@ test.each(KEYS)('a newer format under %s is never written to', async (key) => {
     await app.crashSink.record(new Error('fault'));
     await app.act(raceChosen({ stroke: 'FR' }));
     await app.save('23100');
-    await app.act(deleteWorksheet(FIRST));
+    await app.act(deletionAsked(FIRST));
     expect(app.storage.map.get(key)).toBe(text);
-    expect(app.notices).toContain(SAVE_FAILED);
+    expect(app.notices).toContain(NEWER_FORMAT);
+});
+
+test('a swim for a newer release’s worksheet does not blame storage, and goes to the next one chosen', async () => {
+    const app = await launch(storageWith({ [FIRST_KEY]: '{"format":2}' }));
+    await app.save('23100');
+    expect(app.notices).toEqual([NEWER_FORMAT]);
+    await app.act(worksheetActivated(worksheetIdOf(1)));
+    expect([(await timesAfterRelaunch(app))['Meet 1'], hasSign(app)]).toEqual([[5000, 15100], false]);
 });
 
 const EVERY_WRITE = 5;
@@ -359,13 +437,15 @@ describe.each([0, 1, 2, 3, 4, EVERY_WRITE])('a kill after %i writes', (writes) =
     });
 
     test('of a deletion leaves the worksheet whole or gone', async () => {
-        const { times } = await killedDuring(STORED, (app) => app.act(deleteWorksheet(FIRST)));
+        const { times } = await killedDuring(STORED, (app) => app.act(deletionAsked(FIRST)));
         expect(times).toEqual(writes < 1 ? UNTOUCHED : { 'Meet 1': [5000] });
     });
 
     test('of an entry’s deletion keeps the others', async () => {
         const remove = (app) =>
-            app.act(entryDeleted({ worksheetId: FIRST, id: selectEntryIds(app.getState(), FIRST)[0], at: now() }));
+            app.act(
+                entryDeleted({ worksheetId: FIRST, id: selectEntries(app.getState(), FIRST).map(({ id }) => id)[0] })
+            );
         const { times } = await killedDuring(STORED, remove);
         expect(times).toEqual(writes < 1 ? UNTOUCHED : { ...UNTOUCHED, 'Meet 0': [5000] });
     });
@@ -388,13 +468,14 @@ test('through any mix of refusals and delays, storage ends up holding what the a
         fc.asyncProperty(
             fc.array(step, { maxLength: 8 }),
             fc.array(outcome, { minLength: 40 }),
-            async (steps, outcomes) => {
+            fc.boolean(),
+            async (steps, outcomes, echoes) => {
                 const fault = () => (typeof outcomes[0] === 'number' ? delay(outcomes.shift()) : outcomes.shift());
-                const app = await launch(storageWith({}, fault));
+                const app = await launch(storageWith({}, fault, echoes));
                 const expected = new Set();
                 for (const [index, name] of steps.entries()) {
                     if (name === 'create') await app.act(createWorksheet(`New ${index}`));
-                    if (name === 'delete') await app.act(deleteWorksheet(worksheetIdOf(1)));
+                    if (name === 'delete') await app.act(deletionAsked(worksheetIdOf(1)));
                     if (name !== 'save') continue;
                     await app.save(`23${index}00`);
                     expected.add(15000 + index * 100);
@@ -413,51 +494,68 @@ test('through any mix of refusals and delays, storage ends up holding what the a
     );
 });
 
-test('through any mix of refusals, delays, full storage and a kill, no swim that looked stored is lost', async () => {
-    const step = fc.constantFrom('save', 'save', 'save', 'create', 'delete', 'fill', 'tick', 'wait');
+test('at any kill, no swim that looked stored is lost, and a screen without the sign is what a restart shows', async () => {
+    const firstOf = (state) => selectEntries(state, state.worksheets.activeId)[0];
+    const CHANGES = {
+        create: (_, index) => createWorksheet(`New ${index}`),
+        delete: ({ worksheets }) => deletionAsked(worksheets.activeId),
+        tick: ({ worksheets }, index) =>
+            everyEntrySelected({ worksheetId: worksheets.activeId, selected: index % 2 > 0 }),
+        rename: ({ worksheets }, index) =>
+            worksheetRenamed({ worksheetId: worksheets.activeId, name: `Renamed ${index}` }),
+        note: (state, index) => entryNoted({ ...firstOf(state), note: `Lane ${index}` }),
+        remove: (state) => entryDeleted({ ...firstOf(state) }),
+        setting: (_, index) => settingsChanged({ keypadSide: index % 2 ? 'left' : 'right' })
+    };
+    const step = fc.constantFrom('save', 'save', 'save', 'fill', 'free', 'wait', ...Object.keys(CHANGES));
     const outcome = fc.oneof(
-        { weight: 3, arbitrary: fc.constant(false) },
+        { weight: 6, arbitrary: fc.constant(false) },
         fc.constant(true),
         fc.integer({ min: 1, max: 200 })
     );
-    let checked = 0;
+    const checked = { swims: 0, screens: 0, signs: 0 };
     await fc.assert(
         fc.asyncProperty(
             fc.array(step, { minLength: 4 }),
             fc.array(outcome, { minLength: 60 }),
-            fc.nat(25),
-            async (steps, outcomes, lastWrite) => {
+            fc.nat(40),
+            fc.boolean(),
+            async (steps, outcomes, lastWrite, echoes) => {
                 jest.clearAllTimers();
                 const fault = () => (typeof outcomes[0] === 'number' ? delay(outcomes.shift()) : outcomes.shift());
-                const app = await launch(storageWith({}, fault));
+                const app = await launch(storageWith({}, fault, echoes));
+                await jest.advanceTimersByTimeAsync(2000);
                 app.storage.killAfter(lastWrite);
-                const deleted = new Set();
                 for (const [index, name] of steps.entries()) {
-                    const { activeId, listStatus } = app.getState().worksheets;
+                    const state = app.getState();
+                    const isOpen = selectReadStatus(state, state.worksheets.activeId) === 'ready';
                     if (name === 'save') await app.save(`2${30 + index}00`);
-                    if (name === 'create' && listStatus === 'ready') await app.act(createWorksheet(`New ${index}`));
-                    if (name === 'delete' && activeId) {
-                        deleted.add(activeId);
-                        await app.act(deleteWorksheet(activeId));
-                    }
-                    if (name === 'tick' && activeId)
-                        await app.act(everyEntrySelected({ worksheetId: activeId, selected: true }));
                     if (name === 'fill') app.storage.fill();
+                    if (name === 'free') app.storage.quota = Infinity;
                     if (name === 'wait') await jest.advanceTimersByTimeAsync(3500);
+                    if (CHANGES[name] && isOpen) await app.act(CHANGES[name](state, index));
                 }
+                // A write has a second in which to land before the sign shows.
+                app.storage.killAfter(0);
+                await jest.advanceTimersByTimeAsync(1000);
 
                 const state = app.getState();
-                const lookStored = state.worksheets.list.ids
-                    .filter((id) => !deleted.has(id))
+                const read = state.worksheets.list.ids.filter((id) => state.worksheets.contents[id]);
+                const lookStored = read
                     .flatMap((id) => selectEntries(state, id))
-                    .filter(({ id }) => !selectIsUnstored(state, id));
-                checked += lookStored.filter(({ timeHundredths }) => timeHundredths !== 5000).length;
-                const times = Object.values(await timesAfterRelaunch(app)).flat();
-                expect(times).toEqual(expect.arrayContaining(lookStored.map(({ timeHundredths }) => timeHundredths)));
-                if (!deleted.has(FIRST)) expect(times.filter((time) => time === 5000).length).toBeGreaterThanOrEqual(2);
+                    .filter(({ id }) => !selectIsUnsaved(state, id));
+                const next = await app.relaunch();
+                const restarted = await onScreen(next, read);
+                expect(restarted.entries.flat().map(({ id }) => id)).toEqual(
+                    expect.arrayContaining(lookStored.map(({ id }) => id))
+                );
+                checked.swims += lookStored.filter(({ timeHundredths }) => timeHundredths !== 5000).length;
+                checked[hasSign(app) ? 'signs' : 'screens'] += 1;
+                const wasAllRead = state.worksheets.listStatus === 'ready' && !app.notices.includes(READ_FAILED);
+                if (!hasSign(app) && wasAllRead) expect(restarted).toEqual(seen(state, read));
             }
         ),
-        { numRuns: 100 }
+        { numRuns: Number(process.env.FAULT_RUNS ?? 150) }
     );
-    expect(checked).toBeGreaterThan(20);
+    expect(Math.min(...Object.values(checked))).toBeGreaterThan(20);
 });

@@ -50,6 +50,7 @@ const selection = v.object({
     swimScope: idOrNone,
     swimOrder: choice(SWIM_ORDERS, compare.order),
     swimNote: text,
+    yardstickId: idOrNone,
     tab: choice(TABS, place.tab),
     openWorksheetId: idOrNone
 });

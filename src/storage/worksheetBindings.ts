@@ -1,14 +1,14 @@
 import { UNKNOWN_DATE } from '../store/fields';
 import type { AppStore } from '../store/store';
+import { confirmWrite } from '../store/worksheets/saving';
 import {
     selectActiveId,
     selectEntries,
-    selectIsUnstored,
-    selectUnstoredIds,
+    selectIsUnsaved,
     selectWorksheet,
     selectWorksheets
 } from '../store/worksheets/selectors';
-import { contentsRead, listRead, readFinished, writeLanded } from '../store/worksheets/slice';
+import { contentsRead, listRead, readFinished } from '../store/worksheets/slice';
 
 import { reportDamage, worksheetDamage } from './damageNotices';
 import { LIST_FORMAT, RECOVERED_NAME, type StoredList, type StoredWorksheet, WORKSHEET_FORMAT } from './formats';
@@ -19,22 +19,22 @@ export const WORKSHEET_PREFIX = 'worksheets/';
 
 /** A worksheet joins the stored list only once its own key is written, so a listed one with no key is gone. */
 export function bindList({ getState, dispatch }: AppStore): Binding<StoredList> {
-    const isUnstored = ({ id }: { id: string }): boolean => selectIsUnstored(getState(), id);
+    const isUnsaved = ({ id }: { id: string }): boolean => selectIsUnsaved(getState(), id);
     return {
         key: 'worksheets',
         format: LIST_FORMAT,
         current: () => ({
             worksheets: selectWorksheets(getState())
-                .filter((worksheet) => !isUnstored(worksheet))
+                .filter((worksheet) => !isUnsaved(worksheet))
                 .map((worksheet) => ({ ...worksheet, activeFlag: worksheet.id === selectActiveId(getState()) }))
         }),
         adopt({ worksheets }) {
-            const unstored = selectWorksheets(getState()).filter(isUnstored);
+            const unsaved = selectWorksheets(getState()).filter(isUnsaved);
             // A merge can leave two flagged, and then this window's choice holds.
             const flagged = worksheets.filter(({ activeFlag }) => activeFlag);
-            const active = [...unstored, ...flagged].find(({ id }) => id === selectActiveId(getState())) ?? flagged[0];
+            const active = [...unsaved, ...flagged].find(({ id }) => id === selectActiveId(getState())) ?? flagged[0];
             const listed = worksheets.map(({ id, name, createdAt }) => ({ id, name, createdAt }));
-            dispatch(listRead({ worksheets: [...listed, ...unstored], activeId: active?.id ?? null }));
+            dispatch(listRead({ worksheets: [...listed, ...unsaved], activeId: active?.id ?? null }));
         },
         merge: (base, mine, theirs) => ({
             worksheets: mergeItems(base.worksheets, mine.worksheets, theirs.worksheets)
@@ -50,7 +50,6 @@ export function bindWorksheet({ getState, dispatch }: AppStore, id: string): Bin
     return {
         key: WORKSHEET_PREFIX + id,
         format: WORKSHEET_FORMAT,
-        isWanted: () => selectWorksheet(getState(), id) !== undefined,
         current() {
             const state = getState();
             const { name, createdAt } = selectWorksheet(state, id) ?? unlisted;
@@ -70,11 +69,6 @@ export function bindWorksheet({ getState, dispatch }: AppStore, id: string): Bin
         }),
         onDamage: (text, salvaged) => reportDamage(dispatch, worksheetDamage(text, salvaged)),
         onStatus: (status) => dispatch(readFinished({ id, status })),
-        onStored({ entries }) {
-            const ids = selectUnstoredIds(getState()).filter(
-                (unstored) => unstored === id || entries.some((entry) => entry.id === unstored)
-            );
-            if (ids.length) dispatch(writeLanded({ worksheetId: id, ids }));
-        }
+        onStored: ({ entries }) => dispatch(confirmWrite(id, entries))
     };
 }

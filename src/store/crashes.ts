@@ -2,8 +2,11 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { date, id, text } from './fields';
+import { newId } from './newId';
+import { now } from './now';
 
 export const MAX_CRASH_REPORTS = 20;
+const MAX_TEXT = 2000;
 
 export const crashReportSchema = v.object({ id, createdAt: date, message: text, stack: text });
 
@@ -20,4 +23,10 @@ export const crashesSlice = createSlice({
     }
 });
 
-export const { crashRecorded, crashesCleared, crashesRead } = crashesSlice.actions;
+export const { crashesCleared, crashesRead } = crashesSlice.actions;
+
+export function recordCrash(error: unknown): PayloadAction<CrashReport> {
+    const stack = error instanceof Error ? (error.stack ?? '') : '';
+    const report = { message: String(error).slice(0, MAX_TEXT), stack: stack.slice(0, MAX_TEXT) };
+    return crashesSlice.actions.crashRecorded({ id: newId(), createdAt: now(), ...report });
+}

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import { placeChanged } from './selection/slice';
+import { worksheetDeleted } from './worksheets/slice';
 
 /** What a notice speaks of. When that changes, the notice is withdrawn, since it may no longer be true. */
 export type Topic = 'race' | 'worksheets' | 'storage';
@@ -23,8 +24,11 @@ export const noticeSlice = createSlice({
         noticeWithdrawn: (notice, { payload: topic }: PayloadAction<Topic | undefined>) =>
             topic && notice?.topic !== topic ? notice : null
     },
-    // An Undo belongs to the screen that offered it.
-    extraReducers: (builder) => builder.addCase(placeChanged, (notice) => (notice?.undo ? null : notice))
+    // An Undo or a confirmation belongs to its screen, and a notice of a worksheet to that worksheet.
+    extraReducers: (builder) =>
+        builder
+            .addCase(placeChanged, (notice) => (notice?.undo || notice?.tone === 'success' ? null : notice))
+            .addCase(worksheetDeleted, (notice) => (notice?.topic === 'worksheets' ? null : notice))
 });
 
 export const { noticeRaised, noticeWithdrawn } = noticeSlice.actions;

@@ -10,7 +10,7 @@ export const SAME_TIME_NOTE = `“Its points” scores the same time in each eve
 
 const eventNames = (figures: Equivalent[]): string[] => figures.map(({ race }) => eventName(race));
 
-function caveatNotes(figures: AgeFigures): string[] {
+export function caveatNotes(figures: AgeFigures): string[] {
     return figures.flatMap(({ base, hundredths }) => {
         const caveat = hundredths === null ? null : caveatOf(base);
         return base && caveat ? base.derivations.map((rule) => `${CAVEAT_SIGNS[caveat]} ${DERIVATIONS[rule]}`) : [];

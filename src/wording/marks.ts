@@ -8,6 +8,11 @@ export function letterName(letter: Letter | null): string {
     return letter ?? 'Not yet a B';
 }
 
+/** `BB · 11-12`, for a swim that has standards and is on the scale. */
+export function letterWithGroup({ standards, letter, place }: Progress): string | null {
+    return standards && place !== null ? `${letterName(letter)} · ${standardsName(standards)}` : null;
+}
+
 /** `an A`, or `a BB`. */
 export function withArticle(letter: Letter): string {
     return `${letter.startsWith('A') ? 'an' : 'a'} ${letter}`;

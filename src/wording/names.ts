@@ -14,6 +14,7 @@ import {
 export const DASH = '–';
 
 export const SOURCE_NAMES: Record<Source, string> = { WA: 'World Aquatics', USA: 'USA Swimming' };
+export const MIXED_SOURCES = 'WA and USA mixed';
 export const STROKE_NAMES: Record<Stroke, string> = { FR: 'Free', BK: 'Back', BR: 'Breast', FL: 'Fly', IM: 'IM' };
 
 export const SPOKEN_GENDERS: Record<Gender, string> = { F: 'female', M: 'male' };

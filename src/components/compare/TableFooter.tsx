@@ -6,12 +6,14 @@ import { MIN_TARGET, space, themedStyles } from '../../theme';
 interface Props {
     /** Something stands in the way of comparing. */
     isShaded?: boolean;
+    /** It holds no button. */
+    isSlim?: boolean;
     children: ReactNode;
 }
 
-export function TableFooter({ isShaded, children }: Props): ReactElement {
+export function TableFooter({ isShaded, isSlim, children }: Props): ReactElement {
     const styles = useStyles();
-    return <View style={[styles.footer, isShaded && styles.shaded]}>{children}</View>;
+    return <View style={[styles.footer, isShaded && styles.shaded, isSlim && styles.slim]}>{children}</View>;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -24,5 +26,6 @@ const useStyles = themedStyles((colors) => ({
         borderTopWidth: 1,
         borderColor: colors.separator
     },
+    slim: { minHeight: 0, paddingVertical: space.sm },
     shaded: { gap: space.sm, paddingVertical: space.xs, backgroundColor: colors.highlight }
 }));

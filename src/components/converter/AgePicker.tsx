@@ -7,7 +7,9 @@ import { raceChosen } from '../../store/selection/slice';
 import { MIN_TARGET, radius, themedStyles } from '../../theme';
 import { spokenAge } from '../../wording/names';
 import { AppText } from '../shared/AppText';
-import { ChipRow } from '../shared/ChipRow';
+import { ScrollRow } from '../shared/ScrollRow';
+import { Segmented } from '../shared/Segmented';
+import { snapping } from '../shared/snapping';
 
 const LEAST_CHIP_WIDTH = { Youth: MIN_TARGET, Masters: 66 };
 
@@ -28,20 +30,31 @@ export function AgePicker(): ReactElement {
             </View>
         );
     }
+    const ages = AGES_OF[category];
     return (
-        <ChipRow
-            label="Age"
-            items="ages"
-            idPrefix="age"
-            options={AGES_OF[category].map((value) => ({ value, title: value, spoken: spokenAge(value) }))}
-            value={ageKey}
-            onChange={choose}
-            leastChipWidth={LEAST_CHIP_WIDTH[category]}
-        />
+        <ScrollRow
+            label="ages"
+            count={ages.length}
+            leastItemWidth={LEAST_CHIP_WIDTH[category]}
+            current={ages.indexOf(ageKey)}
+            style={styles.track}>
+            {({ itemWidth }) => (
+                <Segmented
+                    label="Age"
+                    idPrefix="age"
+                    options={ages.map((value) => ({ value, title: value, spoken: spokenAge(value) }))}
+                    value={ageKey}
+                    onChange={choose}
+                    style={{ width: ages.length * itemWidth }}
+                    segmentStyle={snapping.item}
+                />
+            )}
+        </ScrollRow>
     );
 }
 
 const useStyles = themedStyles((colors) => ({
+    track: { borderRadius: radius.control, backgroundColor: colors.control },
     noAges: {
         height: MIN_TARGET,
         alignItems: 'center',

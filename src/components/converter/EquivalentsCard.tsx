@@ -62,7 +62,7 @@ export function EquivalentsCard(props: Props): ReactElement {
 
     return (
         <Card style={isSlim ? styles.slimCard : isLarge ? styles.largeCard : styles.card}>
-            <StoreText select={selectTitle} variant="caption" tone="secondary" bold fitted />
+            <StoreText select={selectTitle} variant="caption" tone="secondary" bold fitted clipped />
             <View style={isSlim && styles.item}>
                 {/* Unseen until there is something typed, but in place, so that the card keeps its height. */}
                 <View role="list" aria-hidden={isEmpty} style={[styles.items, isEmpty && styles.unseen]}>

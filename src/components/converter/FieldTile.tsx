@@ -26,7 +26,7 @@ interface Props {
 }
 
 /** How much of their row the points may take. The letter and the next mark have the rest. */
-const POINTS_SHARE = 0.48;
+const POINTS_SHARE = { large: 0.48, small: 0.48, tight: 0.4, brief: 1 };
 
 export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactElement {
     const styles = useStyles();
@@ -46,7 +46,7 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
 
     const [isLarge, isBrief] = [form === 'large', form === 'brief'];
     const hasMarks = field === 'points' && hasTable && !isBrief;
-    const numerals = box && fitNumerals(field, box, hasMarks ? POINTS_SHARE : 1);
+    const numerals = box && fitNumerals(field, box, hasMarks ? POINTS_SHARE[form] : 1);
     // In a small tile the actions stand in a column of their own, beside everything else.
     const besideActions = !isLarge && !isBrief && styles.besideActions;
     return (

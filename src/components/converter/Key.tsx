@@ -4,24 +4,18 @@ import { radius, themedStyles } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Icon, type IconName } from '../shared/Icon';
 import { Tap } from '../shared/Tap';
+import type { TapProps } from '../shared/tapProps';
 
 import { keyFeedback } from './haptics';
 
-interface Props {
-    testID: string;
+interface Props extends Pick<TapProps, 'testID' | 'label' | 'repeats' | 'disabled' | 'onPress' | 'onLongPress'> {
     /** A key shows a character, a word or an icon. */
     title?: string;
     icon?: IconName;
-    label?: string;
     isPrimary?: boolean;
-    /** It leads to another screen or turns into another key, so a double tap must act once. */
-    movesOn?: boolean;
-    disabled?: boolean;
-    onPress: () => void;
-    onLongPress?: () => void;
 }
 
-export function Key({ title = '', icon, isPrimary, movesOn, onPress, ...props }: Props): ReactElement {
+export function Key({ title = '', icon, isPrimary, repeats = true, onPress, ...props }: Props): ReactElement {
     const styles = useStyles();
     const isFilled = isPrimary && !props.disabled;
     const isWord = title.length > 1;
@@ -36,7 +30,7 @@ export function Key({ title = '', icon, isPrimary, movesOn, onPress, ...props }:
         <Tap
             {...props}
             isKey
-            repeats={!movesOn}
+            repeats={repeats}
             onPress={press}
             style={[styles.key, (isWord || icon) && styles.action, isFilled && styles.filled]}>
             {icon ? (

@@ -65,7 +65,7 @@ export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactEleme
                 key="compare"
                 testID="key-compare"
                 title="Compare"
-                movesOn
+                repeats={false}
                 onPress={() => dispatch(placeChanged({ tab: 'compare' }))}
             />
         ],

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
         paddingLeft: space.xs,
         pointerEvents: 'none'
     },
-    letters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.md },
+    letters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
     letter: { fontSize: 17 },
     largeLetter: { fontSize: 34 }
 });

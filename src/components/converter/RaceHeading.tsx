@@ -12,6 +12,7 @@ import { AppText } from '../shared/AppText';
 export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
     const race = useAppSelector(selectRace);
     const base = baseTimeOf(race);
+    const isUnderToast = useAppSelector((state) => !isLarge && state.notice !== null);
     return (
         <View style={[styles.heading, isLarge && styles.oneLine]}>
             <AppText
@@ -23,7 +24,13 @@ export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
                 testID="race-heading">
                 {raceName(race)}
             </AppText>
-            <AppText variant={isLarge ? 'label' : 'caption'} tone="secondary" fitted testID="edition">
+            <AppText
+                variant={isLarge ? 'label' : 'caption'}
+                tone="secondary"
+                fitted
+                clipped
+                testID="edition"
+                style={isUnderToast && styles.unseen}>
                 {base ? editionOf(base)?.label : SOURCE_NAMES[race.source]}
             </AppText>
         </View>
@@ -31,7 +38,8 @@ export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    heading: { paddingHorizontal: space.xs },
+    heading: { paddingHorizontal: space.xs, paddingBottom: 1 },
+    unseen: { opacity: 0 },
     oneLine: {
         flexDirection: 'row',
         flexWrap: 'wrap',

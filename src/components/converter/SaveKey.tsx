@@ -5,30 +5,30 @@ import { selectResult } from '../../store/selection/selectors';
 import type { RootState } from '../../store/store';
 import type { Entry } from '../../store/worksheets/model';
 import { saveSwim } from '../../store/worksheets/saving';
-import { selectIsUnstored, selectSavedSwim } from '../../store/worksheets/selectors';
+import { selectIsUnsaved, selectSavedSwim } from '../../store/worksheets/selectors';
 import { NoteDialog } from '../worksheet/NoteDialog';
 
 import { Key } from './Key';
 
-function selectStoredEntry(state: RootState): Entry | undefined {
+function selectLandedEntry(state: RootState): Entry | undefined {
     const saved = selectSavedSwim(state);
-    return saved && 'worksheetId' in saved && !selectIsUnstored(state, saved.id) ? saved : undefined;
+    return saved && 'worksheetId' in saved && !selectIsUnsaved(state, saved.id) ? saved : undefined;
 }
 
 /** Saves the swim, and once it is stored offers to name it. */
 export function SaveKey(): ReactElement {
     const dispatch = useAppDispatch();
     const hasResult = useAppSelector((state) => selectResult(state) !== null);
-    const entry = useAppSelector(selectStoredEntry);
+    const entry = useAppSelector(selectLandedEntry);
     const [isNoting, setIsNoting] = useState(false);
-    const noteTitle = entry?.note ? 'Edit note' : 'Add note';
+    const noteTitle = entry?.note ? 'Edit name' : 'Add name';
     return (
         <>
             <Key
                 testID="save"
                 title={entry ? noteTitle : 'Save'}
                 isPrimary={!entry}
-                movesOn
+                repeats={false}
                 disabled={!hasResult && !entry}
                 onPress={() => (entry ? setIsNoting(true) : dispatch(saveSwim()))}
             />

@@ -37,7 +37,9 @@ export function TileCaption({ field, form, onExplain, style }: Props): ReactElem
     const reach = MIN_TARGET - HEIGHTS[form];
     const button = [styles.button, { marginTop: -reach, paddingTop: reach }];
     const prompt = form === 'tight' ? '' : 'What this score means';
-    const caption = <StoreText {...text} fitted select={(state) => selectCaption(state, field, isLarge) || prompt} />;
+    const caption = (
+        <StoreText {...text} fitted clipped select={(state) => selectCaption(state, field, isLarge) || prompt} />
+    );
     const hasCaption = hasTable && message === null && back === null;
 
     return (

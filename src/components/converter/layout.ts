@@ -16,7 +16,7 @@ export function panelWidthOf({ width }: Window, pickers: PickersPlace): number {
 }
 
 /** The measured size from which the results show each part, at normal text size. */
-const ROOM_FOR = { tiles: 264, fullCard: 330, captions: 380, ladder: 500, twoCards: 660, largeType: 480 };
+const ROOM_FOR = { tiles: 266, fullCard: 330, captions: 380, ladder: 500, twoCards: 660, largeType: 480 };
 
 /** A `tight` tile has no room for its caption to be a button, and a `brief` one is the name and the number alone. */
 export type TileForm = 'large' | 'small' | 'tight' | 'brief';

@@ -13,7 +13,7 @@ export interface AppTextProps extends TextProps {
     fitted?: boolean;
     /** As `fitted`, but it may wrap. */
     capped?: boolean;
-    /** One line of the user's own words, which ends in an ellipsis where it must. */
+    /** One line that may be long, such as the user's own words, and ends in an ellipsis where it must. */
     clipped?: boolean;
 }
 
@@ -61,6 +61,7 @@ const useTones = themedStyles((colors) => ({
     disabled: { color: colors.disabled },
     link: { color: colors.link },
     invalid: { color: colors.invalid },
+    good: { color: colors.good },
     onFill: { color: colors.onFill },
     onFillMuted: { color: colors.onFillMuted },
     onInverse: { color: colors.onInverse },

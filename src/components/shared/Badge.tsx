@@ -15,7 +15,7 @@ export function Badge({ text, isWarning, testID }: Props): ReactElement {
     const styles = useStyles();
     return (
         <View testID={testID} style={[styles.badge, isWarning && styles.warning]}>
-            <AppText variant="caption" tone={isWarning ? 'onInverse' : 'link'} bold capped>
+            <AppText variant="caption" tone={isWarning ? 'onInverse' : 'link'} bold clipped>
                 {text}
             </AppText>
         </View>
@@ -25,7 +25,8 @@ export function Badge({ text, isWarning, testID }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
     badge: {
         paddingHorizontal: space.sm,
-        paddingVertical: space.xs,
+        flexShrink: 1,
+        paddingVertical: 2,
         borderRadius: radius.control,
         backgroundColor: colors.highlight
     },

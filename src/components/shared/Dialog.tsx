@@ -63,7 +63,7 @@ export function Dialog(props: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
     scrim: { flex: 1, backgroundColor: colors.scrim },
     centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
-    card: { width: '100%', maxWidth: 420, padding: space.xl, gap: space.lg },
+    card: { width: '100%', maxWidth: 560, padding: space.lg, gap: space.md },
     head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     title: { flex: 1, minWidth: 0 },
     buttons: { flexDirection: 'row', gap: space.sm },

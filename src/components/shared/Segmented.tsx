@@ -23,19 +23,17 @@ interface Props<Value> {
     value: Value;
     onChange: (value: Value) => void;
     kind?: 'radio' | 'tab';
-    /** The titles are the user's own words. */
-    clipped?: boolean;
     style?: StyleProp<ViewStyle>;
     segmentStyle?: StyleProp<ViewStyle>;
 }
 
-interface SegmentProps<Value> extends Option<Value>, Pick<Props<Value>, 'idPrefix' | 'onChange' | 'kind' | 'clipped'> {
+interface SegmentProps<Value> extends Option<Value>, Pick<Props<Value>, 'idPrefix' | 'onChange' | 'kind'> {
     isOn: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
 function Segment<Value extends string | number>(props: SegmentProps<Value>): ReactElement {
-    const { value, title, spoken, disabled, id = value, idPrefix, onChange, kind, clipped, isOn, style } = props;
+    const { value, title, spoken, disabled, id = value, idPrefix, onChange, kind, isOn, style } = props;
     const styles = useStyles();
     const restingTone = disabled ? 'disabled' : 'text';
     return (
@@ -47,12 +45,7 @@ function Segment<Value extends string | number>(props: SegmentProps<Value>): Rea
             onPress={() => onChange(value)}
             testID={`${idPrefix}-${id}`}
             style={[styles.segment, isOn && styles.selected, style]}>
-            <AppText
-                variant="label"
-                tone={isOn ? 'onFill' : restingTone}
-                bold={isOn}
-                fitted={!clipped}
-                clipped={clipped}>
+            <AppText variant="label" tone={isOn ? 'onFill' : restingTone} bold={isOn} fitted>
                 {title}
             </AppText>
         </Tap>

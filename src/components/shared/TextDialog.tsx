@@ -1,9 +1,11 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, ScrollView, TextInput, View } from 'react-native';
 
+import { useWindow } from '../../hooks/useWindow';
 import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 
 import { AppText } from './AppText';
+import { ChipScroller } from './ChipScroller';
 import { Dialog } from './Dialog';
 import { LiveRegion } from './LiveRegion';
 import { Tap } from './Tap';
@@ -21,11 +23,15 @@ interface Props {
     actions?: ReactNode;
 }
 
+/** Android's dialog shows before its window has the focus, and asks for the keyboard only once. */
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 100 : 0;
+
 /** Asks for one line of text. Text that will not do is kept and explained, never cut. */
 export function TextDialog(props: Props): ReactElement {
     const { title, label, confirmTitle, initialText = '', findProblem, onSubmit, onClose } = props;
     const { suggestions = [], actions } = props;
     const styles = useStyles();
+    const { isCompact } = useWindow();
     const [text, setText] = useState(initialText);
     const [wasRefused, setWasRefused] = useState(false);
     const problem = wasRefused || text.trim() ? findProblem(text) : null;
@@ -38,30 +44,43 @@ export function TextDialog(props: Props): ReactElement {
         onSubmit(answer.trim());
     }
 
+    // One tap answers, unless a slip would then cost text.
+    const chip = (suggestion: string): ReactElement => (
+        <Tap
+            key={suggestion}
+            onPress={() => (text.trim() || initialText ? setText(suggestion) : submit(suggestion))}
+            testID="dialog-suggestion"
+            style={styles.suggestion}>
+            <AppText variant="label" tone="link" bold clipped>
+                {suggestion}
+            </AppText>
+        </Tap>
+    );
+
     return (
         <Dialog
             title={title}
             confirmTitle={confirmTitle}
             onConfirm={() => submit(text)}
             onCancel={onClose}
-            // Android's dialog cannot take the focus, or open the keyboard, until it shows.
-            onShow={() => input.current?.focus()}
+            onShow={() => setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS)}
             actions={actions}>
-            {suggestions.length > 0 && (
-                <View role="group" aria-label="Recent" style={styles.suggestions}>
-                    {suggestions.map((suggestion) => (
-                        <Tap
-                            key={suggestion}
-                            onPress={() => submit(suggestion)}
-                            testID="dialog-suggestion"
-                            style={styles.suggestion}>
-                            <AppText variant="label" tone="link" bold clipped>
-                                {suggestion}
-                            </AppText>
-                        </Tap>
-                    ))}
-                </View>
-            )}
+            {suggestions.length > 0 &&
+                // Over a phone's keyboard there is room for one row.
+                (isCompact ? (
+                    <ChipScroller label="recent names" role="group" items={suggestions} keyOf={String}>
+                        {chip}
+                    </ChipScroller>
+                ) : (
+                    <ScrollView
+                        role="group"
+                        aria-label="recent names"
+                        keyboardShouldPersistTaps="always"
+                        style={styles.rows}
+                        contentContainerStyle={styles.suggestions}>
+                        {suggestions.map(chip)}
+                    </ScrollView>
+                ))}
             <View style={styles.field}>
                 <AppText variant="label" tone="secondary">
                     {label}
@@ -90,10 +109,12 @@ export function TextDialog(props: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-    suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    // Half a row shows that there are more.
+    rows: { maxHeight: 2.5 * (MIN_TARGET + space.xs) },
+    suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
     suggestion: {
         minWidth: MIN_TARGET,
-        maxWidth: '100%',
+        maxWidth: 260,
         minHeight: MIN_TARGET,
         justifyContent: 'center',
         paddingHorizontal: space.md,

@@ -51,7 +51,11 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
                 <View
                     key={notice.serial}
                     testID="toast"
-                    style={[styles.bubble, floatsIn ? styles.floating : styles.row]}>
+                    style={[
+                        styles.bubble,
+                        floatsIn ? styles.floating : styles.row,
+                        !isSmall && floatsIn ? styles.fitted : null
+                    ]}>
                     <Icon name={ICONS[notice.tone]} size={isSmall ? 15 : 22} tone="onInverse" />
                     <AppText variant={isSmall ? 'caption' : 'label'} tone="onInverse" bold capped style={styles.text}>
                         {notice.text}
@@ -90,6 +94,7 @@ const useStyles = themedStyles((colors) => ({
         backgroundColor: colors.inverse
     },
     row: { margin: space.sm, padding: space.sm },
-    floating: { maxWidth: '100%', alignSelf: 'flex-end', paddingHorizontal: space.sm, paddingVertical: space.xs },
+    floating: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+    fitted: { maxWidth: '100%', alignSelf: 'flex-end' },
     text: { flexGrow: 1, flexShrink: 1, minWidth: 0 }
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
-import type { CrashSink } from '../../storage/crashSink';
+import type { CrashSink } from '../../storage/attachStorage';
 import { useAppDispatch } from '../../store/hooks';
 import { placeChanged, textReplaced } from '../../store/selection/slice';
 import { Button } from '../shared/Button';

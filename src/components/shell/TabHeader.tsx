@@ -5,6 +5,7 @@ import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { inputSettled, placeChanged } from '../../store/selection/slice';
 import type { Tab } from '../../store/selection/state';
+import { worksheetClosed } from '../../store/worksheets/slice';
 import { HEADER_HEIGHT, MIN_TARGET, space } from '../../theme';
 import { Button } from '../shared/Button';
 import { type Option, Segmented } from '../shared/Segmented';
@@ -33,7 +34,7 @@ export function TabHeader({ onOpenSettings }: { onOpenSettings: () => void }): R
     function choose(chosen: Tab): void {
         // A second tap on Worksheet goes back to the list.
         const isRepeat = chosen === 'worksheet' && tab === 'worksheet';
-        dispatch(placeChanged(isRepeat ? { openWorksheetId: null } : { tab: chosen }));
+        dispatch(isRepeat ? worksheetClosed() : placeChanged({ tab: chosen }));
     }
 
     function openSettings(): void {

@@ -10,6 +10,7 @@ import { useAppSelector, useAppStore } from '../../store/hooks';
 import { placeChanged } from '../../store/selection/slice';
 import type { RootState } from '../../store/store';
 import { selectWorksheet } from '../../store/worksheets/selectors';
+import { worksheetClosed } from '../../store/worksheets/slice';
 
 export type TabsParams = {
     Converter: undefined;
@@ -58,6 +59,6 @@ export function usePlaceRouting(navigation: NavigationHelpers<ParamListBase>, st
 
     useEffect(() => {
         if (navigation.getState().routes.at(-1)?.key === requestedKey.current) return;
-        store.dispatch(placeChanged(shownKey === 'worksheets' ? { openWorksheetId: null } : { tab: 'converter' }));
+        store.dispatch(shownKey === 'worksheets' ? worksheetClosed() : placeChanged({ tab: 'converter' }));
     }, [navigation, store, shownKey]);
 }

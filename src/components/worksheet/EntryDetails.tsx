@@ -1,78 +1,70 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { baseTimeOf, formatTime } from '../../scoring';
+import { useWindow } from '../../hooks/useWindow';
+import { baseTimeOf, formatTime, progressOf } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
 import { selectSeparator } from '../../store/settings';
 import { isOnCurrentEdition, type WaitingEntry } from '../../store/worksheets/model';
-import { MAX_ROW_FONT_SCALE, space } from '../../theme';
+import { space } from '../../theme';
 import { dateName } from '../../wording/dates';
+import { letterWithGroup } from '../../wording/marks';
 import { counted, dotted, eventName, groupName } from '../../wording/names';
 import { caveatOf, pastEditionName } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 
-/** The entry's fields one by one, without its tick, so that a tick alone does not redraw them. */
-type Props = Omit<WaitingEntry, 'selected'> & { isUnsaved: boolean };
-
-const LEAST_WORDS_WIDTH = 100;
-const ROW_TEXT = { maxFontSizeMultiplier: MAX_ROW_FONT_SCALE };
-
-export function EntryDetails({ isUnsaved, ...entry }: Props): ReactElement {
-    const { fontScale } = useWindowDimensions();
+export function EntryDetails({ entry, isUnsaved }: { entry: WaitingEntry; isUnsaved: boolean }): ReactElement {
+    const { isStacked } = useWindow();
     const separator = useAppSelector(selectSeparator);
+    const { note, source, category, timeHundredths } = entry;
     const isCurrent = isOnCurrentEdition(entry);
-    const category = entry.category !== 'Open' && entry.category;
+    const letter = letterWithGroup(progressOf(entry, timeHundredths));
     const tone = isUnsaved ? 'secondary' : 'text';
+    // Without a name, the event leads and the rest moves up.
+    const [first, second, third] = [note, dotted(eventName(entry), entry.pool), groupName(entry)].filter(Boolean);
+    const caveat = isCurrent && caveatOf(baseTimeOf(entry));
+
     return (
         <View style={styles.details}>
-            <View style={[styles.words, { flexBasis: LEAST_WORDS_WIDTH * Math.min(fontScale, MAX_ROW_FONT_SCALE) }]}>
-                <AppText {...ROW_TEXT} tone={tone} bold>
-                    {dotted(eventName(entry), entry.pool)}
+            <View style={styles.line}>
+                <AppText tone={tone} bold clipped testID={note ? 'entry-note' : undefined} style={styles.words}>
+                    {first}
                 </AppText>
-                <AppText {...ROW_TEXT} variant="caption" tone="secondary">
-                    {dotted(
-                        entry.source,
-                        category,
-                        groupName(entry),
-                        isCurrent && caveatOf(baseTimeOf(entry)),
-                        dateName(entry.createdAt)
-                    )}
+                <AppText tone={tone} bold fitted testID="entry-time">
+                    {formatTime(timeHundredths, separator)}
                 </AppText>
-                <View style={styles.remarks}>
-                    {entry.note !== '' && (
-                        <AppText {...ROW_TEXT} variant="label" testID="entry-note" style={styles.note}>
-                            {entry.note}
-                        </AppText>
-                    )}
-                    {!isCurrent && <Badge text={pastEditionName(entry.tableVersion)} testID="version-badge" />}
-                    {isUnsaved && <Badge text="Not saved yet" isWarning testID="entry-unsaved" />}
-                </View>
             </View>
-            <View style={styles.figures}>
-                <AppText tone={tone} bold capped testID="entry-time">
-                    {formatTime(entry.timeHundredths, separator)}
+            <View style={styles.line}>
+                <AppText variant="label" tone={tone} clipped style={styles.words}>
+                    {second}
                 </AppText>
-                <AppText tone={tone} bold capped testID="entry-points">
+                <AppText variant="label" tone={tone} bold fitted testID="entry-points">
                     {counted(entry.points, 'point')}
                 </AppText>
+            </View>
+            <View style={!isStacked && styles.line}>
+                <AppText variant="caption" tone="secondary" clipped style={styles.words}>
+                    {dotted(third, source, category !== 'Open' && category, caveat, dateName(entry.createdAt))}
+                </AppText>
+                <View style={[styles.line, isStacked && styles.reversed]}>
+                    {isUnsaved && <Badge text="Not saved yet" isWarning testID="entry-unsaved" />}
+                    {!isCurrent && <Badge text={pastEditionName(entry.tableVersion)} testID="version-badge" />}
+                    {entry.isTarget && <Badge text="Target" testID="target-badge" />}
+                    {letter && (
+                        <AppText variant="caption" tone={tone} bold clipped testID="entry-letter">
+                            {letter}
+                        </AppText>
+                    )}
+                </View>
             </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    // With large text the figures drop under the words, which would otherwise be squeezed to a sliver.
-    details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-    words: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: 2 },
-    remarks: {
-        maxWidth: '100%',
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: space.sm,
-        rowGap: 2
-    },
-    note: { maxWidth: '100%' },
-    figures: { alignItems: 'flex-end', gap: 2 }
+    details: { flex: 1, minWidth: 0, gap: 1 },
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    reversed: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
+    words: { flexGrow: 1 }
 });

@@ -1,62 +1,59 @@
-import { type ReactElement, useCallback, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView as Root } from 'react-native-gesture-handler';
+import { type ReactElement, useRef, useState } from 'react';
+import { FlatList } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectEntryIds, selectReadStatus } from '../../store/worksheets/selectors';
-import { loadWorksheets } from '../../store/worksheets/thunks';
+import { worksheetsWanted } from '../../store/worksheets/requests';
+import { selectActiveId, selectEntry, selectReadStatus } from '../../store/worksheets/selectors';
+import { rowsOfOneHeight } from '../shared/rowsOfOneHeight';
 
-import { EntryDialog } from './EntryDialog';
 import { EntryRow } from './EntryRow';
+import { NoteDialog } from './NoteDialog';
 import { NothingListed } from './NothingListed';
-import { useOpeningAtEnd } from './useOpeningAtEnd';
+import { WaitingSwims } from './WaitingSwims';
 
-interface RowsProps {
-    worksheetId: string;
-    ids: string[];
-    onEdit: (id: string) => void;
-}
-
-/** Oldest first, and opened at the newest. */
-function Rows({ worksheetId, ids, onEdit }: RowsProps): ReactElement {
-    const { listProps, heights } = useOpeningAtEnd(ids);
-    const renderRow = useCallback(
-        ({ item }: { item: string }) => (
-            <View onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && heights.set(item, layout.height)}>
-                <EntryRow worksheetId={worksheetId} id={item} onEdit={onEdit} />
-            </View>
-        ),
-        [worksheetId, onEdit, heights]
-    );
-    return (
-        <FlatList
-            {...listProps}
-            testID="entry-list"
-            data={ids}
-            keyExtractor={(id) => id}
-            renderItem={renderRow}
-            maxToRenderPerBatch={4}
-            windowSize={3}
-        />
-    );
-}
-
+/** The swims, newest first, with an Undo line in the place of each that was deleted. */
 export function EntryList({ worksheetId }: { worksheetId: string }): ReactElement {
     const dispatch = useAppDispatch();
-    const ids = useAppSelector((state) => selectEntryIds(state, worksheetId));
+    const window = useWindow();
+    const ids = useAppSelector((state) => state.worksheets.contents[worksheetId]?.entries.ids);
     const status = useAppSelector((state) => selectReadStatus(state, worksheetId));
-    const [editedId, setEditedId] = useState<string | null>(null);
+    const isActive = useAppSelector((state) => selectActiveId(state) === worksheetId);
+    const openedId = useAppSelector((state) => state.worksheets.openedId);
+    const [editedId, setEditedId] = useState('');
+    const edited = useAppSelector((state) => selectEntry(state, worksheetId, editedId));
+    const newestFirst = [...(ids ?? [])].reverse();
+    const height = Math.ceil((window.isStacked ? 96 : 72) * window.fontScale);
+
+    const list = useRef<FlatList>(null);
+    const hasReturned = useRef(false);
+    function returnToOpenedRow(): void {
+        const rowsAbove = newestFirst.indexOf(openedId ?? '') - 1;
+        if (rowsAbove > 0 && !hasReturned.current)
+            list.current?.scrollToOffset({ offset: rowsAbove * height, animated: false });
+        hasReturned.current = true;
+    }
 
     return (
-        <Root style={styles.fill}>
-            {/* A swim that waits to be written must not hide that the others could not be read. */}
-            {(ids.length === 0 || status !== 'ready') && (
-                <NothingListed status={status} onRetry={() => dispatch(loadWorksheets([worksheetId]))} />
+        <GestureHandlerRootView>
+            {isActive && <WaitingSwims />}
+            {newestFirst.length === 0 ? (
+                <NothingListed status={status} onRetry={() => dispatch(worksheetsWanted([worksheetId]))} />
+            ) : (
+                <FlatList
+                    {...rowsOfOneHeight<string>(height, window)}
+                    ref={list}
+                    testID="entry-list"
+                    data={newestFirst}
+                    keyExtractor={(id) => id}
+                    renderItem={({ item }) => (
+                        <EntryRow worksheetId={worksheetId} id={item} height={height} onEdit={setEditedId} />
+                    )}
+                    onContentSizeChange={returnToOpenedRow}
+                />
             )}
-            {ids.length > 0 && <Rows key={status} worksheetId={worksheetId} ids={ids} onEdit={setEditedId} />}
-            {editedId && <EntryDialog worksheetId={worksheetId} id={editedId} onClose={() => setEditedId(null)} />}
-        </Root>
+            {edited && <NoteDialog entry={edited} canDelete onClose={() => setEditedId('')} />}
+        </GestureHandlerRootView>
     );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

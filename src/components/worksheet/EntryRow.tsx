@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
-import { formatTime } from '../../scoring';
+import { type DecimalSeparator, formatTime, progressOf } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSeparator } from '../../store/settings';
-import { isOnCurrentEdition } from '../../store/worksheets/model';
-import { selectEntry, selectIsUnstored } from '../../store/worksheets/selectors';
-import { type EntryPlace, entryToggled } from '../../store/worksheets/slice';
-import { deleteEntry, openEntry } from '../../store/worksheets/thunks';
+import { type Entry, isOnCurrentEdition } from '../../store/worksheets/model';
+import { selectEntry, selectIsDeleted, selectIsUnsaved } from '../../store/worksheets/selectors';
+import { entryDeleted, entryOpened, type EntryPlace, entryToggled } from '../../store/worksheets/slice';
+import { undoDeletion } from '../../store/worksheets/thunks';
 import { space, themedStyles } from '../../theme';
 import { dateName } from '../../wording/dates';
-import { counted, SOURCE_NAMES, spokenEvent, spokenRace } from '../../wording/names';
+import { letterWithGroup } from '../../wording/marks';
+import { counted, dotted, eventName, SOURCE_NAMES, spokenEvent, spokenRace } from '../../wording/names';
 import { pastEditionName } from '../../wording/provenance';
+import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Icon } from '../shared/Icon';
 import { Tap } from '../shared/Tap';
@@ -21,70 +23,47 @@ import { EntryDetails } from './EntryDetails';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props extends EntryPlace {
+    height: number;
     onEdit: (id: string) => void;
 }
 
-interface ContentProps extends Props {
-    unlessSwiped: (press: () => void) => void;
+function spokenEntry(entry: Entry, isUnsaved: boolean, separator: DecimalSeparator): string {
+    return [
+        isUnsaved && 'Not saved yet',
+        entry.note,
+        entry.isTarget && 'Target',
+        spokenRace(entry),
+        formatTime(entry.timeHundredths, separator),
+        counted(entry.points, 'point'),
+        letterWithGroup(progressOf(entry, entry.timeHundredths)),
+        SOURCE_NAMES[entry.source],
+        !isOnCurrentEdition(entry) && pastEditionName(entry.tableVersion),
+        dateName(entry.createdAt)
+    ]
+        .filter(Boolean)
+        .join(', ');
 }
 
-function RowButtons(props: ContentProps & { swim: string }): ReactElement {
-    const { worksheetId, id, onEdit, unlessSwiped, swim } = props;
+function Swim(props: Props & { unlessSwiped: (press: () => void) => void }): ReactElement | null {
+    const { worksheetId, id, height, onEdit, unlessSwiped } = props;
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const { isNarrow, isShort } = useWindow();
-    return (
-        <View style={isNarrow && !isShort ? styles.stacked : styles.sideBySide}>
-            <Button
-                kind="plain"
-                icon="calculator-outline"
-                label={`Open in the Converter: ${swim}`}
-                onPress={() => unlessSwiped(() => dispatch(openEntry({ worksheetId, id })))}
-                testID="entry-open"
-                style={styles.button}
-            />
-            <Button
-                kind="plain"
-                icon="create-outline"
-                label={`Edit note or delete: ${swim}`}
-                onPress={() => unlessSwiped(() => onEdit(id))}
-                testID="entry-edit"
-                style={styles.button}
-            />
-        </View>
-    );
-}
-
-function Content(props: ContentProps): ReactElement | null {
-    const { worksheetId, id, unlessSwiped } = props;
-    const styles = useStyles();
-    const dispatch = useAppDispatch();
+    const { isStacked } = useWindow();
     const entry = useAppSelector((state) => selectEntry(state, worksheetId, id));
-    const isUnsaved = useAppSelector((state) => selectIsUnstored(state, id));
+    const isUnsaved = useAppSelector((state) => selectIsUnsaved(state, id));
     const separator = useAppSelector(selectSeparator);
     if (!entry) return null;
 
-    const { selected, ...details } = entry;
-    const isTicked = selected && !isUnsaved;
-    const time = formatTime(entry.timeHundredths, separator);
-    const spoken = [
-        isUnsaved && 'Not saved yet',
-        spokenRace(entry),
-        time,
-        counted(entry.points, 'point'),
-        SOURCE_NAMES[entry.source],
-        !isOnCurrentEdition(entry) && pastEditionName(entry.tableVersion),
-        dateName(entry.createdAt),
-        entry.note
-    ];
+    const isTicked = entry.selected && !isUnsaved;
+    const swim = `${spokenEvent(entry)}, ${formatTime(entry.timeHundredths, separator)}`;
     const restingTone = isUnsaved ? 'disabled' : 'secondary';
     return (
-        <View testID="entry-row" style={styles.row}>
+        <View testID="entry-row" style={[styles.row, { height }]}>
             <Tap
                 role="checkbox"
                 isOn={isTicked}
                 disabled={isUnsaved}
-                label={spoken.filter(Boolean).join(', ')}
+                label={spokenEntry(entry, isUnsaved, separator)}
                 onPress={() => unlessSwiped(() => dispatch(entryToggled({ worksheetId, id })))}
                 testID="entry-checkbox"
                 style={styles.swim}>
@@ -93,35 +72,63 @@ function Content(props: ContentProps): ReactElement | null {
                     size={26}
                     tone={isTicked ? 'link' : restingTone}
                 />
-                <EntryDetails {...details} isUnsaved={isUnsaved} />
+                <EntryDetails entry={entry} isUnsaved={isUnsaved} />
             </Tap>
-            <RowButtons {...props} swim={`${spokenEvent(entry)}, ${time}`} />
+            <View style={isStacked ? styles.stacked : styles.sideBySide}>
+                <Button
+                    kind="plain"
+                    icon="calculator-outline"
+                    label={`Open in the Converter: ${swim}`}
+                    onPress={() => unlessSwiped(() => dispatch(entryOpened(entry)))}
+                    testID="entry-open"
+                />
+                <Button
+                    kind="plain"
+                    icon="create-outline"
+                    label={`Edit name or delete: ${swim}`}
+                    onPress={() => unlessSwiped(() => onEdit(id))}
+                    testID="entry-edit"
+                />
+            </View>
         </View>
     );
 }
 
-/** The swipe is outside what follows the store, so that a tick does not rebuild its gestures. */
+/** As high as the swim's own row, so that nothing moves under the finger. */
+function UndoLine({ worksheetId, id, height }: Props): ReactElement | null {
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const entry = useAppSelector((state) => selectEntry(state, worksheetId, id));
+    const separator = useAppSelector(selectSeparator);
+    if (!entry) return null;
+    const swim = dotted(eventName(entry), formatTime(entry.timeHundredths, separator), entry.note);
+    return (
+        <View testID="undo-line" style={[styles.row, styles.deleted, { height }]}>
+            <AppText variant="label" tone="secondary" clipped numberOfLines={2}>
+                {`Deleted ${swim}`}
+            </AppText>
+            <Button title="Undo" label={`Undo: ${swim}`} onPress={() => dispatch(undoDeletion(entry))} testID="undo" />
+        </View>
+    );
+}
+
+/** The swipe is outside what follows the entry, so that a tick does not rebuild its gestures. */
 export function EntryRow(props: Props): ReactElement {
     const dispatch = useAppDispatch();
     const { worksheetId, id } = props;
+    const isDeleted = useAppSelector((state) => selectIsDeleted(state, worksheetId, id));
+    if (isDeleted) return <UndoLine {...props} />;
     return (
-        <SwipeToDelete onDelete={() => dispatch(deleteEntry({ worksheetId, id }))}>
-            {(unlessSwiped) => <Content {...props} unlessSwiped={unlessSwiped} />}
+        <SwipeToDelete onDelete={() => dispatch(entryDeleted({ worksheetId, id }))}>
+            {(unlessSwiped) => <Swim {...props} unlessSwiped={unlessSwiped} />}
         </SwipeToDelete>
     );
 }
 
 const useStyles = themedStyles((colors) => ({
     row: { flexDirection: 'row', backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.separator },
-    sideBySide: { flexDirection: 'row' },
+    deleted: { alignItems: 'center', justifyContent: 'space-between', gap: space.sm, paddingHorizontal: space.md },
+    sideBySide: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.xs },
     stacked: { justifyContent: 'space-evenly' },
-    button: { width: 48 },
-    swim: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.sm,
-        padding: space.md,
-        paddingRight: space.xs
-    }
+    swim: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: space.md }
 }));

@@ -1,37 +1,52 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { formatTime } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { now } from '../../store/now';
 import { selectSeparator } from '../../store/settings';
 import { type Entry, MAX_NOTE_LENGTH, noteProblem } from '../../store/worksheets/model';
-import { selectRecentNotes } from '../../store/worksheets/selectors';
-import { entryNoted } from '../../store/worksheets/slice';
+import { worksheetsWanted } from '../../store/worksheets/requests';
+import { selectRecentNames, selectWorksheetIds } from '../../store/worksheets/selectors';
+import { entryDeleted, entryNoted } from '../../store/worksheets/slice';
 import { dotted, eventName } from '../../wording/names';
+import { Button } from '../shared/Button';
 import { TextDialog } from '../shared/TextDialog';
 
 interface Props {
     entry: Entry;
+    /** Adds a bin, which is how a swim is deleted without a swipe. */
+    canDelete?: boolean;
     onClose: () => void;
-    actions?: ReactNode;
 }
 
-/** Asks for a swim's note, and offers the worksheet's recent ones in one tap. */
-export function NoteDialog({ entry, ...props }: Props): ReactElement {
+/** Asks for a swim's note, which names its swimmer, and offers the recent names of all worksheets. */
+export function NoteDialog({ entry, canDelete, onClose }: Props): ReactElement {
     const { worksheetId, id } = entry;
     const dispatch = useAppDispatch();
     const separator = useAppSelector(selectSeparator);
-    const recent = useAppSelector((state) => selectRecentNotes(state, worksheetId));
+    const names = useAppSelector(selectRecentNames);
+    const worksheetIds = useAppSelector(selectWorksheetIds);
+    useEffect(() => void dispatch(worksheetsWanted(worksheetIds)), [dispatch, worksheetIds]);
+
+    function remove(): void {
+        onClose();
+        dispatch(entryDeleted({ worksheetId, id }));
+    }
+
     return (
         <TextDialog
             title={dotted(eventName(entry), formatTime(entry.timeHundredths, separator))}
-            label={`Swimmer or note (up to ${MAX_NOTE_LENGTH} characters)`}
-            confirmTitle="Save note"
+            label={`Name or note (up to ${MAX_NOTE_LENGTH} characters)`}
+            confirmTitle="Save name"
             initialText={entry.note}
-            suggestions={recent}
+            suggestions={names}
             findProblem={noteProblem}
-            onSubmit={(note) => dispatch(entryNoted({ worksheetId, id, note, at: now() }))}
-            {...props}
+            onSubmit={(note) => dispatch(entryNoted({ worksheetId, id, note }))}
+            onClose={onClose}
+            actions={
+                canDelete && (
+                    <Button icon="trash-outline" label="Delete this swim" onPress={remove} testID="dialog-delete" />
+                )
+            }
         />
     );
 }

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Button } from '../shared/Button';
 
@@ -10,18 +10,27 @@ interface Props {
     children: (unlessSwiped: (press: () => void) => void) => ReactNode;
 }
 
+let openRow: SwipeableMethods | null = null;
+
+function openOnly(row: SwipeableMethods | null): void {
+    if (openRow !== row) openRow?.close();
+    openRow = row;
+}
+
 export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
     const [isRevealed, setIsRevealed] = useState(false);
-    // Stable, since a new handler would rebuild the gesture in the middle of a swipe.
-    const reveal = (): void => setIsRevealed(true);
-    const conceal = (): void => setIsRevealed(false);
-    const row = children((press) => (isRevealed ? undefined : press()));
+    const row = useRef<SwipeableMethods>(null);
+    function reveal(): void {
+        openOnly(row.current);
+        setIsRevealed(true);
+    }
     return (
         <Swipeable
+            ref={row}
             overshootRight={false}
             onSwipeableOpenStartDrag={reveal}
             onSwipeableWillOpen={reveal}
-            onSwipeableClose={conceal}
+            onSwipeableClose={() => setIsRevealed(false)}
             renderRightActions={() => (
                 // A closed row holds only the space, so that keyboards and screen readers meet no hidden button.
                 <View style={styles.actions}>
@@ -36,7 +45,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
                     )}
                 </View>
             )}>
-            {row}
+            {children((press) => (isRevealed ? undefined : press()))}
         </Swipeable>
     );
 }

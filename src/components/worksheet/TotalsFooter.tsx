@@ -8,6 +8,7 @@ import { selectIsLeftHanded, selectSeparator } from '../../store/settings';
 import { selectTotals } from '../../store/worksheets/selectors';
 import { everyEntrySelected } from '../../store/worksheets/slice';
 import { radius, space, themedStyles } from '../../theme';
+import { MIXED_SOURCES } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { LiveRegion } from '../shared/LiveRegion';
@@ -15,29 +16,14 @@ import { LiveRegion } from '../shared/LiveRegion';
 /** With less room than this, the buttons drop under the totals. */
 const LEAST_TOTALS_WIDTH = 130;
 
-function TickButtons({ worksheetId, isEmpty }: { worksheetId: string; isEmpty: boolean }): ReactElement {
-    const dispatch = useAppDispatch();
-    const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
-    return (
-        <>
-            <Button
-                title="Clear"
-                label="Clear selection"
-                disabled={isEmpty}
-                repeats
-                onPress={() => select(false)}
-                testID="clear-selection"
-            />
-            <Button title="Select all" disabled={isEmpty} repeats onPress={() => select(true)} testID="select-all" />
-        </>
-    );
-}
-
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();
     const { isCompact, isShort, fontScale } = useWindow();
-    const { all, ticked } = useAppSelector((state) => selectTotals(state, worksheetId));
-    const { count, points } = ticked;
+    const { swims, targets, ticked } = useAppSelector((state) => selectTotals(state, worksheetId));
+    const { count, points, mixesSources } = ticked;
+    const isEmpty = swims.count + targets === 0;
+    const dispatch = useAppDispatch();
+    const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
     const time = formatTime(ticked.hundredths, useAppSelector(selectSeparator));
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
 
@@ -59,15 +45,23 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                         style={!isCompact && styles.large}>
                         {points}
                     </AppText>
-                    <AppText variant="label" tone="onFill" fitted>
-                        {points === 1 ? 'point' : 'points'}
+                    <AppText variant="label" tone="onFill" capped>
+                        {`${points === 1 ? 'point' : 'points'}${mixesSources ? `, ${MIXED_SOURCES}` : ''}`}
                     </AppText>
                 </View>
                 <AppText variant="label" tone="onFill" capped testID="selected-time">
                     {`Total time ${time}`}
                 </AppText>
             </LiveRegion>
-            <TickButtons worksheetId={worksheetId} isEmpty={all.count === 0} />
+            <Button
+                title="Clear"
+                label="Clear selection"
+                disabled={isEmpty}
+                repeats
+                onPress={() => select(false)}
+                testID="clear-selection"
+            />
+            <Button title="Select all" disabled={isEmpty} repeats onPress={() => select(true)} testID="select-all" />
         </View>
     );
 }

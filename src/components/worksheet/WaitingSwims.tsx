@@ -6,14 +6,14 @@ import { space } from '../../theme';
 
 import { EntryDetails } from './EntryDetails';
 
-/** Swims that were saved while storage could not say which worksheet they go to. */
+/** Swims that were saved while the list, or the worksheet that they go to, could not be read. */
 export function WaitingSwims(): ReactElement {
     const waiting = useAppSelector((state) => state.worksheets.waiting);
     return (
         <View>
             {waiting.map((swim) => (
                 <View key={swim.id} style={styles.row}>
-                    <EntryDetails {...swim} isUnsaved />
+                    <EntryDetails entry={swim} isUnsaved />
                 </View>
             ))}
         </View>

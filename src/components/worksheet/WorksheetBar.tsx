@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { now } from '../../store/now';
-import { placeChanged } from '../../store/selection/slice';
 import type { Worksheet } from '../../store/worksheets/model';
-import { selectActiveId, selectEntryIds, selectReadStatus } from '../../store/worksheets/selectors';
-import { worksheetActivated, worksheetRenamed } from '../../store/worksheets/slice';
-import { deleteWorksheet } from '../../store/worksheets/thunks';
+import { deletionAsked } from '../../store/worksheets/requests';
+import { selectActiveId, selectEntries, selectReadStatus } from '../../store/worksheets/selectors';
+import { worksheetActivated, worksheetClosed, worksheetRenamed } from '../../store/worksheets/slice';
 import { MIN_TARGET, space } from '../../theme';
 import { counted } from '../../wording/names';
 import { AppText } from '../shared/AppText';
@@ -23,10 +21,9 @@ import { WorksheetSummary } from './WorksheetSummary';
 /** The worksheet's name, and what can be done to it as a whole. */
 export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet }): ReactElement {
     const dispatch = useAppDispatch();
-    const { isNarrow, isShort } = useWindow();
-    const hasOwnRow = isNarrow && !isShort;
+    const { isStacked } = useWindow();
     const isActive = useAppSelector((state) => selectActiveId(state) === id);
-    const count = useAppSelector((state) => selectEntryIds(state, id).length);
+    const count = useAppSelector((state) => selectEntries(state, id).length);
     // What could not be read must not be changed or deleted unseen.
     const disabled = useAppSelector((state) => selectReadStatus(state, id) !== 'ready');
     const [question, setQuestion] = useState<'rename' | 'delete' | null>(null);
@@ -45,7 +42,7 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
                 />
             )}
             {/* In the title's row, a device would grow this until the name had no room. */}
-            {hasOwnRow && <View style={styles.spacer} />}
+            {isStacked && <View style={styles.spacer} />}
             <Button
                 title="Rename"
                 disabled={disabled}
@@ -66,7 +63,7 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
             kind="plain"
             icon="chevron-back"
             label="Back to all worksheets"
-            onPress={() => dispatch(placeChanged({ openWorksheetId: null }))}
+            onPress={() => dispatch(worksheetClosed())}
             testID="back-to-worksheets"
         />
     );
@@ -74,14 +71,14 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
     return (
         <>
             <TitleBar title={name} leading={back}>
-                {!hasOwnRow && actions}
+                {!isStacked && actions}
             </TitleBar>
             <WorksheetSummary id={id} testID="worksheet-total" style={styles.summary} />
-            {hasOwnRow && actions}
+            {isStacked && actions}
             {question === 'rename' && (
                 <NameDialog
                     name={name}
-                    onSubmit={(text) => dispatch(worksheetRenamed({ id, name: text, at: now() }))}
+                    onSubmit={(text) => dispatch(worksheetRenamed({ worksheetId: id, name: text }))}
                     onClose={close}
                 />
             )}
@@ -92,7 +89,7 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
                     isDestructive
                     onConfirm={() => {
                         close();
-                        dispatch(deleteWorksheet(id));
+                        dispatch(deletionAsked(id));
                     }}
                     onCancel={close}>
                     <AppText tone="secondary">

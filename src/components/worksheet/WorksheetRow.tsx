@@ -1,11 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { placeChanged } from '../../store/selection/slice';
 import type { Worksheet } from '../../store/worksheets/model';
-import { selectActiveId, selectChangedAt, selectIsUnstored } from '../../store/worksheets/selectors';
-import { loadWorksheets } from '../../store/worksheets/thunks';
+import { selectActiveId, selectChangedAt, selectIsUnsaved } from '../../store/worksheets/selectors';
 import { MAX_ROW_FONT_SCALE, space, themedStyles } from '../../theme';
 import { dateName } from '../../wording/dates';
 import { AppText } from '../shared/AppText';
@@ -20,14 +19,8 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElem
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const isActive = useAppSelector((state) => selectActiveId(state) === id);
-    const isUnsaved = useAppSelector((state) => selectIsUnstored(state, id));
+    const isUnsaved = useAppSelector((state) => selectIsUnsaved(state, id));
     const changedAt = useAppSelector((state) => selectChangedAt(state, worksheet));
-
-    // After the list is drawn, and one worksheet at a time, so that reading never holds up a tap.
-    useEffect(() => {
-        const timer = setTimeout(() => dispatch(loadWorksheets([id])));
-        return () => clearTimeout(timer);
-    }, [dispatch, id]);
 
     return (
         <Tap testID="worksheet-row" onPress={() => dispatch(placeChanged({ openWorksheetId: id }))} style={styles.row}>
@@ -35,7 +28,7 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElem
                 <AppText bold maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}>
                     {name}
                 </AppText>
-                <WorksheetSummary id={id} testID="worksheet-row-total" />
+                <WorksheetSummary id={id} />
             </View>
             <View style={styles.marks}>
                 <AppText variant="caption" tone="secondary" fitted>

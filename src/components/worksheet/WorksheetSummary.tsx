@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { RootState } from '../../store/store';
 import { selectReadStatus, selectTotals } from '../../store/worksheets/selectors';
-import { counted, dotted } from '../../wording/names';
+import { counted, dotted, MIXED_SOURCES } from '../../wording/names';
 import type { AppTextProps } from '../shared/AppText';
 import { StoreText } from '../shared/StoreText';
 
@@ -10,12 +10,15 @@ const NOT_READY = { loading: 'Reading…', failed: 'Could not be read', newer: '
 
 function selectSummary(state: RootState, id: string): string {
     const status = selectReadStatus(state, id);
-    const { all, unsaved } = selectTotals(state, id);
-    const stored =
-        status === 'ready'
-            ? dotted(counted(all.count, 'swim'), `${counted(all.points, 'point')} in all`)
-            : NOT_READY[status];
-    return dotted(stored, unsaved > 0 && `${unsaved} not saved yet`);
+    const { swims, targets, unsaved } = selectTotals(state, id);
+    const total = dotted(counted(swims.count, 'swim'), `${counted(swims.points, 'point')} in all`);
+    const stored = status === 'ready' ? total : NOT_READY[status];
+    return dotted(
+        stored,
+        swims.mixesSources && MIXED_SOURCES,
+        targets > 0 && counted(targets, 'target'),
+        unsaved > 0 && `${unsaved} not saved yet`
+    );
 }
 
 /** The meet's total, which counts only what is stored. */

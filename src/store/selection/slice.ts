@@ -2,7 +2,14 @@ import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@r
 
 import { type AgeGroup, type Category, isSameGroup, type Race, raceOf, type Source } from '../../scoring';
 import type { Settings } from '../settings';
-import { entryOpened, swimSaved, swimsFiled } from '../worksheets/slice';
+import {
+    entryOpened,
+    swimSaved,
+    swimsFiled,
+    worksheetActivated,
+    worksheetClosed,
+    worksheetCreated
+} from '../worksheets/slice';
 
 import { deleteKey, moveFocus, replaceText } from './inputRules';
 import { changeRaceAtLevel, lockAndFocus, showSwim } from './lockRules';
@@ -103,6 +110,13 @@ export const selectionSlice = createSlice({
                 });
                 state.place.tab = 'converter';
                 state.resumesYouth = false;
+            })
+            .addCase(worksheetClosed, ({ place }) => {
+                place.openWorksheetId = null;
+            })
+            // Saved swims follows "Saving here".
+            .addMatcher(isAnyOf(worksheetCreated, worksheetActivated), ({ compare }) => {
+                compare.scope = null;
             })
             .addMatcher(isAnotherAct, (state) => {
                 state.resumesYouth = false;

@@ -50,8 +50,10 @@ export interface CompareState {
     /** A worksheet's id, `ALL_WORKSHEETS`, or `null` for the active one. */
     scope: string | null;
     order: (typeof SWIM_ORDERS)[number];
-    /** The `noteKey` that the swims are narrowed to, or nothing. */
-    note: string;
+    /** The name that the swims are narrowed to, or nothing. */
+    nameKey: string;
+    /** The entry that the others are measured against. */
+    yardstickId: string | null;
 }
 
 export interface Place {
@@ -86,7 +88,16 @@ export const INITIAL_SELECTION: SelectionState = {
         savedId: null,
         savedIn: null
     },
-    compare: { view: 'events', pool: 'LCM', gender: 'M', columns: [], scope: null, order: 'points', note: '' },
+    compare: {
+        view: 'events',
+        pool: 'LCM',
+        gender: 'M',
+        columns: [],
+        scope: null,
+        order: 'points',
+        nameKey: '',
+        yardstickId: null
+    },
     place: { tab: 'converter', openWorksheetId: null }
 };
 

@@ -31,11 +31,6 @@ export type Entry = v.InferOutput<typeof entrySchema>;
 /** A swim that Save has taken, before storage has said which worksheet it goes to. */
 export type WaitingEntry = Omit<Entry, 'worksheetId'>;
 
-/** Notes that differ only in letter case or spacing name one swimmer. */
-export function noteKeyOf(note: string): string {
-    return note && note.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
 export function isOnCurrentEdition(entry: Race & { tableVersion: string }): boolean {
     return baseTimeOf(entry)?.version === entry.tableVersion;
 }

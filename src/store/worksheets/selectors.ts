@@ -1,20 +1,21 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { isSameRace } from '../../scoring';
 import { selectConversion } from '../selection/selectors';
 import type { RootState } from '../store';
 
-import { type Entry, noteKeyOf, type WaitingEntry, type Worksheet } from './model';
-import { type Contents, entriesAdapter, listAdapter, type ReadStatus } from './slice';
+import type { Entry, WaitingEntry, Worksheet } from './model';
+import { namesIn } from './names';
+import { type Contents, listAdapter, type ReadStatus } from './slice';
 
-const NO_ENTRIES = entriesAdapter.getInitialState();
-const MOST_RECENT_NOTES = 12;
+const MOST_RECENT_NAMES = 24;
 
 export const { selectAll: selectWorksheets } = listAdapter.getSelectors((state: RootState) => state.worksheets.list);
 
+export const selectWorksheetIds = (state: RootState): string[] => state.worksheets.list.ids;
 export const selectActiveId = (state: RootState): string | null => state.worksheets.activeId;
-export const selectUnstoredIds = (state: RootState): string[] => state.worksheets.unstoredIds;
-export const selectIsUnstored = (state: RootState, id: string): boolean => selectUnstoredIds(state).includes(id);
+export const selectUnsavedIds = (state: RootState): string[] => state.worksheets.unsavedIds;
+export const selectIsUnsaved = (state: RootState, id: string): boolean => selectUnsavedIds(state).includes(id);
 
 export function selectWorksheet(state: RootState, id: string): Worksheet | undefined {
     return state.worksheets.list.entities[id];
@@ -29,56 +30,66 @@ export function selectChangedAt(state: RootState, { id, createdAt }: Worksheet):
     return updatedAt > createdAt ? updatedAt : createdAt;
 }
 
-function selectEntryState(state: RootState, id: string): Contents['entries'] {
-    return state.worksheets.contents[id]?.entries ?? NO_ENTRIES;
+export function selectIsDeleted(state: RootState, worksheetId: string, id: string): boolean {
+    return state.worksheets.contents[worksheetId]?.deletedIds.includes(id) ?? false;
 }
 
-export function selectEntryIds(state: RootState, id: string): string[] {
-    return selectEntryState(state, id).ids;
-}
-
+/** Also one that was deleted and can still be undone. */
 export function selectEntry(state: RootState, worksheetId: string, id: string): Entry | undefined {
-    return selectEntryState(state, worksheetId).entities[id];
+    return state.worksheets.contents[worksheetId]?.entries.entities[id];
 }
 
-export const selectEntries = createSelector([selectEntryState], entriesAdapter.getSelectors().selectAll);
+const entriesOf = weakMapMemoize((contents?: Contents): Entry[] => {
+    if (!contents) return [];
+    const { entries, deletedIds } = contents;
+    return entries.ids.map((id) => entries.entities[id] as Entry).filter(({ id }) => !deletedIds.includes(id));
+});
+
+export const selectEntries = (state: RootState, id: string): Entry[] => entriesOf(state.worksheets.contents[id]);
 
 export interface Sum {
     count: number;
     points: number;
     hundredths: number;
+    mixesSources: boolean;
 }
 
 function sumOf(entries: Entry[]): Sum {
     return {
         count: entries.length,
         points: entries.reduce((sum, entry) => sum + entry.points, 0),
-        hundredths: entries.reduce((sum, entry) => sum + entry.timeHundredths, 0)
+        hundredths: entries.reduce((sum, entry) => sum + entry.timeHundredths, 0),
+        mixesSources: entries.some(({ source }) => source !== entries[0]?.source)
     };
 }
 
-/** A swim that is not stored counts towards no total. */
-export const selectTotals = createSelector([selectEntries, selectUnstoredIds], (entries, unstoredIds) => {
-    const stored = entries.filter(({ id }) => !unstoredIds.includes(id));
-    const ticked = stored.filter(({ selected }) => selected);
-    return { all: sumOf(stored), ticked: sumOf(ticked), unsaved: entries.length - stored.length };
+/** A swim that is not saved counts towards no total, and a target only where it is ticked. */
+export const selectTotals = createSelector([selectEntries, selectUnsavedIds], (entries, unsavedIds) => {
+    const saved = entries.filter(({ id }) => !unsavedIds.includes(id));
+    const swims = sumOf(saved.filter(({ isTarget }) => !isTarget));
+    const ticked = sumOf(saved.filter(({ selected }) => selected));
+    return { swims, ticked, targets: saved.length - swims.count, unsaved: entries.length - saved.length };
 });
 
-/** The worksheet's notes, each once, from its newest swim back. */
-export const selectRecentNotes = createSelector([selectEntries], (entries) => {
-    const notes = new Map<string, string>();
-    for (const { note } of [...entries].reverse()) {
-        if (note && !notes.has(noteKeyOf(note))) notes.set(noteKeyOf(note), note);
+/** The names last used in any worksheet, in alphabetical order. There are none until all are read, so none moves. */
+export const selectRecentNames = createSelector(
+    [(state: RootState) => state.worksheets],
+    ({ list, contents, statuses }) => {
+        if (list.ids.some((id) => !statuses[id])) return [];
+        const newestFirst = list.ids
+            .flatMap((id) => entriesOf(contents[id]))
+            .sort((one, other) => Number(one.createdAt < other.createdAt) - Number(one.createdAt > other.createdAt));
+        return namesIn(newestFirst, MOST_RECENT_NAMES).map(({ text }) => text);
     }
-    return [...notes.values()].slice(0, MOST_RECENT_NOTES);
-});
+);
 
 /** The swim last saved or opened, while the Converter shows it under either source. It may still be waiting. */
 export function selectSavedSwim(state: RootState): Entry | WaitingEntry | undefined {
     const { race, input } = state.selection;
-    if (!input.savedId) return undefined;
+    const worksheetId = input.savedIn ?? selectActiveId(state) ?? '';
+    if (!input.savedId || selectIsDeleted(state, worksheetId, input.savedId)) return undefined;
     const saved =
-        selectEntry(state, input.savedIn ?? selectActiveId(state) ?? '', input.savedId) ??
+        selectEntry(state, worksheetId, input.savedId) ??
         state.worksheets.waiting.find(({ id }) => id === input.savedId);
     const isShown = saved?.timeHundredths === selectConversion(state).hundredths;
     return isShown && isSameRace(race, { ...saved, source: race.source }) ? saved : undefined;

@@ -1,4 +1,7 @@
-import { createAction, createEntityAdapter, createSlice, type EntityState, type PayloadAction } from '@reduxjs/toolkit';
+import { createEntityAdapter, createSlice, type EntityState, type PayloadAction } from '@reduxjs/toolkit';
+
+import { UNKNOWN_DATE } from '../fields';
+import { now } from '../now';
 
 import type { Entry, WaitingEntry, Worksheet } from './model';
 
@@ -7,19 +10,25 @@ export type ReadStatus = 'loading' | 'ready' | 'failed' | 'newer';
 
 export interface Contents {
     updatedAt: string;
+    /** Oldest first. A deleted one keeps its place here, and nowhere else, for as long as it can be undone. */
     entries: EntityState<Entry, string>;
+    deletedIds: string[];
 }
 
 interface WorksheetsState {
     list: EntityState<Worksheet, string>;
     activeId: string | null;
-    /** By worksheet id, read on demand. */
+    /** By worksheet id, for those that have been read. */
     contents: Record<string, Contents>;
     listStatus: ReadStatus;
     statuses: Record<string, ReadStatus>;
     waiting: WaitingEntry[];
-    /** The worksheets and entries that are in memory only. */
-    unstoredIds: string[];
+    /** The new worksheets and entries that are in memory only. */
+    unsavedIds: string[];
+    /** Storage has refused some change to a worksheet or a setting, or is late with it. */
+    hasUnsavedChanges: boolean;
+    /** The entry that its worksheet was left for. */
+    openedId: string | null;
 }
 
 export interface EntryPlace {
@@ -27,10 +36,8 @@ export interface EntryPlace {
     id: string;
 }
 
-type Timed<Payload> = PayloadAction<Payload & { at: string }>;
-
 export const listAdapter = createEntityAdapter<Worksheet>();
-export const entriesAdapter = createEntityAdapter<Entry>();
+const entriesAdapter = createEntityAdapter<Entry>();
 
 const initialState: WorksheetsState = {
     list: listAdapter.getInitialState(),
@@ -39,22 +46,29 @@ const initialState: WorksheetsState = {
     listStatus: 'loading',
     statuses: {},
     waiting: [],
-    unstoredIds: []
+    unsavedIds: [],
+    hasUnsavedChanges: false,
+    openedId: null
 };
 
-/** Marks a worksheet as changed, and gives its entries to change. If they are unread, storage merges them in later. */
-function touch(state: WorksheetsState, id: string, updatedAt: string): Contents['entries'] {
-    state.contents[id] ??= { updatedAt, entries: entriesAdapter.getInitialState() };
-    state.contents[id].updatedAt = updatedAt;
-    return state.contents[id].entries;
+function contentsOf(updatedAt: string, entries: Entry[] = [], deletedIds: string[] = []): Contents {
+    return { updatedAt, entries: entriesAdapter.getInitialState(undefined, entries), deletedIds };
 }
 
-function insert(state: WorksheetsState, entry: Entry, at: string, index = Infinity): void {
-    const { ids, entities } = touch(state, entry.worksheetId, at);
-    if (entities[entry.id]) return;
-    entities[entry.id] = entry;
-    ids.splice(index, 0, entry.id);
-    state.unstoredIds.push(entry.id);
+/** A change to a worksheet, which dates it. `change` returns false where it has changed nothing. */
+function dated<Payload extends { worksheetId: string }>(
+    change: (contents: Contents, payload: Payload, state: WorksheetsState) => boolean | void
+): {
+    prepare: (payload: Payload) => { payload: Payload; meta: string };
+    reducer: (state: WorksheetsState, action: PayloadAction<Payload, string, string>) => void;
+} {
+    return {
+        prepare: (payload) => ({ payload, meta: now() }),
+        reducer(state, { payload, meta }) {
+            const contents = state.contents[payload.worksheetId];
+            if (contents && change(contents, payload, state) !== false) contents.updatedAt = meta;
+        }
+    };
 }
 
 export const worksheetsSlice = createSlice({
@@ -63,15 +77,15 @@ export const worksheetsSlice = createSlice({
     reducers: {
         worksheetCreated(state, { payload }: PayloadAction<Worksheet>) {
             listAdapter.addOne(state.list, payload);
-            touch(state, payload.id, payload.createdAt);
+            state.contents[payload.id] = contentsOf(payload.createdAt);
             state.statuses[payload.id] = 'ready';
-            state.unstoredIds.push(payload.id);
+            state.unsavedIds.push(payload.id);
             state.activeId = payload.id;
         },
-        worksheetRenamed(state, { payload: { id, name, at } }: Timed<{ id: string; name: string }>) {
-            listAdapter.updateOne(state.list, { id, changes: { name } });
-            touch(state, id, at);
-        },
+        worksheetRenamed: dated((_, { worksheetId, name }: { worksheetId: string; name: string }, { list }) => {
+            if (list.entities[worksheetId]?.name === name) return false;
+            listAdapter.updateOne(list, { id: worksheetId, changes: { name } });
+        }),
         worksheetActivated(state, { payload: id }: PayloadAction<string>) {
             state.activeId = id;
         },
@@ -81,24 +95,38 @@ export const worksheetsSlice = createSlice({
             delete state.statuses[id];
             if (state.activeId === id) state.activeId = null;
         },
+        /** Back at the list, deletions can no longer be undone. */
+        worksheetClosed(state) {
+            state.openedId = null;
+            for (const { entries, deletedIds } of Object.values(state.contents)) {
+                if (deletedIds.length) entriesAdapter.removeMany(entries, deletedIds.splice(0));
+            }
+        },
 
         swimSaved(state, { payload }: PayloadAction<WaitingEntry>) {
             state.waiting.push(payload);
+            state.openedId = null;
         },
         /** Moves the waiting swims into a worksheet. Those that it has no room for are dropped. */
-        swimsFiled(state, { payload: { worksheetId, room } }: PayloadAction<{ worksheetId: string; room: number }>) {
-            for (const swim of state.waiting.splice(0).slice(0, room))
-                insert(state, { ...swim, worksheetId }, swim.createdAt);
+        swimsFiled: dated(({ entries }, { worksheetId, room }: { worksheetId: string; room: number }, state) => {
+            for (const swim of state.waiting.splice(0).slice(0, room)) {
+                entries.entities[swim.id] = { ...swim, worksheetId };
+                entries.ids.push(swim.id);
+                state.unsavedIds.push(swim.id);
+            }
+            return room > 0;
+        }),
+        entryOpened(state, { payload }: PayloadAction<Entry>) {
+            state.openedId = payload.id;
         },
-        entryNoted(state, { payload: { worksheetId, id, note, at } }: Timed<EntryPlace & { note: string }>) {
-            entriesAdapter.updateOne(touch(state, worksheetId, at), { id, changes: { note } });
-        },
-        entryDeleted(state, { payload: { worksheetId, id, at } }: Timed<EntryPlace>) {
-            entriesAdapter.removeOne(touch(state, worksheetId, at), id);
-        },
-        entryRestored(state, { payload: { entry, index, at } }: Timed<{ entry: Entry; index: number }>) {
-            insert(state, entry, at, index);
-        },
+        entryNoted: dated(({ entries }, { id, note }: EntryPlace & { note: string }) => {
+            if (entries.entities[id]?.note === note) return false;
+            entriesAdapter.updateOne(entries, { id, changes: { note } });
+        }),
+        entryDeleted: dated(({ deletedIds }, { id }: EntryPlace) => void deletedIds.push(id)),
+        entryRestored: dated((contents, { id }: EntryPlace) => {
+            contents.deletedIds = contents.deletedIds.filter((each) => each !== id);
+        }),
         entryToggled(state, { payload: { worksheetId, id } }: PayloadAction<EntryPlace>) {
             const entry = state.contents[worksheetId]?.entries.entities[id];
             if (entry) entry.selected = !entry.selected;
@@ -116,16 +144,21 @@ export const worksheetsSlice = createSlice({
             listAdapter.addOne(state.list, payload);
         },
         contentsRead(state, { payload }: PayloadAction<{ id: string; updatedAt: string; entries: Entry[] }>) {
-            const entries = entriesAdapter.getInitialState(undefined, payload.entries);
-            state.contents[payload.id] = { updatedAt: payload.updatedAt, entries };
+            const { entries, deletedIds = [] } = state.contents[payload.id] ?? {};
+            const undoable = deletedIds.flatMap((id) => entries?.entities[id] ?? []);
+            state.contents[payload.id] = contentsOf(payload.updatedAt, [...payload.entries, ...undoable], deletedIds);
         },
         /** Without an id, the status is the list's. */
         readFinished(state, { payload: { id, status } }: PayloadAction<{ id?: string; status: ReadStatus }>) {
             if (id) state.statuses[id] = status;
             else state.listStatus = status;
+            if (id && status === 'ready') state.contents[id] ??= contentsOf(UNKNOWN_DATE);
         },
-        writeLanded(state, { payload: { ids } }: PayloadAction<{ worksheetId: string; ids: string[] }>) {
-            state.unstoredIds = state.unstoredIds.filter((id) => !ids.includes(id));
+        writeLanded(state, { payload: ids }: PayloadAction<string[]>) {
+            state.unsavedIds = state.unsavedIds.filter((id) => !ids.includes(id));
+        },
+        unsavedChangesFound(state, { payload }: PayloadAction<boolean>) {
+            state.hasUnsavedChanges = payload;
         }
     }
 });
@@ -135,8 +168,10 @@ export const {
     worksheetRenamed,
     worksheetActivated,
     worksheetDeleted,
+    worksheetClosed,
     swimSaved,
     swimsFiled,
+    entryOpened,
     entryNoted,
     entryDeleted,
     entryRestored,
@@ -146,7 +181,6 @@ export const {
     worksheetRecovered,
     contentsRead,
     readFinished,
-    writeLanded
+    writeLanded,
+    unsavedChangesFound
 } = worksheetsSlice.actions;
-
-export const entryOpened = createAction<Entry>('worksheets/entryOpened');

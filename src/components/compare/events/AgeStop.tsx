@@ -23,19 +23,21 @@ interface Props extends Described, Pick<CurveStop, 'points' | 'letter'> {
     isOwn: boolean;
     isChosen: boolean;
     width: number;
-    chipHeight: number;
+    /** How far large text may grow here. */
+    fontScale: number;
     /** How far above the chip the time stands. */
     rise: number;
 }
 
 /** One age: its time on the curve and its chip on the strip, as a single target. */
 export function AgeStop(props: Props): ReactElement {
-    const { gender, ageKey, text, spoken, sign, points, letter, isOwn, width, chipHeight, rise } = props;
+    const { gender, ageKey, text, spoken, sign, points, letter, isOwn, width, fontScale, rise } = props;
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const group = { gender, ageKey };
     const isChosen = props.isChosen && !isOwn;
     const score = points === null ? null : formatPoints(points, MAX_POINTS);
+    const fitted = { fitted: true, maxFontSizeMultiplier: fontScale };
     const restingTone = isOwn ? 'link' : 'text';
 
     function press(): void {
@@ -55,7 +57,7 @@ export function AgeStop(props: Props): ReactElement {
                 <AppText
                     variant="caption"
                     bold={isOwn || isChosen}
-                    fitted
+                    {...fitted}
                     testID={`curve-time-${ageKey}`}
                     style={[styles.time, { marginBottom: rise }]}>
                     {text + sign}
@@ -63,7 +65,7 @@ export function AgeStop(props: Props): ReactElement {
                 <View
                     style={[
                         styles.chip,
-                        { height: chipHeight },
+                        { height: CHIP_HEIGHT * fontScale },
                         isChosen && styles[categoryOf(ageKey)],
                         isOwn && styles.own
                     ]}>
@@ -71,13 +73,13 @@ export function AgeStop(props: Props): ReactElement {
                         variant={ageKey.length > 5 ? 'caption' : 'label'}
                         tone={isChosen ? 'onInverse' : restingTone}
                         bold
-                        fitted>
+                        {...fitted}>
                         {ageName(ageKey)}
                     </AppText>
                     <AppText
                         variant="caption"
                         tone={isChosen ? 'onInverse' : 'secondary'}
-                        fitted
+                        {...fitted}
                         testID={`compare-age-points-${ageKey}`}>
                         {score ?? DASH}
                     </AppText>
@@ -85,7 +87,7 @@ export function AgeStop(props: Props): ReactElement {
                         <AppText
                             variant="caption"
                             tone={isChosen ? 'onInverse' : 'text'}
-                            fitted
+                            {...fitted}
                             testID={`compare-letter-${ageKey}`}>
                             {letter}
                         </AppText>

@@ -23,16 +23,14 @@ const LEAST_STOP_WIDTH = 64;
 const TIME_HEIGHT = 16;
 const DOT_CLEARANCE = 8;
 
-function Curve({ first, end, itemWidth, height }: RowView): ReactElement {
-    const { fontScale } = useWindow();
+function Curve({ first, end, itemWidth, height, fontScale }: RowView & { fontScale: number }): ReactElement {
     const isFirstFrame = useIsFirstFrame();
     const curve = useAppSelector(selectCurve);
     const columns = useAppSelector(selectColumns);
     const own = useAppSelector(selectRace);
     const separator = useAppSelector(selectSeparator);
 
-    const chipHeight = Math.ceil(CHIP_HEIGHT * fontScale);
-    const drawingHeight = height - chipHeight - space.xs;
+    const drawingHeight = height - CHIP_HEIGHT * fontScale - space.xs;
     const [top, bottom] = [TIME_HEIGHT * fontScale + DOT_CLEARANCE + 2, drawingHeight - DOT_CLEARANCE];
     const ys = depthsOf(
         curve.map(({ hundredths }) => hundredths),
@@ -69,7 +67,7 @@ function Curve({ first, end, itemWidth, height }: RowView): ReactElement {
                             isOwn={isSameGroup(stop.race, own)}
                             isChosen={columns.some((column) => isSameGroup(column, stop.race))}
                             width={itemWidth}
-                            chipHeight={chipHeight}
+                            fontScale={fontScale}
                             rise={space.xs + DOT_CLEARANCE + drawingHeight - (ys[index] ?? drawingHeight)}
                         />
                     )
@@ -83,6 +81,8 @@ function Curve({ first, end, itemWidth, height }: RowView): ReactElement {
 export function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactElement {
     const window = useWindow();
     const ownIndex = useAppSelector((state) => AGES.indexOf(selectRace(state).ageKey));
+    // In a low window, larger text here would leave the grid no rows.
+    const fontScale = window.isLow ? 1 : window.fontScale;
     const curveHeight = window.isLow ? 42 : Math.min(200, Math.round(window.height * (window.isCompact ? 0.11 : 0.16)));
     return (
         <ScrollRow
@@ -95,9 +95,9 @@ export function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactEle
             style={[
                 // On a phone the arrows reach into the card's padding, which leaves room for a fourth age.
                 window.isCompact && { marginHorizontal: -window.gap },
-                layOutFrame(window).isBeside ? styles.fill : { height: curveHeight + CHIP_HEIGHT * window.fontScale }
+                layOutFrame(window).isBeside ? styles.fill : { height: curveHeight + CHIP_HEIGHT * fontScale }
             ]}>
-            {(view) => <Curve {...view} />}
+            {(view) => <Curve {...view} fontScale={fontScale} />}
         </ScrollRow>
     );
 }

@@ -1,5 +1,6 @@
 import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 
+import { useWindow } from '../../../hooks/useWindow';
 import type { GridColumn } from '../../../store/compare/columns';
 import { type Span, spanFrom } from '../../shared/span';
 
@@ -39,11 +40,14 @@ export function useGridScrolling(
 
     const [topRow, setTopRow] = useState(0);
     const [height, setHeight] = useState(0);
+    const windowHeight = useWindow().height;
+    const revealedIn = useRef(0);
     function onBodyHeight(measured: number): void {
         if (measured <= 0) return;
         setHeight(measured);
         // Not as a toast takes its row, which would undo the user's scrolling.
-        if (height && Math.abs(measured - height) < 2 * ROW_HEIGHT) return;
+        if (revealedIn.current === windowHeight && Math.abs(measured - height) < 2 * ROW_HEIGHT) return;
+        revealedIn.current = windowHeight;
         scroller.current?.scrollToY(rowsAround(currentRow, measured, Infinity).first * ROW_HEIGHT);
     }
 

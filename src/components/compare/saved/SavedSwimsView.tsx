@@ -2,26 +2,22 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import {
-    selectNoteKey,
-    selectNotes,
-    selectScopeIds,
-    selectScopeProgress,
-    selectSwimsInScope
-} from '../../../store/compare/savedSwims';
+import { selectRowTotals } from '../../../store/compare/savedSwims';
+import { selectIsScopeLoading, selectScopeIds } from '../../../store/compare/scope';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import type { CompareState } from '../../../store/selection/state';
 import type { RootState } from '../../../store/store';
-import { loadWorksheets } from '../../../store/worksheets/thunks';
+import { worksheetsWanted } from '../../../store/worksheets/requests';
+import { selectWorksheetIds } from '../../../store/worksheets/selectors';
 import { space } from '../../../theme';
-import { counted } from '../../../wording/names';
-import { ChipRow } from '../../shared/ChipRow';
+import { counted, dotted } from '../../../wording/names';
 import { type Option, Segmented } from '../../shared/Segmented';
 import { StoreText } from '../../shared/StoreText';
 import { CompareFrame } from '../CompareFrame';
 
 import { ScopePicker } from './ScopePicker';
+import { SwimmerChips } from './SwimmerChips';
 import { SwimTable } from './SwimTable';
 
 const ORDER_OPTIONS: Option<CompareState['order']>[] = [
@@ -29,51 +25,21 @@ const ORDER_OPTIONS: Option<CompareState['order']>[] = [
     { value: 'event', title: 'By event' }
 ];
 
-/** Chips are as wide as the longest note needs, within reason. */
-function chipWidthFor(notes: { text: string }[], isCompact: boolean): number {
-    return Math.min(
-        isCompact ? 96 : 140,
-        notes.reduce((widest, { text }) => Math.max(widest, 16 + 8.5 * text.length), 80)
-    );
-}
-
-function NoteFilter(): ReactElement | null {
-    const dispatch = useAppDispatch();
-    const { isCompact } = useWindow();
-    const notes = useAppSelector(selectNotes);
-    const noteKey = useAppSelector(selectNoteKey);
-    if (notes.length === 0) return null;
-    return (
-        <ChipRow
-            label="Note"
-            items="notes"
-            idPrefix="swim-note"
-            clipped
-            options={[
-                { value: '', id: 'all', title: 'All notes' },
-                ...notes.map(({ key, text }) => ({ value: key, title: text }))
-            ]}
-            value={noteKey}
-            onChange={(note) => dispatch(compareChanged({ note }))}
-            leastChipWidth={chipWidthFor(notes, isCompact)}
-        />
-    );
-}
-
 function selectCount(state: RootState): string {
-    const count = counted(selectSwimsInScope(state).length, 'swim');
-    return selectScopeProgress(state).loading ? `${count} so far…` : count;
+    const { swims, targets, points } = selectRowTotals(state);
+    const count = counted(swims, 'swim') + (targets ? ` and ${counted(targets, 'target')}` : '');
+    return selectIsScopeLoading(state) ? `${count} so far…` : dotted(count, counted(points, 'point'));
 }
 
-/** Real swims on the one scale. It only reads worksheets. */
+/** Real swims on the one scale. It takes only the source from the Converter, and changes nothing there. */
 export function SavedSwimsView(): ReactElement {
     const dispatch = useAppDispatch();
     const { isCompact } = useWindow();
-    const ids = useAppSelector(selectScopeIds);
+    const onView = useAppSelector(selectScopeIds);
+    const all = useAppSelector(selectWorksheetIds);
     const order = useAppSelector((state) => state.selection.compare.order);
-    useEffect(() => {
-        dispatch(loadWorksheets(ids));
-    }, [dispatch, ids]);
+    // Progress needs every worksheet.
+    useEffect(() => void dispatch(worksheetsWanted([...onView, ...all])), [dispatch, onView, all]);
 
     return (
         <CompareFrame
@@ -101,7 +67,7 @@ export function SavedSwimsView(): ReactElement {
                     style={styles.count}
                 />
             }>
-            <NoteFilter />
+            <SwimmerChips />
         </CompareFrame>
     );
 }

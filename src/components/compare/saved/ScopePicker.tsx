@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { selectScope } from '../../../store/compare/savedSwims';
+import { selectScope } from '../../../store/compare/scope';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import { ALL_WORKSHEETS } from '../../../store/selection/state';

@@ -2,63 +2,98 @@ import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { formatTime, type Race, type Swim } from '../../../scoring';
-import { useAppSelector } from '../../../store/hooks';
-import { selectSeparator } from '../../../store/settings';
-import { space, themedStyles } from '../../../theme';
-import { dotted, eventName, groupName, raceName, SOURCE_NAMES } from '../../../wording/names';
+import { formatTime } from '../../../scoring';
+import { selectScale } from '../../../store/compare/savedSwims';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { compareChanged } from '../../../store/selection/slice';
+import { MIN_TARGET, space, themedStyles } from '../../../theme';
+import { dotted, eventName, groupName, SOURCE_NAMES } from '../../../wording/names';
+import { whyNoTable } from '../../../wording/provenance';
 import { AppText } from '../../shared/AppText';
+import { Icon } from '../../shared/Icon';
+import { Tap } from '../../shared/Tap';
 
+import type { RowContext } from './describeSwim';
 import { columns } from './swimColumns';
 
-interface Props {
-    /** The Converter's race, and its swim if it has one. */
-    race: Race;
-    own: Swim | null;
-}
-
-export function SwimHeader({ race, own }: Props): ReactElement {
+export function SwimHeader({ yardstick, separator }: RowContext): ReactElement {
     const styles = useStyles();
+    const dispatch = useAppDispatch();
     const { isCompact } = useWindow();
-    const separator = useAppSelector(selectSeparator);
-    const ownTime = own ? formatTime(own.hundredths, separator) : '';
+    const { source, lacking } = useAppSelector(selectScale);
 
-    const heading = (style: StyleProp<ViewStyle>, title: string, ...details: string[]): ReactElement => (
+    const heading = (style: StyleProp<ViewStyle>, title: string, detail?: string): ReactElement => (
         <View style={style}>
-            <AppText variant={isCompact ? 'caption' : 'label'} bold fitted>
+            <AppText variant={isCompact ? 'caption' : 'label'} bold clipped style={styles.words}>
                 {title}
             </AppText>
-            {details.map((detail) => (
-                <AppText key={detail} variant="caption" tone="secondary" fitted>
+            {detail && (
+                <AppText variant="caption" tone="secondary" clipped style={styles.words}>
                     {detail}
                 </AppText>
-            ))}
+            )}
         </View>
     );
-    const equalIn = [dotted(eventName(race), race.pool), groupName(race)];
+
+    function yardstickHeading({ race, hundredths, entry }: NonNullable<typeof yardstick>): ReactElement {
+        const swim = dotted(formatTime(hundredths, separator), entry.note);
+        const equalIn = dotted(`${eventName(race)} ${race.pool}`, groupName(race));
+        return (
+            <Tap
+                label={`Equal times in ${equalIn}, against ${swim}: stop measuring`}
+                onPress={() => dispatch(compareChanged({ yardstickId: null }))}
+                testID="swim-yardstick"
+                style={[styles.ends, styles.yardstick]}>
+                {heading(styles.end, `Against ${swim}`, `${isCompact ? 'In' : 'Equal time in'} ${equalIn}`)}
+                <Icon name="close-circle" size={18} tone="link" />
+            </Tap>
+        );
+    }
 
     return (
-        <View testID="swim-header" style={[columns.row, styles.header]}>
-            {isCompact ? (
-                <>
-                    {heading(styles.first, 'Swim', `${race.source} points`)}
-                    {heading(styles.last, ownTime ? `Equal time, against ${ownTime}` : 'Equal time', raceName(race))}
-                </>
-            ) : (
-                <>
-                    {heading(columns.swim, 'Swim')}
-                    {heading(columns.time, 'Time')}
-                    {heading(columns.points, 'Points', `On today’s ${SOURCE_NAMES[race.source]} tables`)}
-                    {heading(columns.equal, 'Equal time', ...equalIn)}
-                    {heading(columns.gap, ownTime && 'Against', ownTime)}
-                </>
+        <View testID="swim-header" style={styles.header}>
+            <View style={[columns.row, styles.row]}>
+                {isCompact ? (
+                    heading(null, 'Swim', `${source} points`)
+                ) : (
+                    <>
+                        {heading(columns.swim, 'Swim')}
+                        {heading(columns.time, 'Time')}
+                        {heading(columns.points, 'Points', `${SOURCE_NAMES[source]}, at each one’s age`)}
+                    </>
+                )}
+                {yardstick ? (
+                    yardstickHeading(yardstick)
+                ) : (
+                    <View style={styles.ends}>
+                        {heading(styles.end, isCompact ? 'Progress, next mark' : 'Progress', 'in all worksheets')}
+                        {!isCompact && heading(styles.end, 'Next mark')}
+                    </View>
+                )}
+            </View>
+            {lacking && (
+                <AppText variant="caption" capped style={styles.reason}>
+                    {`${whyNoTable(lacking)}, so all are scored under ${SOURCE_NAMES[source]}.`}
+                </AppText>
             )}
         </View>
     );
 }
 
 const useStyles = themedStyles((colors) => ({
-    header: { minHeight: 52, paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.separator },
-    first: { flexShrink: 0 },
-    last: { flex: 1, alignItems: 'flex-end' }
+    header: { borderBottomWidth: 1, borderColor: colors.separator },
+    row: { minHeight: 52 },
+    // As wide as the rows' last two columns with the gap between them.
+    ends: {
+        flexGrow: 3.2,
+        flexBasis: space.md,
+        minWidth: 0,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md
+    },
+    yardstick: { minHeight: MIN_TARGET, gap: space.xs },
+    end: { flex: 1, minWidth: 0, alignItems: 'flex-end' },
+    words: { maxWidth: '100%' },
+    reason: { paddingHorizontal: space.md, paddingVertical: space.xs, backgroundColor: colors.highlight }
 }));

@@ -1,57 +1,64 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { categoryOf, type Race, type Swim } from '../../../scoring';
-import { isSameSwim, type ScoredSwim } from '../../../store/compare/savedSwims';
+import { useWindow } from '../../../hooks/useWindow';
+import { categoryOf, isOnScale } from '../../../scoring';
+import { selectScope } from '../../../store/compare/scope';
+import type { ScoredSwim } from '../../../store/compare/scoredSwim';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectSeparator } from '../../../store/settings';
-import { entryOpened } from '../../../store/worksheets/slice';
-import { MAX_CONTROL_FONT_SCALE, space, themedStyles } from '../../../theme';
-import { AppText } from '../../shared/AppText';
+import { compareChanged } from '../../../store/selection/slice';
+import { ALL_WORKSHEETS } from '../../../store/selection/state';
+import { selectWorksheet } from '../../../store/worksheets/selectors';
+import { space, themedStyles, useColors } from '../../../theme';
+import { AppText, type AppTextProps } from '../../shared/AppText';
+import { Badge } from '../../shared/Badge';
 import { Tap } from '../../shared/Tap';
 
-import { describeSwim } from './describeSwim';
+import { describeSwim, type RowContext } from './describeSwim';
 import { columns } from './swimColumns';
 
 interface Props {
     swim: ScoredSwim;
-    /** The Converter's race, and its swim if it has one. */
-    race: Race;
-    own: Swim | null;
+    context: RowContext;
     /** The points that fill a bar. */
     fullBar: number;
     height: number;
-    isCompact: boolean;
 }
 
-export function SwimRow({ swim, race, own, fullBar, height, isCompact }: Props): ReactElement {
+export function SwimRow({ swim, context, fullBar, height }: Props): ReactElement {
     const styles = useStyles();
+    const colour = useColors()[categoryOf(swim.race.ageKey)];
     const dispatch = useAppDispatch();
-    const row = describeSwim(swim, race, own, useAppSelector(selectSeparator));
-    const share = Math.min(1, (swim.points ?? 0) / fullBar);
-    const colour = styles[categoryOf(swim.race.ageKey)];
+    const { isCompact } = useWindow();
+    const { id, worksheetId, isTarget } = swim.entry;
+    const worksheet = useAppSelector((state) =>
+        selectScope(state) === ALL_WORKSHEETS ? selectWorksheet(state, worksheetId)?.name : undefined
+    );
+    const row = describeSwim(swim, context, worksheet);
+    const isYardstick = swim === context.yardstick;
     const variant = isCompact ? 'label' : 'body';
+    const small = { variant: 'caption', tone: 'secondary', clipped: true } as const;
+    const side: AppTextProps = { variant: isCompact ? 'caption' : 'label', fitted: true };
 
-    const event = (
-        <AppText variant={variant} bold fitted style={styles.shrinks}>
-            {row.event}
+    const name = row.name !== '' && (
+        <AppText variant={variant} bold clipped testID="swim-name">
+            {row.name}
         </AppText>
     );
-    const who = (
-        <View style={[styles.line, styles.shrinks]}>
-            {row.note !== '' && (
-                <AppText variant="caption" bold clipped>
-                    {row.note}
-                </AppText>
-            )}
-            <AppText variant="caption" tone="secondary" fitted style={styles.whole}>
-                {row.details}
-            </AppText>
-        </View>
+    const event = (
+        <AppText variant={variant} bold={!row.name} fitted>
+            {row.event}
+        </AppText>
     );
     const time = (
         <AppText variant={variant} fitted testID="swim-time">
             {row.time}
+        </AppText>
+    );
+    const details = <AppText {...small}>{row.details}</AppText>;
+    const remark = row.remark !== '' && (
+        <AppText {...small} testID="swim-remark">
+            {row.remark}
         </AppText>
     );
     const score = (
@@ -59,75 +66,91 @@ export function SwimRow({ swim, race, own, fullBar, height, isCompact }: Props):
             <AppText variant={variant} bold fitted testID="swim-points">
                 {row.points}
             </AppText>
-            {row.letter && (
-                <AppText variant="caption" tone="secondary" bold fitted>
+            {row.letter !== '' && (
+                <AppText {...small} tone="text" testID="swim-letter">
                     {row.letter}
                 </AppText>
             )}
+            {isTarget && <Badge text="Target" testID="target-badge" />}
         </View>
     );
-    const remark = row.remark !== '' && (
-        <AppText variant="caption" tone="secondary" fitted testID="swim-remark" style={styles.shrinks}>
-            {row.remark}
-        </AppText>
+    const share = isOnScale(swim.points) ? swim.points / fullBar : 0;
+    const bar = share > 0 && (
+        <View
+            style={[
+                styles.bar,
+                { width: `${100 * share}%`, borderColor: colour },
+                !isCompact && styles.thick,
+                !isTarget && { backgroundColor: colour }
+            ]}
+        />
     );
-    const equalTime = (
+    const first = context.yardstick ? (
         <AppText variant={variant} bold fitted testID="swim-equal-time">
             {row.equalTime}
         </AppText>
-    );
-    const gap = (
-        <AppText
-            variant={isCompact ? 'caption' : 'label'}
-            tone="secondary"
-            fitted
-            maxFontSizeMultiplier={isCompact ? 1 : MAX_CONTROL_FONT_SCALE}
-            testID="swim-gap">
-            {row.gap}
+    ) : (
+        <AppText {...side} tone={row.isBest ? 'good' : 'text'} bold={row.isBest} testID="swim-progress">
+            {row.progress}
         </AppText>
+    );
+    const second = (
+        <View testID={context.yardstick ? 'swim-against' : 'swim-next-mark'}>
+            <AppText {...side} tone="secondary" testID={context.yardstick ? 'swim-gap' : undefined}>
+                {context.yardstick ? row.against : row.nextMark}
+            </AppText>
+        </View>
     );
 
     return (
         <Tap
+            role="checkbox"
+            isOn={isYardstick}
+            repeats={false}
             label={row.spoken}
-            onPress={() => swim.entry && dispatch(entryOpened(swim.entry))}
+            onPress={() => dispatch(compareChanged({ yardstickId: isYardstick ? null : id }))}
             testID="swim-row"
-            style={[columns.row, styles.row, { height }, isSameSwim(swim, own) && styles.current]}>
+            style={[columns.row, styles.row, { height }, isYardstick && styles.current]}>
             {isCompact ? (
                 <View style={styles.lines}>
-                    <View style={[styles.line, styles.apart]}>
-                        <View style={[styles.line, styles.shrinks]}>
-                            {event}
-                            {time}
-                        </View>
-                        {equalTime}
+                    <View style={styles.apart}>
+                        {name || event}
+                        {time}
                     </View>
-                    <View style={[styles.line, styles.apart]}>
-                        {who}
-                        {gap}
+                    <View style={styles.apart}>
+                        <AppText {...small} tone="text">
+                            {row.name ? `${row.event} · ${row.details}` : row.details}
+                        </AppText>
+                        {first}
                     </View>
-                    <View style={styles.line}>
+                    <View style={styles.apart}>
                         {score}
+                        {second}
+                    </View>
+                    <View style={styles.apart}>
+                        <View style={styles.lines}>{bar}</View>
                         {remark}
                     </View>
-                    <View style={[styles.thinBar, colour, { width: `${100 * share}%` }]} />
                 </View>
             ) : (
                 <>
                     <View style={columns.swim}>
-                        {event}
-                        {who}
+                        <View style={[styles.line, styles.wraps]}>
+                            {name}
+                            {event}
+                        </View>
+                        {details}
                     </View>
                     <View style={columns.time}>{time}</View>
                     <View style={columns.points}>
-                        <View style={styles.barLine}>
-                            <View style={[styles.bar, colour, { width: `${64 * share}%` }]} />
+                        <View style={styles.apart}>
                             {score}
+                            {remark}
                         </View>
-                        {remark}
+                        {bar}
                     </View>
-                    <View style={columns.equal}>{equalTime}</View>
-                    <View style={columns.gap}>{gap}</View>
+                    <View style={columns.end}>{first}</View>
+                    <View style={columns.end}>{second}</View>
                 </>
             )}
         </Tap>
@@ -137,15 +160,10 @@ export function SwimRow({ swim, race, own, fullBar, height, isCompact }: Props):
 const useStyles = themedStyles((colors) => ({
     row: { borderBottomWidth: 1, borderColor: colors.separator },
     current: { backgroundColor: colors.highlight },
-    lines: { flex: 1 },
-    apart: { justifyContent: 'space-between' },
-    line: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-    shrinks: { flexShrink: 1 },
-    whole: { flexShrink: 0 },
-    barLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    bar: { flexShrink: 1, height: 18, borderRadius: 5 },
-    thinBar: { height: 5, marginTop: 2, borderRadius: 3 },
-    Youth: { backgroundColor: colors.Youth },
-    Open: { backgroundColor: colors.Open },
-    Masters: { backgroundColor: colors.Masters }
+    lines: { flex: 1, minWidth: 0 },
+    line: { flexShrink: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+    apart: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+    wraps: { flexWrap: 'wrap' },
+    bar: { height: 6, marginTop: 2, borderWidth: 1.5, borderRadius: 4 },
+    thick: { height: 14 }
 }));

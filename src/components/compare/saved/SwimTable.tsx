@@ -1,92 +1,116 @@
-import { type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { MAX_POINTS } from '../../../scoring';
-import {
-    type ScoredSwim,
-    selectConverterSwim,
-    selectScopeIds,
-    selectScopeProgress,
-    selectSwimRows
-} from '../../../store/compare/savedSwims';
+import { isOnScale } from '../../../scoring';
+import { selectBests, selectSwimRows, selectYardstick } from '../../../store/compare/savedSwims';
+import { selectScope, selectScopeIds } from '../../../store/compare/scope';
+import type { ScoredSwim } from '../../../store/compare/scoredSwim';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectRace } from '../../../store/selection/selectors';
-import { loadList, loadWorksheets } from '../../../store/worksheets/thunks';
+import { compareChanged } from '../../../store/selection/slice';
+import { ALL_WORKSHEETS } from '../../../store/selection/state';
+import { selectSeparator } from '../../../store/settings';
+import type { RootState } from '../../../store/store';
+import { worksheetsWanted } from '../../../store/worksheets/requests';
+import {
+    selectEntries,
+    selectReadStatus,
+    selectWorksheet,
+    selectWorksheetIds
+} from '../../../store/worksheets/selectors';
+import type { ReadStatus } from '../../../store/worksheets/slice';
+import { caveatNotes } from '../../../wording/footnotes';
 import { counted } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
+import { EmptyState } from '../../shared/EmptyState';
+import { rowsOfOneHeight } from '../../shared/rowsOfOneHeight';
 import { NothingListed } from '../../worksheet/NothingListed';
 import { TableFooter } from '../TableFooter';
 
-import { rowHeightOf } from './swimColumns';
 import { SwimHeader } from './SwimHeader';
 import { SwimRow } from './SwimRow';
 
-/** About how much of the window's height the rows get. */
-const TABLE_SHARE = 0.75;
+function selectUnreadCount(state: RootState): number {
+    return selectWorksheetIds(state).filter((id) => ['failed', 'newer'].includes(selectReadStatus(state, id))).length;
+}
 
-const keyOf = ({ entry }: ScoredSwim): string => (entry ? `${entry.worksheetId}/${entry.id}` : 'converter');
+/** How the list and the worksheets on view were read: the first status that is not ready. */
+function selectScopeStatus(state: RootState): ReadStatus {
+    const statuses = [state.worksheets.listStatus, ...selectScopeIds(state).map((id) => selectReadStatus(state, id))];
+    return statuses.find((status) => status !== 'ready') ?? 'ready';
+}
+
+function NoRows({ onRetry }: { onRetry: () => void }): ReactElement {
+    const dispatch = useAppDispatch();
+    const status = useAppSelector(selectScopeStatus);
+    const name = useAppSelector((state) => selectWorksheet(state, selectScope(state) ?? '')?.name);
+    const othersMayHold = useAppSelector((state) =>
+        selectWorksheetIds(state).some(
+            (id) => selectReadStatus(state, id) !== 'ready' || selectEntries(state, id).length > 0
+        )
+    );
+    if (status !== 'ready' || !name || !othersMayHold) return <NothingListed status={status} onRetry={onRetry} />;
+    return (
+        <EmptyState icon="stopwatch-outline" text={`“${name}” has no saved swims yet.`}>
+            <Button
+                title="Show all worksheets"
+                onPress={() => dispatch(compareChanged({ scope: ALL_WORKSHEETS }))}
+                testID="swims-show-all"
+            />
+        </EmptyState>
+    );
+}
 
 export function SwimTable(): ReactElement {
     const dispatch = useAppDispatch();
     const window = useWindow();
     const rows = useAppSelector(selectSwimRows);
-    const race = useAppSelector(selectRace);
-    const own = useAppSelector(selectConverterSwim);
-    const ids = useAppSelector(selectScopeIds);
-    const { loading, unread } = useAppSelector(selectScopeProgress);
-    const listStatus = useAppSelector((state) => state.worksheets.listStatus);
+    const bests = useAppSelector(selectBests);
+    const yardstick = useAppSelector(selectYardstick);
+    const separator = useAppSelector(selectSeparator);
+    const ids = useAppSelector(selectWorksheetIds);
+    const unread = useAppSelector(selectUnreadCount);
     const arrangement = useAppSelector(({ selection: { compare } }) =>
-        [compare.scope, compare.order, compare.note].join()
+        [compare.scope, compare.order, compare.nameKey].join()
     );
 
-    const { isCompact } = window;
-    const height = rowHeightOf(window);
+    const context = { bests, yardstick, separator };
+    const height = Math.ceil((window.isCompact ? 78 : 60) * window.fontScale);
     // A mistyped time must not shrink every other bar.
-    const fullBar = useMemo(
-        () => rows.reduce((most, { points }) => (points && points <= MAX_POINTS ? Math.max(most, points) : most), 1),
-        [rows]
-    );
-    const renderRow = useCallback(
-        ({ item }: { item: ScoredSwim }) => (
-            <SwimRow swim={item} race={race} own={own} fullBar={fullBar} height={height} isCompact={isCompact} />
-        ),
-        [race, own, fullBar, height, isCompact]
-    );
+    const fullBar = rows.reduce((most, { points }) => (isOnScale(points) ? Math.max(most, points) : most), 1);
+    const notes = [
+        ...(yardstick ? [] : ['Tap a swim to measure the others against it.']),
+        ...new Set(caveatNotes(rows))
+    ];
+    const retry = (): unknown => dispatch(worksheetsWanted(ids));
 
-    // Another worksheet, order or note is another list, to be read from its top.
-    const list = useRef<FlatList>(null);
-    useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [arrangement]);
-
-    function retry(): void {
-        dispatch(loadList());
-        dispatch(loadWorksheets(ids));
-    }
-
-    if (rows.length === 0) {
-        const status = listStatus === 'ready' ? (unread[0] ?? (loading ? 'loading' : 'ready')) : listStatus;
-        return <NothingListed status={status} onRetry={retry} />;
-    }
+    if (rows.length === 0) return <NoRows onRetry={retry} />;
     return (
         <>
-            <SwimHeader race={race} own={own} />
+            <SwimHeader {...context} />
             <FlatList
-                ref={list}
+                // Another worksheet, order or name is another list, to be read from its top.
+                key={arrangement}
+                {...rowsOfOneHeight<ScoredSwim>(height, window)}
+                testID="swim-list"
                 data={rows}
-                keyExtractor={keyOf}
-                renderItem={renderRow}
-                getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
-                initialNumToRender={Math.ceil((window.height * TABLE_SHARE) / height)}
-                maxToRenderPerBatch={6}
-                windowSize={5}
+                keyExtractor={({ entry }) => entry.id}
+                renderItem={({ item }) => <SwimRow swim={item} context={context} fullBar={fullBar} height={height} />}
             />
-            {unread.length > 0 && (
+            {unread > 0 && (
                 <TableFooter isShaded>
                     <AppText variant="caption" bold capped testID="swims-unread" style={styles.text}>
-                        {`${counted(unread.length, 'worksheet')} could not be read, so some swims are missing.`}
+                        {`${counted(unread, 'worksheet')} could not be read, so some swims and all progress are missing.`}
                     </AppText>
                     <Button title="Try again" onPress={retry} />
+                </TableFooter>
+            )}
+            {notes.length > 0 && (
+                <TableFooter isSlim>
+                    <AppText variant="caption" tone="secondary" capped testID="swim-notes" style={styles.text}>
+                        {notes.join('\u2003')}
+                    </AppText>
                 </TableFooter>
             )}
         </>

@@ -1,76 +1,87 @@
-import {
-    type DecimalSeparator,
-    equivalentIn,
-    formatPoints,
-    formatTime,
-    type Letter,
-    progressOf,
-    type Race,
-    type Swim
-} from '../../../scoring';
-import { isSameSwim, type ScoredSwim } from '../../../store/compare/savedSwims';
+import { type DecimalSeparator, formatPoints, formatTime, isOnScale, progressOf } from '../../../scoring';
+import { type Bests, measureAgainst, type ScoredSwim } from '../../../store/compare/scoredSwim';
 import { dateName } from '../../../wording/dates';
-import { counted, DASH, dotted, eventName, groupName, spokenRace } from '../../../wording/names';
+import { letterWithGroup, nextMarkLine } from '../../../wording/marks';
+import { counted, DASH, dotted, eventName, groupName, spokenRace, timeOrDash } from '../../../wording/names';
+import { CAVEAT_SIGNS, caveatOf } from '../../../wording/provenance';
 
-/** A row of Saved swims, in words. */
-export interface DescribedSwim {
-    event: string;
-    note: string;
-    /** Gender, age and date. */
-    details: string;
-    time: string;
-    points: string;
-    letter: Letter | null;
-    /** What was scored afresh. */
-    remark: string;
-    equalTime: string;
-    gap: string;
-    spoken: string;
+/** What a row is measured against, and how it is written. */
+export interface RowContext {
+    bests: Bests;
+    yardstick: ScoredSwim | null;
+    separator: DecimalSeparator;
 }
 
-function remarkOn({ race, points, entry }: ScoredSwim, converter: Race): string {
+type Part =
+    | 'name'
+    | 'event'
+    | 'details'
+    | 'time'
+    | 'points'
+    | 'letter'
+    | 'remark'
+    | 'progress'
+    | 'nextMark'
+    | 'equalTime'
+    | 'against'
+    | 'spoken';
+
+/** A row of Saved swims, in words. A part that does not apply is empty. */
+export type DescribedSwim = Record<Part, string> & { isBest: boolean };
+
+function remarkOn({ race, points, entry }: ScoredSwim): string {
     if (points === null) return 'No table';
-    const differs = entry && (entry.points !== points || entry.source !== race.source);
-    const saved =
-        entry && differs && `saved as ${entry.points}${entry.source === race.source ? '' : ` ${entry.source}`}`;
-    return dotted(race.source !== converter.source && `on ${race.source}`, saved);
+    if (!isOnScale(points)) return 'Check the time and event';
+    const otherSource = entry.source === race.source ? '' : ` ${entry.source}`;
+    return entry.points === points && !otherSource ? '' : `saved as ${entry.points}${otherSource}`;
 }
 
-function gapBetween(equal: number | null, own: Swim | null, separator: DecimalSeparator): string {
-    if (equal === null || !own) return '';
-    const gap = own.hundredths - equal;
-    return gap === 0 ? 'the same' : `${formatTime(Math.abs(gap), separator)} ${gap > 0 ? 'faster' : 'slower'}`;
+function progressLine(behind: number, lead: number | null, separator: DecimalSeparator): string {
+    if (behind > 0) return `${formatTime(behind, separator)} off best`;
+    if (lead === null) return '';
+    return lead > 0 ? `Best by ${formatTime(lead, separator)}` : 'Equals best';
+}
+
+function gainLine(gain: number, separator: DecimalSeparator): string {
+    return gain === 0 ? 'level' : `${formatTime(Math.abs(gain), separator)} ${gain > 0 ? 'better' : 'worse'}`;
 }
 
 export function describeSwim(
     swim: ScoredSwim,
-    converter: Race,
-    own: Swim | null,
-    separator: DecimalSeparator
+    { bests, yardstick, separator }: RowContext,
+    worksheet?: string
 ): DescribedSwim {
     const { race, hundredths, points, entry } = swim;
-    const equal = equivalentIn({ race, hundredths }, converter).hundredths;
+    const marks = progressOf(race, hundredths);
+    const caveat = caveatOf(swim.base);
+    const best = swim.counts ? bests.get(swim.series) : undefined;
+    const isFastest = best?.fastest === hundredths;
+    const measured = yardstick && measureAgainst(swim, yardstick);
     const row = {
-        event: dotted(eventName(race), race.pool),
-        note: entry?.note ?? '',
-        details: dotted(groupName(race), entry ? dateName(entry.createdAt) : 'not saved here'),
+        name: entry.note,
+        event: `${eventName(race)} ${race.pool}`,
+        details: dotted(groupName(race), dateName(entry.createdAt), worksheet),
         time: formatTime(hundredths, separator),
-        points: points === null ? DASH : formatPoints(points),
-        letter: progressOf(race, hundredths).letter,
-        remark: remarkOn(swim, converter),
-        equalTime: equal === null ? DASH : formatTime(equal, separator),
-        gap: isSameSwim(swim, own) ? 'on the Converter' : gapBetween(equal, own, separator)
+        points: points === null ? DASH : formatPoints(points) + (caveat ? CAVEAT_SIGNS[caveat] : ''),
+        letter: letterWithGroup(marks) ?? '',
+        remark: remarkOn(swim),
+        progress: best ? progressLine(hundredths - best.fastest, best.next && best.next - hundredths, separator) : '',
+        nextMark: (isFastest && nextMarkLine(marks, separator, true)) || '',
+        equalTime: yardstick ? timeOrDash(measured?.equal, separator) : '',
+        against: measured && swim !== yardstick ? gainLine(measured.gain, separator) : ''
     };
     const spoken = [
-        row.note,
+        row.name,
+        entry.isTarget && 'target',
         spokenRace(race),
-        entry && dateName(entry.createdAt),
+        dateName(entry.createdAt),
+        worksheet,
         row.time,
         points !== null && counted(points, 'point'),
+        caveat,
         row.letter,
         row.remark,
-        equal !== null && `equal to ${row.equalTime}`,
-        row.gap
+        ...(yardstick ? [measured && `equal to ${row.equalTime}`, row.against] : [row.progress, row.nextMark])
     ];
-    return { ...row, spoken: spoken.filter(Boolean).join(', ') };
+    return { ...row, isBest: isFastest, spoken: spoken.filter(Boolean).join(', ') };
 }

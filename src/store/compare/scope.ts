@@ -1,0 +1,49 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { compareChanged } from '../selection/slice';
+import { ALL_WORKSHEETS } from '../selection/state';
+import type { Listen, RootState } from '../store';
+import { nameKeyOf } from '../worksheets/names';
+import {
+    selectActiveId,
+    selectEntries,
+    selectReadStatus,
+    selectWorksheet,
+    selectWorksheetIds
+} from '../worksheets/selectors';
+
+/** The worksheet on view, `ALL_WORKSHEETS`, or `null` with none. A chosen one that is gone gives way to the active. */
+export function selectScope(state: RootState): string | null {
+    const { scope } = state.selection.compare;
+    if (scope && (scope === ALL_WORKSHEETS || selectWorksheet(state, scope))) return scope;
+    return selectActiveId(state) ?? selectWorksheetIds(state).at(-1) ?? null;
+}
+
+export const selectScopeIds = createSelector([selectScope, selectWorksheetIds], (scope, ids) =>
+    ids.filter((id) => scope === ALL_WORKSHEETS || id === scope)
+);
+
+export function selectIsScopeLoading(state: RootState): boolean {
+    return selectScopeIds(state).some((id) => selectReadStatus(state, id) === 'loading');
+}
+
+/** A name or a yardstick that leaves the worksheets on view is let go, so that it cannot come back by itself. */
+export function forgetWhatLeavesTheView(listen: Listen): void {
+    listen({
+        predicate(_, after, before) {
+            const { nameKey, yardstickId, scope } = after.selection.compare;
+            const hasMoved = after.worksheets !== before.worksheets || scope !== before.selection.compare.scope;
+            return Boolean(nameKey || yardstickId) && hasMoved && after.worksheets.listStatus === 'ready';
+        },
+        effect(_, { dispatch, getState }) {
+            const state = getState();
+            if (selectIsScopeLoading(state)) return;
+            const { nameKey, yardstickId } = state.selection.compare;
+            const entries = selectScopeIds(state).flatMap((id) => selectEntries(state, id));
+            if (nameKey && !entries.some(({ note }) => nameKeyOf(note) === nameKey))
+                dispatch(compareChanged({ nameKey: '' }));
+            if (yardstickId && !entries.some(({ id }) => id === yardstickId))
+                dispatch(compareChanged({ yardstickId: null }));
+        }
+    });
+}
