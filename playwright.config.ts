@@ -8,6 +8,7 @@ const PORT = 4174;
 export default defineConfig({
     testDir: 'e2e',
     fullyParallel: true,
+    workers: '100%',
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
     outputDir: 'test-results/browser',
@@ -20,12 +21,6 @@ export default defineConfig({
         launchOptions: { executablePath: findBrowser() }
     },
     webServer: { command: `sirv dist --quiet --host 127.0.0.1 --port ${PORT}`, url: `http://127.0.0.1:${PORT}` },
-    projects: [
-        { name: 'tablet' },
-        ...['phone', 'small phone'].map((name) => ({
-            name,
-            testMatch: ['converter.spec.ts', 'doubleTaps.spec.ts'],
-            use: { device: WINDOWS[name] }
-        }))
-    ]
+    // A test tagged `@phone` depends on the layout, and so runs on the smallest phone too.
+    projects: [{ name: 'tablet' }, { name: 'small phone', grep: /@phone/, use: { device: WINDOWS['small phone'] } }]
 });

@@ -77,6 +77,7 @@ export function drive(page) {
 
     const app = {
         doubleTap,
+        explain: async () => tap((await id('explain').count()) ? 'explain' : 'time-caption'),
         swipeAside,
         setWindow,
         fill: (testId, text) => id(testId).fill(text),

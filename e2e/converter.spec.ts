@@ -4,7 +4,7 @@ import { GIRL } from '../test/tour';
 import { expect, test } from './app';
 import { DAUGHTER, equalTime, MAN, pointsFor, timeFor } from './figures';
 
-test('check 1: with no network, 50.00 gives points at once', async ({ app, context }) => {
+test('check 1: with no network, 50.00 gives points at once @phone', async ({ app, context }) => {
     await context.setOffline(true);
     await app.choose('source-WA', 'category-Open', 'gender-M', 'pool-LCM', 'stroke-FR', 'distance-100');
     await app.type('50.00');
@@ -31,7 +31,7 @@ test('check 3: a locked time stays as the stroke changes', async ({ app }) => {
     await expect(app.points).toHaveValue(pointsFor({ ...MAN, stroke: 'BK' }, '50.00'));
 });
 
-test('check 6: Youth switches World Aquatics to USA Swimming, with a notice', async ({ app }) => {
+test('check 6: Youth switches World Aquatics to USA Swimming, with a notice @phone', async ({ app }) => {
     await app.withPickers(async () => {
         await app.tap('category-Youth');
         await expect(app.id('source-USA')).toBeChecked();
@@ -49,7 +49,7 @@ test('check 7: yards enables its own distances', async ({ app }) => {
     });
 });
 
-test('check 10: 1:75.00 is invalid, says why, and blanks the output', async ({ app }) => {
+test('check 10: 1:75.00 is invalid, says why, and blanks the output @phone', async ({ app }) => {
     await app.type('1:75.00');
     await expect(app.time).toHaveAttribute('aria-invalid', 'true');
     await expect(app.id('time-message')).toHaveText('Seconds must be below 60');
@@ -136,6 +136,15 @@ test('points out of range are clamped, with a hint', async ({ app }) => {
     await expect(app.id('points-message')).toHaveText('Points run from 1 to 1500');
 });
 
+test('a result after a stopwatch’s tenths is not joined to them', async ({ app, page }) => {
+    await page.clock.install();
+    await app.type('1:05.3');
+    await page.clock.runFor(2000);
+    await app.save('1:07.8');
+    await app.tap('tab-worksheet', 'worksheet-row');
+    await expect(app.id('entry-time')).toHaveText(['1:07.80']);
+});
+
 test('hints wait for a pause in the typing', async ({ app, page }) => {
     await page.clock.install();
     await page.clock.pauseAt(Date.now() + 60_000);
@@ -151,7 +160,7 @@ test('hints wait for a pause in the typing', async ({ app, page }) => {
     await expect(app.id('points-message')).toContainText('check the time and event');
 });
 
-test('a missing table says why, and offers the other source', async ({ app, page }) => {
+test('a missing table says why, and offers the other source @phone', async ({ app, page }) => {
     await app.type('5000');
     await app.choose('pool-SCY');
     await expect(page.getByText('No table for this selection')).toBeVisible();
@@ -161,16 +170,16 @@ test('a missing table says why, and offers the other source', async ({ app, page
     await expect(app.points).toHaveValue(/^\d{3}$/);
 });
 
-test('the caption opens what the score stands on', async ({ app, page }) => {
+test('the caption opens what the score stands on @phone', async ({ app, page }) => {
     await app.choose(...GIRL);
     await app.type('10500');
     await expect(app.id('points-caption')).toContainText(/Power Points: about\s\d+/);
-    await app.tap('points-caption');
+    await app.explain();
     for (const words of [
         `What ${pointsFor(DAUGHTER, '1:05.00')} points means`,
-        'single-age standards',
-        '11-12 standards',
-        'Why Power Points differ',
+        'six levels',
+        'Why the points and the letter can differ',
+        'Power Points',
         '25-yard',
         'not a forecast'
     ]) {
@@ -180,7 +189,7 @@ test('the caption opens what the score stands on', async ({ app, page }) => {
     await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('no key moves as the selection and the text change', async ({ app }) => {
+test('no key moves as the selection and the text change @phone', async ({ app }) => {
     const before = await app.id('key-5').boundingBox();
     await app.choose(...GIRL, 'pool-SCM', 'category-Masters', 'age-105-109');
     await app.type('1:75');
@@ -203,8 +212,11 @@ test('one swim follows another after a pause, which the tile shows', async ({ ap
     await expect(app.id('time-empty')).toHaveText('Type 10500 for 1:05.00');
 });
 
-test('the word "Points" takes the typing, and so does the anchor after a restart', async ({ app, page }) => {
-    await page.getByText('Points', { exact: true }).click();
+test('the middle of the Points tile takes the typing, and so does the anchor after a restart @phone', async ({
+    app,
+    page
+}) => {
+    await app.id('points-tile').tap();
     await app.type('700');
     await expect(app.time).toHaveValue(timeFor(MAN, 700));
     await page.reload();
@@ -212,7 +224,7 @@ test('the word "Points" takes the typing, and so does the anchor after a restart
     await expect(app.points).toHaveValue('750');
 });
 
-test('the letter and the next mark follow the keys, and nothing on the tile moves', async ({ app }) => {
+test('the letter and the next mark follow the keys, and nothing on the tile moves @phone', async ({ app }) => {
     await app.choose(...GIRL);
     const boxes = () =>
         Promise.all(['time-field', 'points-field', 'points-tile', 'time-lock'].map((id) => app.id(id).boundingBox()));
@@ -222,11 +234,12 @@ test('the letter and the next mark follow the keys, and nothing on the tile move
         await app.type(key);
         expect(await boxes()).toEqual(before);
     }
-    await expect(app.id('standard')).toHaveText(/^(BB?|A+) single-age/);
-    await expect(app.id('next-mark')).toHaveText(/^\d\.\d\d faster is an? (BB?|A+)$/);
+    await expect(app.id('standard')).toHaveText(/^(BB?|A+) 11-12$/);
+    await expect(app.id('standard-next-age')).toHaveText(/^At 13: (BB?|A+)$/);
+    await expect(app.id('next-mark')).toHaveText(/^\d\.\d\d (faster is an?|to) (BB?|A+)$/);
 });
 
-test('the source takes one tap, and the time and points stay in view beside the pickers', async ({ app }) => {
+test('the source takes one tap, and the time and points stay in view beside the pickers @phone', async ({ app }) => {
     await app.type('5000');
     await app.tap('source-USA');
     await expect(app.points).toHaveValue(pointsFor({ ...MAN, source: 'USA' }, '50.00'));
@@ -241,12 +254,15 @@ test('the source takes one tap, and the time and points stay in view beside the 
     });
 });
 
-test('a figure under the tiles loads when tapped', async ({ app, device }) => {
-    test.skip(device.height < 700, 'no card fits');
+test('a figure under the tiles loads when tapped, and one tap leads back @phone', async ({ app }) => {
     await app.choose(...GIRL);
     await app.type('10500');
-    await expect(app.id('equivalent-SCM')).toBeInViewport();
-    await app.tap('equivalent-F-13');
-    await expect(app.id('race-heading')).toHaveText('100 Free · SCY · F 13');
-    await expect(app.time).toHaveValue(equalTime(DAUGHTER, '1:05.00', { ageKey: '13' }));
+    await app.tap('equivalent-LCM');
+    await expect(app.id('race-heading')).toHaveText('100 Free · LCM · F 12');
+    await expect(app.time).toHaveValue(equalTime(DAUGHTER, '1:05.00', { pool: 'LCM' }));
+    await app.tap('source-WA');
+    await expect(app.id('back-to-swim')).toContainText('Back to 1:05.00 · 100 Free · SCY · F 12 · USA');
+    await app.tap('back-to-swim');
+    await expect(app.id('race-heading')).toHaveText('100 Free · SCY · F 12');
+    await expect(app.time).toHaveValue('1:05.00');
 });

@@ -4,7 +4,7 @@ import { expect, test } from './app';
 
 const stored = (page, key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
 
-test('Save keeps one swim, and opens no note', async ({ app, page }) => {
+test('Save keeps one swim, and opens no note @phone', async ({ app, page }) => {
     await app.type('5000');
     await app.doubleTap(app.id('save'));
     await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -18,7 +18,7 @@ test('a digit is typed twice', async ({ app }) => {
     await expect(app.time).toHaveValue('50.00');
 });
 
-test('the keypad’s Compare opens Compare as it was', async ({ app, page }) => {
+test('the keypad’s Compare opens Compare as it was @phone', async ({ app, page }) => {
     await app.type('5000');
     await app.doubleTap(app.id('key-compare'));
     await expect(app.id('compare-title')).toBeVisible();
@@ -30,8 +30,8 @@ test('the keypad’s Compare opens Compare as it was', async ({ app, page }) => 
     });
 });
 
-for (const cell of ['compare-equal-FR-200', 'compare-time-FR-200', 'compare-points-FR-400']) {
-    test(`${cell} loads its race, and changes nothing on the Converter`, async ({ app, page }) => {
+for (const cell of ['compare-equal-FR-200', 'compare-points-FR-400']) {
+    test(`${cell} loads its race, and changes nothing on the Converter @phone`, async ({ app, page }) => {
         await app.type('15000');
         await app.tap('key-compare');
         await app.doubleTap(app.id(cell));
@@ -44,7 +44,7 @@ for (const cell of ['compare-equal-FR-200', 'compare-time-FR-200', 'compare-poin
     });
 }
 
-test('the folded pickers open, and their Done closes them, and neither does more', async ({ app, device }) => {
+test('the folded pickers open, and their Done closes them, and neither does more @phone', async ({ app, device }) => {
     test.skip(device.width > 500, 'the pickers are not folded');
     await app.type('5000');
     await app.doubleTap(app.id('open-selectors'));
@@ -61,8 +61,8 @@ test('the gear opens Settings, and its Done closes it', async ({ app }) => {
     await expect(app.id('close-settings')).toHaveCount(0);
 });
 
-test('any row’s pencil opens its note, and "Save note" ticks nothing', async ({ app, page }) => {
-    await app.open(storedWorksheets([5]));
+test('any row’s pencil opens its note, and "Save name" ticks nothing', async ({ app, page }) => {
+    await app.open(storedWorksheets([4]));
     await app.tap('tab-worksheet', 'worksheet-row');
     for (const pencil of await app.id('entry-edit').all()) {
         await app.doubleTap(pencil);
@@ -70,7 +70,7 @@ test('any row’s pencil opens its note, and "Save note" ticks nothing', async (
         await app.doubleTap(app.id('dialog-confirm'));
         await expect(page.getByRole('dialog')).toHaveCount(0);
     }
-    await expect(app.id('worksheet-total')).toContainText('5 swims');
+    await expect(app.id('worksheet-total')).toContainText('4 swims');
     await expect(app.id('selected-count')).toHaveText('0 selected');
 });
 

@@ -1,10 +1,18 @@
-import { tour } from '../test/tour';
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { GIRL, tour } from '../test/tour';
 import { WINDOWS } from '../test/windows';
 
 import { expect, test } from './app';
 
-const BROWSER_WINDOWS = {
-    ...WINDOWS,
+const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+// Yoga tours every window of `WINDOWS`. These are the narrowest of each layout. Axe runs where there is a colour scheme.
+const TOURS = {
+    tablet: { ...WINDOWS.tablet, colorScheme: 'light' },
+    'small phone': { ...WINDOWS['small phone'], colorScheme: 'dark' },
+    'upright tablet': WINDOWS['upright tablet'],
+    'small phone on its side': WINDOWS['small phone on its side'],
     'tablet at 200% zoom': { width: 590, height: 410, insets: {} },
     laptop: { width: 1366, height: 600, insets: {} }
 };
@@ -19,7 +27,7 @@ function findFaults() {
     const isCut = (node) =>
         node.matches('[dir]') &&
         !node.matches('[data-testid=dialog-field], [data-testid=spoken-result] *') &&
-        // Only the user's own words end in an ellipsis.
+        // Text that is marked as clipped ends in an ellipsis.
         (node.matches('input') || getComputedStyle(node).overflowX !== 'hidden') &&
         node.scrollWidth > node.clientWidth + 1;
     return [
@@ -29,28 +37,93 @@ function findFaults() {
     ];
 }
 
-for (const [name, window] of Object.entries(BROWSER_WINDOWS)) {
+for (const [name, { colorScheme, ...window }] of Object.entries(TOURS)) {
     test(`${name}: no text is cut, every target is 44 points, and the keypad needs no scrolling`, async ({
         app,
         page
     }) => {
+        test.slow();
         await app.setWindow(window);
+        await page.emulateMedia({ colorScheme });
         await tour(app.open, async (screen) => {
             expect.soft(await page.evaluate(findFaults), screen).toEqual([]);
-            if (!(await app.time.isVisible())) return;
-            for (const id of ['time-field', 'points-field', 'key-1', 'save']) {
-                await expect.soft(app.id(id), `${screen}: ${id}`).toBeInViewport({ ratio: 0.99, timeout: 1000 });
+            if (await app.time.isVisible()) {
+                for (const id of ['time-field', 'points-field', 'key-1', 'save']) {
+                    await expect.soft(app.id(id), `${screen}: ${id}`).toBeInViewport({ ratio: 0.99, timeout: 1000 });
+                }
             }
+            if (!colorScheme) return;
+            // A sheet is judged at rest.
+            if (await app.id('sheet-done').count()) await app.id('sheet-done').click({ trial: true });
+            const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_22_AA).analyze();
+            expect
+                .soft(
+                    violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+                    screen
+                )
+                .toEqual([]);
         });
     });
 }
 
-for (const width of [768, 820]) {
-    test(`at ${width} wide, a row of ages shows that there are more, and goes to them`, async ({ app, page }) => {
-        await app.setWindow({ width, height: 1180, insets: {} });
-        await app.tap('category-Masters');
-        await expect(app.id('age-70-74')).not.toBeInViewport();
-        await page.getByRole('button', { name: 'More ages' }).click();
-        await expect(app.id('age-65-69')).toBeInViewport({ ratio: 0.9 });
-    });
-}
+test('every upright phone shows the other pools', async ({ app }) => {
+    await app.choose(...GIRL);
+    await app.type('10500');
+    for (const [width, height, top, bottom] of [
+        [375, 812, 50, 34],
+        [360, 800, 24, 48],
+        [375, 667, 20, 0],
+        [360, 640, 24, 24]
+    ]) {
+        await app.setWindow({ width, height, insets: { top, bottom } });
+        for (const id of ['equivalent-LCM', 'save']) await expect(app.id(id)).toBeInViewport({ ratio: 0.99 });
+    }
+});
+
+test('the pickers’ sheet stays on screen as a phone turns, and the next key types', async ({ app }) => {
+    await app.setWindow(WINDOWS.phone);
+    await app.tap('open-selectors');
+    for (const window of ['phone', 'phone on its side', 'phone']) {
+        await app.setWindow(WINDOWS[window]);
+        await app.id('sheet-done').click({ trial: true });
+        await expect(app.id('source-USA')).toBeInViewport({ ratio: 0.99 });
+    }
+    await app.tap('sheet-done');
+    await app.type('5000');
+    await expect(app.time).toHaveValue('50.00');
+});
+
+test('a toast covers no tab, heading or button @phone', async ({ app, page }) => {
+    async function expectNothingCovered() {
+        await expect(app.toast).toBeInViewport({ ratio: 0.99 });
+        const covered = () =>
+            app.toast.evaluate((toast) => {
+                const { left, right, top, bottom } = toast.getBoundingClientRect();
+                return [...document.querySelectorAll('button, [role=heading], [data-testid=compare-grid]')]
+                    .filter((node) => node.checkVisibility() && !toast.contains(node) && !node.closest('[role=table]'))
+                    .filter((node) => {
+                        const box = node.getBoundingClientRect();
+                        return box.left < right && box.right > left && box.top < bottom && box.bottom > top;
+                    })
+                    .map((node) => node.dataset.testid ?? node.textContent);
+            });
+        await expect.poll(covered).toEqual([]);
+    }
+    await app.type('5500');
+    await app.choose('category-Youth');
+    await expectNothingCovered();
+    await app.tap('source-WA', 'key-compare', 'compare-pool-SCY', 'compare-other-source');
+    await expectNothingCovered();
+
+    await page.clock.install();
+    await page.clock.runFor(60_000);
+    await expect(app.id('undo')).toBeVisible();
+});
+
+test('a row of ages shows that there are more, and goes to them', async ({ app, page }) => {
+    await app.setWindow(WINDOWS['upright tablet']);
+    await app.tap('category-Masters');
+    await expect(app.id('age-70-74')).not.toBeInViewport();
+    await page.getByRole('button', { name: 'More ages' }).click();
+    await expect(app.id('age-65-69')).toBeInViewport({ ratio: 0.9 });
+});

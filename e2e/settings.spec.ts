@@ -1,5 +1,6 @@
 import { version } from '../package.json';
 import { EDITIONS } from '../src/scoring';
+import { storedWorksheets } from '../test/storedWorksheets';
 
 import { expect, test } from './app';
 
@@ -28,7 +29,7 @@ test('the decimal comma shows wherever a time does', async ({ app, page }) => {
     await expectCommasOnly(page.getByRole('dialog'));
     await app.tap('sheet-done', 'tab-compare', 'compare-age-13');
     await expectCommasOnly();
-    await app.tap('compare-view-saved');
+    await app.tap('compare-view-saved', 'swim-row');
     await expectCommasOnly();
     await app.tap('tab-worksheet', 'worksheet-row');
     await expectCommasOnly();
@@ -64,3 +65,18 @@ test('uncaught errors are logged until the toggle is off, and the log can be cle
     await app.tap('clear-crashes');
     await expect(app.id('crash-report')).toHaveCount(0);
 });
+
+for (const [locale, time, date] of [
+    ['de-DE', '50,00', /6\.\sJan/],
+    ['en-US', '50.00', /Jan\s6/]
+]) {
+    test.describe(locale, () => {
+        test.use({ locale });
+        test('a first launch follows the device’s region', async ({ app }) => {
+            await app.open(storedWorksheets([1]));
+            await app.tap('tab-worksheet', 'worksheet-row');
+            await expect(app.id('entry-time')).toHaveText(time);
+            await expect(app.id('entry-row')).toContainText(date);
+        });
+    });
+}

@@ -40,12 +40,18 @@ export async function tour(open, inspect) {
     await see('saved, with its toast');
     await app.tap('save');
     await see('note dialog');
-    await app.tap('dialog-cancel', 'time-caption');
+    await app.tap('dialog-cancel');
+    await app.explain();
     await see('explanation');
     await app.tap('sheet-done');
     await app.choose('age-13', 'distance-1650');
     await app.type('232565');
     await see('longest letter and gap');
+    await app.tap('points-lock');
+    await app.choose('age-10', 'pool-LCM', 'distance-400');
+    await app.tap('save');
+    await see('a target, and the way back');
+    await app.tap('back-to-swim');
 
     await app.withPickers(async () => {
         await app.tap('category-Masters', 'age-45-49', 'pool-SCM', 'distance-1500');
@@ -57,6 +63,8 @@ export async function tour(open, inspect) {
     await see('Events');
     await app.tap('compare-view-saved');
     await see('Saved swims');
+    await app.tap('swim-row');
+    await see('a yardstick');
     await app.tap('swim-scope');
     await see('worksheet sheet');
     await app.tap('sheet-done', 'tab-worksheet');

@@ -1,3 +1,4 @@
+import { storedWorksheets } from '../storedWorksheets';
 import { keyIdOf } from '../tour';
 import { WINDOWS } from '../windows';
 
@@ -6,7 +7,13 @@ import { boxesIn, layOut } from './yoga';
 let unmountLast = () => {};
 
 /** Starts the app from its entry point in fresh modules, as a launch does. Needs Jest's fake timers. */
-export async function launch({ stored = {}, window = WINDOWS.tablet, fontScale = 1, before = () => {} } = {}) {
+export async function launch({
+    stored = {},
+    window = WINDOWS.tablet,
+    fontScale = 1,
+    keyGapMs = 0,
+    before = () => {}
+} = {}) {
     unmountLast();
     jest.clearAllTimers();
     jest.resetModules();
@@ -83,7 +90,10 @@ export async function launch({ stored = {}, window = WINDOWS.tablet, fontScale =
         press,
         tap,
         async type(keys) {
-            for (const key of keys) press(keyIdOf(key));
+            for (const key of keys) {
+                if (keyGapMs) await wait(keyGapMs);
+                press(keyIdOf(key));
+            }
             await settle();
         },
         value: (field) => id(`${field}-field`).props.value,
@@ -92,8 +102,15 @@ export async function launch({ stored = {}, window = WINDOWS.tablet, fontScale =
         withPickers,
         choose: (...ids) => withPickers(() => tap(...ids)),
         fill: (testID, text) => fireEvent.changeText(id(testID), text),
+        explain: () => tap(all('explain').length ? 'explain' : 'time-caption'),
         relaunch: () => launch({ stored, window, fontScale })
     };
+}
+
+export async function openWorksheet(options) {
+    const app = await launch({ stored: storedWorksheets([3]), ...options });
+    await app.tap('tab-worksheet', 'worksheet-row');
+    return app;
 }
 
 function textOf(element) {

@@ -41,7 +41,16 @@ function isSmallTarget({ type, props, width, height }) {
     return isTarget && Math.min(width, height) < LEAST_TARGET - 0.5;
 }
 
-/** Everything that overflows its parent, text that is squeezed, and targets under 44 points. */
+/** A list that has not drawn all its rows must have drawn those in sight. Nothing here is scrolled. */
+function leavesRowUndrawn({ type, props, children, ...list }) {
+    if (type !== 'RCTScrollView' || !props.data) return false;
+    const [start, length] = props.horizontal ? ['left', 'width'] : ['top', 'height'];
+    const rows = children[0].children.filter((row) => row.children.length > 0);
+    if (rows.length === props.data.length) return false;
+    return !(rows[0]?.[start] <= SLACK && rows.at(-1)[start] + rows.at(-1)[length] >= list[length] - SLACK);
+}
+
+/** Everything that overflows its parent, text that is squeezed, targets under 44 points, and rows left undrawn. */
 export function findFaults(box) {
     // It is there to be spoken, not seen.
     if (box.props.testID === 'spoken-result') return [];
@@ -49,6 +58,7 @@ export function findFaults(box) {
         ...overflowsIn(box).map((child) => `overflows: ${nameOf(child)}`),
         ...(box.words && isSqueezed(box) ? [`squeezed to ${box.width}: ${nameOf(box)}`] : []),
         ...(isSmallTarget(box) ? [`small, ${box.width} × ${box.height}: ${nameOf(box)}`] : []),
+        ...(leavesRowUndrawn(box) ? [`a row in sight is undrawn: ${nameOf(box)}`] : []),
         ...box.children.flatMap(findFaults)
     ];
 }

@@ -5,6 +5,9 @@ jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('@react-native-async-storage/async-storage', () => {
     const storage = require('@react-native-async-storage/async-storage/jest/async-storage-mock');
     storage.__INTERNAL_MOCK_STORAGE__ = globalThis.device.stored;
+    // As on a device, where only `getItem` turns an empty value into null.
+    storage.multiGet = jest.fn(async (keys) => keys.map((key) => [key, globalThis.device.stored[key] ?? null]));
+    storage.getItem = async (key) => globalThis.device.stored[key] || null;
     return storage;
 });
 
@@ -35,12 +38,15 @@ jest.mock('react-native-safe-area-context', () => {
 
 // The library's own mock leaves out the handle and has no layout. This is a sheet at rest.
 jest.mock('@gorhom/bottom-sheet', () => {
-    const { createElement } = require('react');
+    const { createElement, useImperativeHandle } = require('react');
     const { ScrollView, View } = require('react-native');
+    const snapToIndex = jest.fn();
     return {
         __esModule: true,
-        default: ({ handleComponent, topInset, style, children }) =>
-            createElement(
+        snapToIndex,
+        default: function Sheet({ ref, handleComponent, topInset, style, children }) {
+            useImperativeHandle(ref, () => ({ snapToIndex }));
+            return createElement(
                 View,
                 { style: { position: 'absolute', inset: 0, top: topInset, justifyContent: 'flex-end' } },
                 createElement(
@@ -49,7 +55,8 @@ jest.mock('@gorhom/bottom-sheet', () => {
                     createElement(handleComponent),
                     children
                 )
-            ),
+            );
+        },
         BottomSheetScrollView: ScrollView
     };
 });

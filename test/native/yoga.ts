@@ -124,3 +124,4 @@ export async function layOut(tree, { width, height, fontScale }, flatten) {
 }
 
 export const boxesIn = (box) => [box, ...box.children.flatMap(boxesIn)];
+export const boxOf = (root, id) => boxesIn(root).findLast(({ props }) => props.testID === id);
