@@ -7,7 +7,7 @@ export function drive(page) {
     const id = (testId) => page.getByTestId(testId);
 
     async function tap(...ids) {
-        for (const testId of ids) await id(testId).last().click();
+        for (const [testId, index = -1] of ids.map((each) => [each].flat())) await id(testId).nth(index).click();
     }
 
     /** Runs `act` with the pickers in reach: a small window keeps them in a sheet. */

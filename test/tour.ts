@@ -15,7 +15,7 @@ function storedForTour() {
 
 /**
  * Visits every screen, view, sheet and dialog with its hardest contents, in a browser or on the native tree, and calls
- * `inspect` on each. `open` launches the app on stored keys. Where ids repeat, a tap goes to the last.
+ * `inspect` on each. `open` launches the app on stored keys. Where ids repeat, a tap goes to the last, or to the index given.
  */
 export async function tour(open, inspect) {
     let app = await open({});
@@ -63,7 +63,7 @@ export async function tour(open, inspect) {
     await see('Events');
     await app.tap('compare-view-saved');
     await see('Saved swims');
-    await app.tap('swim-row');
+    await app.tap(['swim-row', 0]);
     await see('a yardstick');
     await app.tap('swim-scope');
     await see('worksheet sheet');
@@ -72,7 +72,7 @@ export async function tour(open, inspect) {
 
     await app.tap('worksheet-row', 'select-all');
     await see('worksheet');
-    await app.tap('entry-edit');
+    await app.tap(['entry-edit', 0]);
     await see('swim dialog');
     await app.tap('dialog-delete');
     await see('undo');

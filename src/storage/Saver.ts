@@ -1,7 +1,7 @@
-import { noticeRaised, noticeWithdrawn } from '../store/notices';
+import { noticeWithdrawn, problemRaised } from '../store/notices';
 import type { AppStore } from '../store/store';
-import { NEWER_FORMAT, SAVE_FAILED } from '../store/worksheets/saving';
 import { unsavedChangesFound } from '../store/worksheets/slice';
+import { NEWER_FORMAT, SAVE_FAILED } from '../wording/storage';
 
 import type { Savable } from './StoredDocument';
 import type { WorksheetShelf } from './WorksheetShelf';
@@ -61,8 +61,7 @@ export class Saver {
         const isMajor = refused.some((document) => !this.minor.includes(document));
         this.showSign(isMajor || (this.store.getState().worksheets.hasUnsavedChanges && this.hasUnsavedChanges));
         if ((isAsked && isMajor) || (refused.length > 0 && this.refused.length === 0)) {
-            const text = refused[0]?.status === 'newer' ? NEWER_FORMAT : SAVE_FAILED;
-            this.store.dispatch(noticeRaised({ tone: 'problem', text, topic: 'storage' }));
+            this.store.dispatch(problemRaised(refused[0]?.status === 'newer' ? NEWER_FORMAT : SAVE_FAILED, 'storage'));
         }
         this.refused = refused;
         clearTimeout(this.retryTimer);

@@ -30,7 +30,7 @@ export interface Binding<Value> {
 }
 
 /** Any document, whatever it holds. */
-export type Savable = Pick<StoredDocument<object>, 'isUnsaved' | 'status' | 'save'>;
+export type Savable = Pick<StoredDocument<object>, 'key' | 'isUnsaved' | 'status' | 'load' | 'save'>;
 
 const failed = (): boolean => false;
 
@@ -39,6 +39,7 @@ const failed = (): boolean => false;
  * is overwritten. Each step resolves to whether it succeeded, and `Saver` runs them one at a time.
  */
 export class StoredDocument<Value extends object> {
+    readonly key: string;
     status: ReadStatus = 'loading';
     /** What the key held when it was last read or written. */
     stored: Value;
@@ -54,8 +55,9 @@ export class StoredDocument<Value extends object> {
 
     constructor(
         private readonly storage: KeyValueStore,
-        readonly binding: Binding<Value>
+        private readonly binding: Binding<Value>
     ) {
+        this.key = binding.key;
         this.empty = v.parse(binding.format.schema, {});
         this.stored = this.empty;
     }
@@ -86,11 +88,11 @@ export class StoredDocument<Value extends object> {
         if (!keys) return false;
         this.refusedText = null;
         const copies = keys.filter((key) => key.startsWith(this.copyPrefix));
-        return this.storage.multiRemove([this.binding.key, ...copies]).then(() => true, failed);
+        return this.storage.multiRemove([this.key, ...copies]).then(() => true, failed);
     }
 
     private get copyPrefix(): string {
-        return `damaged/${this.binding.key}/`;
+        return `damaged/${this.key}/`;
     }
 
     private setStatus(status: ReadStatus): boolean {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { id as idSchema } from '../store/fields';
-import { noticeRaised } from '../store/notices';
+import { problemRaised } from '../store/notices';
 import type { AppStore } from '../store/store';
 import { fileWaitingSwims } from '../store/worksheets/saving';
 import { selectActiveId, selectIsUnsaved, selectWorksheet } from '../store/worksheets/selectors';
@@ -45,7 +45,7 @@ export class WorksheetShelf {
         if (!worksheet || selectIsUnsaved(this.store.getState(), id)) return;
         this.store.dispatch(worksheetDeleted(id));
         const text = `“${worksheet.name}” is no longer in storage, so it has been taken off the list.`;
-        this.store.dispatch(noticeRaised({ tone: 'problem', text }));
+        this.store.dispatch(problemRaised(text));
     }
 
     /**
@@ -67,11 +67,6 @@ export class WorksheetShelf {
         this.store.dispatch(worksheetDeleted(id));
         await this.findActive();
         return true;
-    }
-
-    /** Takes in what another window has written under a key. */
-    async refresh(key: string): Promise<void> {
-        await [this.list, ...this.worksheets.values()].find(({ binding }) => binding.key === key)?.load();
     }
 
     private documentOf(id: string): StoredDocument<StoredWorksheet> {

@@ -1,22 +1,20 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { crashesRead, recordCrash } from '../store/crashes';
-import { noticeRaised } from '../store/notices';
+import { problemRaised } from '../store/notices';
 import { defaultsApplied, selectionRead } from '../store/selection/slice';
 import { INITIAL_SELECTION } from '../store/selection/state';
 import { settingsRead } from '../store/settings';
 import type { AppStore, Listen, RootState } from '../store/store';
 import { deletionAsked, saveAskedAgain, worksheetsWanted } from '../store/worksheets/requests';
-import { SAVE_FAILED } from '../store/worksheets/saving';
 import { selectActiveId, selectReadStatus, selectWorksheet } from '../store/worksheets/selectors';
 import { contentsRead, listRead, swimsFiled } from '../store/worksheets/slice';
+import { READ_FAILED, SAVE_FAILED } from '../wording/storage';
 
 import { bindCrashes, bindSelection, bindSettings } from './bindings';
 import { Saver } from './Saver';
 import { type KeyValueStore, StoredDocument } from './StoredDocument';
 import { nextTask, WorksheetShelf } from './WorksheetShelf';
-
-export const READ_FAILED = 'Some saved data could not be read. It has been left as it is.';
 
 const ONE_FRAME_MS = 16;
 /** Storage that does not answer must not keep the Converter from opening. */
@@ -65,8 +63,7 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
     async function deleteWorksheet(id: string): Promise<void> {
         const isRemoved = await saver.run(() => shelf.remove(id));
         await saver.flush();
-        if (!isRemoved)
-            dispatch(noticeRaised({ tone: 'problem', text: `${SAVE_FAILED}. The worksheet was not deleted.` }));
+        if (!isRemoved) dispatch(problemRaised(`${SAVE_FAILED}. The worksheet was not deleted.`));
     }
 
     let frame: ReturnType<typeof setTimeout> | undefined;
@@ -98,7 +95,7 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
         await saver.run(() => shelf.loadList().then(() => crashes.load()));
         await loadWorksheets([selectActiveId(getState()), getState().selection.input.savedIn]);
         if ([selection, settings, shelf.list].some(({ status }) => status !== 'ready')) {
-            dispatch(noticeRaised({ tone: 'problem', text: READ_FAILED, topic: 'storage' }));
+            dispatch(problemRaised(READ_FAILED, 'storage'));
         }
     });
 
@@ -106,9 +103,7 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
         restored,
         flush: () => saver.flush(),
         refresh: (key) =>
-            saver.run(
-                async () => [settings, crashes].find(({ binding }) => binding.key === key)?.load() ?? shelf.refresh(key)
-            ),
+            saver.run(async () => [settings, crashes, ...shelf.documents].find((each) => each.key === key)?.load()),
         crashSink: {
             async record(error) {
                 // Until the settings are read, the user may have opted out.

@@ -2,13 +2,14 @@ import isEqual from 'fast-deep-equal';
 
 import { isSameGroup, raceOf } from '../scoring';
 import { crashesRead } from '../store/crashes';
+import { problemRaised } from '../store/notices';
 import { validRace } from '../store/selection/raceRules';
 import { selectionRead } from '../store/selection/slice';
 import type { SelectionState } from '../store/selection/state';
 import { type Settings, settingsRead } from '../store/settings';
 import type { AppStore } from '../store/store';
+import { DAMAGE_NOTICE } from '../wording/storage';
 
-import { reportDamage } from './damageNotices';
 import { CRASHES_FORMAT, SELECTION_FORMAT, SETTINGS_FORMAT, type StoredCrashes, type StoredSelection } from './formats';
 import { mergeFields, mergeItems } from './merge';
 import type { Binding } from './StoredDocument';
@@ -79,7 +80,7 @@ export function bindSelection({ getState, dispatch }: AppStore): Binding<StoredS
             const added = mine.columns.filter((my) => !theirs.columns.some((their) => isSameGroup(my, their)));
             return { ...mine, columns: [...theirs.columns, ...added] };
         },
-        onDamage: () => reportDamage(dispatch)
+        onDamage: () => dispatch(problemRaised(DAMAGE_NOTICE))
     };
 }
 
@@ -90,7 +91,7 @@ export function bindSettings({ getState, dispatch }: AppStore): Binding<Settings
         current: () => getState().settings,
         adopt: (settings) => dispatch(settingsRead(settings)),
         merge: mergeFields,
-        onDamage: () => reportDamage(dispatch)
+        onDamage: () => dispatch(problemRaised(DAMAGE_NOTICE))
     };
 }
 
@@ -101,6 +102,6 @@ export function bindCrashes({ getState, dispatch }: AppStore): Binding<StoredCra
         current: () => ({ reports: getState().crashes }),
         adopt: ({ reports }) => dispatch(crashesRead(reports)),
         merge: (base, mine, theirs) => ({ reports: mergeItems(base.reports, mine.reports, theirs.reports) }),
-        onDamage: () => reportDamage(dispatch)
+        onDamage: () => dispatch(problemRaised(DAMAGE_NOTICE))
     };
 }

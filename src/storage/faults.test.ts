@@ -7,7 +7,7 @@ import { selectFieldText } from '../store/selection/selectors';
 import { keyTyped, raceChosen } from '../store/selection/slice';
 import { settingsChanged } from '../store/settings';
 import { deletionAsked } from '../store/worksheets/requests';
-import { NEWER_FORMAT, SAVE_FAILED, saveSwim } from '../store/worksheets/saving';
+import { saveSwim } from '../store/worksheets/saving';
 import { selectEntries, selectIsUnsaved, selectReadStatus, selectTotals } from '../store/worksheets/selectors';
 import {
     entryDeleted,
@@ -18,10 +18,9 @@ import {
     worksheetRenamed
 } from '../store/worksheets/slice';
 import { createWorksheet, undoDeletion } from '../store/worksheets/thunks';
+import { DAMAGE_NOTICE, NEWER_FORMAT, READ_FAILED, SAVE_FAILED } from '../wording/storage';
 
-import { READ_FAILED } from './attachStorage';
 import { decode } from './codec';
-import { DAMAGE_NOTICE } from './damageNotices';
 import { WORKSHEET_FORMAT } from './formats';
 import sample from './samples/format-1.json';
 

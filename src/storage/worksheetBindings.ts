@@ -1,4 +1,5 @@
 import { UNKNOWN_DATE } from '../store/fields';
+import { problemRaised } from '../store/notices';
 import type { AppStore } from '../store/store';
 import { confirmWrite } from '../store/worksheets/saving';
 import {
@@ -9,8 +10,8 @@ import {
     selectWorksheets
 } from '../store/worksheets/selectors';
 import { contentsRead, listRead, readFinished } from '../store/worksheets/slice';
+import { DAMAGE_NOTICE, worksheetDamage } from '../wording/storage';
 
-import { reportDamage, worksheetDamage } from './damageNotices';
 import { LIST_FORMAT, RECOVERED_NAME, type StoredList, type StoredWorksheet, WORKSHEET_FORMAT } from './formats';
 import { mergeFields, mergeItems } from './merge';
 import type { Binding } from './StoredDocument';
@@ -39,7 +40,7 @@ export function bindList({ getState, dispatch }: AppStore): Binding<StoredList> 
         merge: (base, mine, theirs) => ({
             worksheets: mergeItems(base.worksheets, mine.worksheets, theirs.worksheets)
         }),
-        onDamage: () => reportDamage(dispatch),
+        onDamage: () => dispatch(problemRaised(DAMAGE_NOTICE)),
         onStatus: (status) => dispatch(readFinished({ status }))
     };
 }
@@ -67,7 +68,7 @@ export function bindWorksheet({ getState, dispatch }: AppStore, id: string): Bin
             updatedAt: mine.updatedAt > theirs.updatedAt ? mine.updatedAt : theirs.updatedAt,
             entries: mergeItems(base.entries, mine.entries, theirs.entries)
         }),
-        onDamage: (text, salvaged) => reportDamage(dispatch, worksheetDamage(text, salvaged)),
+        onDamage: (text, { name, entries }) => dispatch(problemRaised(worksheetDamage(text, name, entries.length))),
         onStatus: (status) => dispatch(readFinished({ id, status })),
         onStored: ({ entries }) => dispatch(confirmWrite(id, entries))
     };

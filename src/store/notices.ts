@@ -32,3 +32,7 @@ export const noticeSlice = createSlice({
 });
 
 export const { noticeRaised, noticeWithdrawn } = noticeSlice.actions;
+
+export function problemRaised(text: string, topic?: Topic): PayloadAction<Notice> {
+    return noticeRaised({ tone: 'problem', text, topic });
+}

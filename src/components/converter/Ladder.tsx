@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,14 +8,10 @@ import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { space, themedStyles } from '../../theme';
 import { timeOrDash } from '../../wording/names';
-import { StoreText } from '../shared/StoreText';
+import { AppText } from '../shared/AppText';
 
 const KNOB = 20;
 const TRACK = 8;
-
-function selectTime(state: RootState, rung: number): string {
-    return timeOrDash(selectProgress(state).ladder[rung]?.hundredths, selectSeparator(state));
-}
 
 /** How far along the track the swim is, as a percentage. Each mark stands in the middle of its share. */
 function selectReach(state: RootState): number | null {
@@ -36,22 +33,21 @@ function Reach(): ReactElement | null {
 /** The marks of the race with what each needs, and the swim's place among them. */
 export function Ladder(): ReactElement {
     const styles = useStyles();
-    const length = useAppSelector((state) => selectProgress(state).ladder.length);
+    const marks = useAppSelector((state) => selectProgress(state).ladder, isEqual);
+    const separator = useAppSelector(selectSeparator);
     return (
         <View style={styles.ladder}>
             <View style={styles.track} />
             <View role="list" aria-label="Marks" style={styles.rungs}>
-                {Array.from({ length }, (_, rung) => (
+                {marks.map(({ name, hundredths }, rung) => (
                     <View key={rung} role="listitem" accessible style={styles.rung}>
                         <View style={styles.notch} />
-                        <StoreText
-                            select={(state) => String(selectProgress(state).ladder[rung]?.name)}
-                            variant="label"
-                            tone="onFill"
-                            bold
-                            fitted
-                        />
-                        <StoreText select={(state) => selectTime(state, rung)} variant="caption" tone="onFill" fitted />
+                        <AppText variant="label" tone="onFill" bold fitted>
+                            {name}
+                        </AppText>
+                        <AppText variant="caption" tone="onFill" fitted>
+                            {timeOrDash(hundredths, separator)}
+                        </AppText>
                     </View>
                 ))}
             </View>

@@ -14,9 +14,6 @@ import { createWorksheet, roomFor } from './thunks';
 
 // The three steps of a Save. Storage calls the second and the third.
 
-export const SAVE_FAILED = "Couldn't save — storage full or unavailable";
-export const NEWER_FORMAT = "Couldn't save — this needs a newer version of the app";
-
 const FIRST_WORKSHEET_NAME = 'My swims';
 
 /** Takes what the Converter shows. A swim that was already taken is tried again, never taken twice. */

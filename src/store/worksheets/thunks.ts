@@ -1,5 +1,5 @@
 import { newId } from '../newId';
-import { noticeRaised } from '../notices';
+import { problemRaised } from '../notices';
 import { now } from '../now';
 import type { AppThunk } from '../store';
 
@@ -7,16 +7,17 @@ import { MAX_ENTRIES, MAX_WORKSHEETS, type Worksheet } from './model';
 import { selectActiveId, selectChangedAt, selectEntries, selectWorksheet, selectWorksheets } from './selectors';
 import { type EntryPlace, entryRestored, worksheetActivated, worksheetCreated } from './slice';
 
-function refuse(text: string): AppThunk {
-    return (dispatch) => void dispatch(noticeRaised({ tone: 'problem', text, topic: 'worksheets' }));
-}
-
 /** Says so in a toast when there is no room. */
 export function checkRoomForWorksheet(): AppThunk<boolean> {
     return (dispatch, getState) => {
         const hasRoom = selectWorksheets(getState()).length < MAX_WORKSHEETS;
         if (!hasRoom)
-            dispatch(refuse(`You have reached the limit of ${MAX_WORKSHEETS} worksheets. Delete one to make room.`));
+            dispatch(
+                problemRaised(
+                    `You have reached the limit of ${MAX_WORKSHEETS} worksheets. Delete one to make room.`,
+                    'worksheets'
+                )
+            );
         return hasRoom;
     };
 }
@@ -26,7 +27,8 @@ export function roomFor(id: string, wanted: number): AppThunk<number> {
     return (dispatch, getState) => {
         const room = Math.max(0, MAX_ENTRIES - selectEntries(getState(), id).length);
         const name = selectWorksheet(getState(), id)?.name;
-        if (room < wanted) dispatch(refuse(`Not saved: ${name} has reached the limit of ${MAX_ENTRIES} swims.`));
+        if (room < wanted)
+            dispatch(problemRaised(`Not saved: ${name} has reached the limit of ${MAX_ENTRIES} swims.`, 'worksheets'));
         return room;
     };
 }

@@ -11,12 +11,12 @@ import { space } from '../../../theme';
 import { type RowView, ScrollRow } from '../../shared/ScrollRow';
 import type { Span } from '../../shared/span';
 import { layOutFrame } from '../CompareFrame';
+import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { AgeStop, CHIP_HEIGHT } from './AgeStop';
 import { CurveDrawing } from './CurveDrawing';
 import { depthsOf } from './curveGeometry';
 import { describeTime } from './describe';
-import { useIsFirstFrame } from './useIsFirstFrame';
 
 /** Wide enough for `59:59.99*` and `100-104`. */
 const LEAST_STOP_WIDTH = 64;

@@ -17,6 +17,8 @@ import { selectSeparator } from '../../../store/settings';
 import { MIN_TARGET } from '../../../theme';
 import { counted, eventName, spokenEvent, spokenGroup } from '../../../wording/names';
 import { snapping } from '../../shared/snapping';
+import type { Span } from '../../shared/span';
+import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { ColumnHeader, EventHeader } from './ColumnHeader';
 import { describeCell } from './describe';
@@ -26,12 +28,7 @@ import { measureGrid, rowsAround } from './gridMetrics';
 import { PinnedGrid } from './PinnedGrid';
 import type { PinnedRow } from './pinnedGridProps';
 import { useGridScrolling } from './useGridScrolling';
-import { useIsFirstFrame } from './useIsFirstFrame';
 
-/** Columns further than this from the view are not drawn. */
-const REACH = 1;
-/** Up to this many are all drawn, wherever the view is. */
-const FEW_COLUMNS = 8;
 /** About how much of the window's height the rows get. Any that this misses are drawn a frame later. */
 const TABLE_SHARE = 0.55;
 
@@ -43,7 +40,8 @@ const ID_PARTS: Record<ColumnKind, string> = {
     samePoints: 'points'
 };
 
-export function CompareGrid({ width }: { width: number }): ReactElement {
+/** `ages` is the stretch of the age strip that shows, which the notes also cover. */
+export function CompareGrid({ width, ages }: { width: number; ages: Span }): ReactElement {
     const own = useAppSelector(selectOwnColumn);
     const columns = useAppSelector(selectGridColumns);
     const level = useAppSelector(selectLevel);
@@ -60,10 +58,7 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
     const { scroller, span, rows, showFrom, ...handlers } = useGridScrolling(columns, currentRow, metrics);
     const isFirstFrame = useIsFirstFrame();
     const firstRows = rowsAround(currentRow, window.height * TABLE_SHARE, events.length);
-    const restingReach = columns.length <= FEW_COLUMNS ? FEW_COLUMNS : REACH;
-    const reach = isFirstFrame ? 0 : restingReach;
-    const from = Math.max(0, span.first - reach);
-    const drawn = columns.slice(from, span.end + reach);
+    const drawn = isFirstFrame ? columns.slice(0, span.end) : columns;
 
     function layOutRow(event: SwimEvent, row: number): PinnedRow {
         const [key, spoken, isCurrent] = [eventKey(event), spokenEvent({ ...event, pool }), row === currentRow];
@@ -113,11 +108,7 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
                     {drawCell(own)}
                 </>
             ),
-            cells: (
-                <View style={[styles.row, { width: columns.length * columnWidth, paddingLeft: from * columnWidth }]}>
-                    {drawn.map(drawCell)}
-                </View>
-            )
+            cells: <View style={styles.row}>{drawn.map(drawCell)}</View>
         };
     }
 
@@ -133,10 +124,9 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
                 <ColumnHeader column={own} {...heading} />
             </>
         ),
-        // Every column keeps its place, for the scrolling to come to rest on.
-        cells: (isFirstFrame ? drawn : columns).map((column) => (
+        cells: drawn.map((column) => (
             <View key={column.key} style={[snapping.item, styles.row, { width: columnWidth }]}>
-                {drawn.includes(column) && <ColumnHeader column={column} {...heading} />}
+                <ColumnHeader column={column} {...heading} />
             </View>
         ))
     };
@@ -151,7 +141,7 @@ export function CompareGrid({ width }: { width: number }): ReactElement {
                 metrics={metrics}
                 {...handlers}
             />
-            <GridFooter span={span} count={columns.length} rows={rows} onShowFrom={showFrom} />
+            <GridFooter span={span} count={columns.length} rows={rows} ages={ages} onShowFrom={showFrom} />
         </>
     );
 }

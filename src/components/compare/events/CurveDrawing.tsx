@@ -16,9 +16,9 @@ import { radius, space, themedStyles, useColors } from '../../../theme';
 import { dotted } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import type { Span } from '../../shared/span';
+import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { dotsAt, pathThrough } from './curveGeometry';
-import { useIsFirstFrame } from './useIsFirstFrame';
 
 interface Props extends Span {
     curve: Equivalent[];

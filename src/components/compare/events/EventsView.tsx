@@ -1,4 +1,4 @@
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
@@ -12,7 +12,6 @@ import { Button } from '../../shared/Button';
 import { GenderAndPool } from '../../shared/GenderAndPool';
 import { CompareFrame, layOutFrame } from '../CompareFrame';
 
-import { AgesInView } from './agesInView';
 import { AgeStrip } from './AgeStrip';
 import { CompareGrid } from './CompareGrid';
 import { CurveTitle } from './CurveTitle';
@@ -25,15 +24,11 @@ export function EventsView(): ReactElement {
     const gender = useAppSelector(selectCompareGender);
     const pool = useAppSelector(selectComparePool);
     const hasColumns = useAppSelector((state) => selectColumns(state).length > 0);
-    const [ages, setAges] = useState(use(AgesInView));
+    const [ages, setAges] = useState({ first: 0, end: 0 });
 
     return (
         <CompareFrame
-            table={
-                <AgesInView value={ages}>
-                    <CompareGrid width={tableWidth} />
-                </AgesInView>
-            }
+            table={<CompareGrid width={tableWidth} ages={ages} />}
             switches={
                 <GenderAndPool
                     idPrefix="compare-"

@@ -1,4 +1,4 @@
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
@@ -17,23 +17,22 @@ import { Icon } from '../../shared/Icon';
 import type { Span } from '../../shared/span';
 import { Tap } from '../../shared/Tap';
 import { TableFooter } from '../TableFooter';
+import { useIsFirstFrame } from '../useIsFirstFrame';
 
-import { AgesInView } from './agesInView';
 import { Obstacle } from './Obstacle';
-import { useIsFirstFrame } from './useIsFirstFrame';
 
 interface Props {
-    /** The columns in view, out of `count`, and the rows. */
+    /** The columns in view, out of `count`, and the rows and the curve's ages. */
     span: Span;
     count: number;
     rows: Span;
+    ages: Span;
     onShowFrom: (column: number) => void;
 }
 
 /** Always two lines high, or a longer note would change which rows are in view. The rest is a tap away. */
-function Footnotes({ span, rows }: Props): ReactElement {
+function Footnotes({ span, rows, ages }: Props): ReactElement {
     const { fontScale } = useWindow();
-    const ages = use(AgesInView);
     const level = useAppSelector(selectLevel);
     const own = useAppSelector(selectOwnColumn);
     const columns = useAppSelector(selectGridColumns).slice(span.first, span.end);

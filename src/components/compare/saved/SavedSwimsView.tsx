@@ -15,6 +15,7 @@ import { counted, dotted } from '../../../wording/names';
 import { type Option, Segmented } from '../../shared/Segmented';
 import { StoreText } from '../../shared/StoreText';
 import { CompareFrame } from '../CompareFrame';
+import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { ScopePicker } from './ScopePicker';
 import { SwimmerChips } from './SwimmerChips';
@@ -38,8 +39,12 @@ export function SavedSwimsView(): ReactElement {
     const onView = useAppSelector(selectScopeIds);
     const all = useAppSelector(selectWorksheetIds);
     const order = useAppSelector((state) => state.selection.compare.order);
-    // Progress needs every worksheet.
-    useEffect(() => void dispatch(worksheetsWanted([...onView, ...all])), [dispatch, onView, all]);
+    const isFirstFrame = useIsFirstFrame();
+    // Progress needs every worksheet, and waits for the rows to show.
+    useEffect(
+        () => void dispatch(worksheetsWanted(isFirstFrame ? [] : [...onView, ...all])),
+        [dispatch, isFirstFrame, onView, all]
+    );
 
     return (
         <CompareFrame

@@ -1,0 +1,19 @@
+import { counted } from './names';
+
+export const SAVE_FAILED = "Couldn't save — storage full or unavailable";
+export const NEWER_FORMAT = "Couldn't save — this needs a newer version of the app";
+export const READ_FAILED = 'Some saved data could not be read. It has been left as it is.';
+
+const KEPT = 'The damaged original is kept aside.';
+
+export const DAMAGE_NOTICE = `Some saved data was damaged, and what could be read is restored. ${KEPT}`;
+
+/** Counts the swims in the text by two fields of an entry, since the damage may have taken either. */
+export function worksheetDamage(text: string, name: string, kept: number): string {
+    const lost = Math.max(...['"id":', '"timeHundredths":'].map((field) => text.split(field).length - 1)) - kept;
+    const restored = `${counted(kept, 'swim')} restored`;
+    // Text that was cut short does not say how much followed.
+    if (!text.endsWith('}'))
+        return `“${name}” was cut short: ${restored}, and any later ones could not be read. ${KEPT}`;
+    return `“${name}” was damaged: ${restored}${lost > 0 ? `, and ${lost} could not be read` : ''}. ${KEPT}`;
+}
