@@ -29,6 +29,7 @@ import { createWorksheet, undoDeletion } from '../store/worksheets/thunks';
 
 import sample from './samples/format-1.json';
 import secondSample from './samples/format-2.json';
+import thirdSample from './samples/release-1.2.json';
 
 jest.useFakeTimers();
 
@@ -74,6 +75,17 @@ test('the sample of the selection’s format 2 opens whole', async () => {
         race: { stroke: 'FR', distance: 100 },
         input: { anchor: 'points', focus: 'points', text: '479', swim: { hundredths: 6500 } },
         compare: { view: 'saved', scope: 'all', order: 'event', nameKey: 'heat 3' }
+    });
+    expect([app.notices, app.storage.writes]).toEqual([[], []]);
+});
+
+test('the sample of release 1.2, whose new fields took no new format, opens whole', async () => {
+    const app = await launch(storageOf({ ...sample, ...thirdSample }));
+    const { savedId, savedIn } = thirdSample.selection;
+    expect(selectSavedSwim(app.getState())).toEqual(thirdSample[`worksheets/${savedIn}`].entries[0]);
+    expect(app.getState().selection).toMatchObject({
+        input: { isDerived: true, swim: { hundredths: 6500 } },
+        compare: { nameKey: 'lane 4', yardstickId: savedId }
     });
     expect([app.notices, app.storage.writes]).toEqual([[], []]);
 });

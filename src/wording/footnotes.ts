@@ -13,7 +13,9 @@ const eventNames = (figures: Equivalent[]): string[] => figures.map(({ race }) =
 export function caveatNotes(figures: AgeFigures): string[] {
     return figures.flatMap(({ base, hundredths }) => {
         const caveat = hundredths === null ? null : caveatOf(base);
-        return base && caveat ? base.derivations.map((rule) => `${CAVEAT_SIGNS[caveat]} ${DERIVATIONS[rule]}`) : [];
+        return base && caveat
+            ? base.derivations.map((rule) => `${CAVEAT_SIGNS[caveat]}\u00a0${DERIVATIONS[rule]}`)
+            : [];
     });
 }
 

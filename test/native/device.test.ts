@@ -235,6 +235,7 @@ describe('13 swims on an upright Android tablet', () => {
 test('a sheet is told to rise once it is laid out', async () => {
     const app = await launch();
     await app.explain();
+    await app.wait(250);
     expect(require('@gorhom/bottom-sheet').snapToIndex).toHaveBeenCalledWith(0);
 });
 

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     sideBySide: { height: 96, flexDirection: 'row' },
     // Over the Time tile's name, above its numerals and short of its buttons. Here nothing may shift to make room.
     toast: { position: 'absolute', top: 0, left: space.sm, right: 62, height: 30 },
-    largeToast: { left: 80, right: 140, height: 50 }
+    largeToast: { left: 80, right: 140, height: 46 }
 });

@@ -10,6 +10,7 @@ import { NoteDialog } from '../worksheet/NoteDialog';
 
 import { Key } from './Key';
 
+/** A swim can be named once it is stored. */
 function selectLandedEntry(state: RootState): Entry | undefined {
     const saved = selectSavedSwim(state);
     return saved && 'worksheetId' in saved && !selectIsUnsaved(state, saved.id) ? saved : undefined;

@@ -83,8 +83,8 @@ export function Sheet({ title, onClose, isSheer, side, children }: Props): React
                     style={[styles.sheet, { marginLeft, marginRight: spare - marginLeft }]}>
                     <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="always">
                         <View
-                            // On Android the sheet sometimes fails to rise by itself.
-                            onLayout={() => sheet.current?.snapToIndex(0)}
+                            // On Android it sometimes fails to rise, and it ignores this until it has its layout.
+                            onLayout={() => setTimeout(() => sheet.current?.snapToIndex(0), SLIDE.duration)}
                             style={[
                                 styles.content,
                                 { paddingLeft, paddingRight, paddingBottom: insets.bottom + space.sm }

@@ -51,11 +51,7 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
                 <View
                     key={notice.serial}
                     testID="toast"
-                    style={[
-                        styles.bubble,
-                        floatsIn ? styles.floating : styles.row,
-                        !isSmall && floatsIn ? styles.fitted : null
-                    ]}>
+                    style={[styles.bubble, floatsIn ? styles.floating : styles.row]}>
                     <Icon name={ICONS[notice.tone]} size={isSmall ? 15 : 22} tone="onInverse" />
                     <AppText variant={isSmall ? 'caption' : 'label'} tone="onInverse" bold capped style={styles.text}>
                         {notice.text}
@@ -95,6 +91,5 @@ const useStyles = themedStyles((colors) => ({
     },
     row: { margin: space.sm, padding: space.sm },
     floating: { paddingHorizontal: space.sm, paddingVertical: space.xs },
-    fitted: { maxWidth: '100%', alignSelf: 'flex-end' },
     text: { flexGrow: 1, flexShrink: 1, minWidth: 0 }
 }));

@@ -134,8 +134,8 @@ describe('notes', () => {
         const girl = after(GIRL, '10500');
         expect(notesOf(girl, ['12', '13'])).toEqual([SAME_TIME_NOTE]);
         expect(notesOf(girl, ['8', 'open'])).toEqual([
-            expect.stringMatching(/^† Ages 8 and 9/),
-            expect.stringMatching(/^\* .* age 18/),
+            expect.stringMatching(/^†\sAges 8 and 9/),
+            expect.stringMatching(/^\*\s.* age 18/),
             SAME_TIME_NOTE
         ]);
     });

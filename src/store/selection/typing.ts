@@ -1,4 +1,13 @@
-import { decimalsIn, isOnScale, MAX_POINTS, parsePoints, parseTime, pointsIn, scoredUnder } from '../../scoring';
+import {
+    decimalsIn,
+    isOnScale,
+    isOverScale,
+    MAX_POINTS,
+    parsePoints,
+    parseTime,
+    pointsIn,
+    scoredUnder
+} from '../../scoring';
 
 import { replaceText } from './inputRules';
 import type { SelectionState } from './state';
@@ -70,7 +79,7 @@ export function typeKey(state: SelectionState, key: string, at: number): void {
 
     // A third decimal is thousandths, unless another key follows it. Points over the range take no more digits.
     const isHeld = decimals !== null && !fillsDecimal;
-    const isSurplus = anchor === 'points' && Number(text) > MAX_POINTS;
+    const isSurplus = anchor === 'points' && isOverScale(Number(text));
     startValue(state, isHeld || isSurplus ? text : keys, at);
     state.input.held = isHeld ? key : '';
     state.input.wait = wait;

@@ -22,7 +22,7 @@ function selectSubtitle(state: RootState, isCompact: boolean): string {
     const swim = selectFieldText(state, 'time') + (selectComparePool(state) === pool ? '' : ` in ${pool}`);
     return isCompact
         ? `Under each age: points for ${swim}`
-        : `Under each age: what ${swim} would score there, and its age group’s letter. Not a forecast.`;
+        : `Under each age: what ${swim} would score there, with a child’s letter. Not a forecast.`;
 }
 
 export function CurveTitle(): ReactElement {
