@@ -76,6 +76,7 @@ export function TextDialog(props: Props): ReactElement {
                         role="group"
                         aria-label="recent names"
                         keyboardShouldPersistTaps="always"
+                        nestedScrollEnabled
                         style={styles.rows}
                         contentContainerStyle={styles.suggestions}>
                         {suggestions.map(chip)}

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { AGES, atAge, type Equivalent, equivalentIn, pointsIn, progressOf } from '../../scoring';
+import { AGES, atAge, type Equivalent, equivalentIn, isOnScale, letterOf, pointsIn, standardsOf } from '../../scoring';
 import { selectConversion, selectRace } from '../selection/selectors';
 
 import { selectCompareGender, selectViewedRace } from './columns';
@@ -17,11 +17,9 @@ export const selectCurve = createSelector(
     (own, viewed, { level, hundredths }, gender): CurveStop[] =>
         AGES.map((ageKey) => {
             const aged = atAge(own, { gender, ageKey });
-            const { standards, letter, place } = progressOf(aged, hundredths);
-            return {
-                ...equivalentIn(level, atAge(viewed, { gender, ageKey })),
-                points: hundredths && pointsIn(aged, hundredths),
-                letter: standards && place !== null ? (letter ?? 'below B') : null
-            };
+            const points = hundredths && pointsIn(aged, hundredths);
+            const standards = isOnScale(points) && standardsOf(aged);
+            const letter = standards && hundredths ? (letterOf(standards.times, hundredths) ?? 'below B') : null;
+            return { ...equivalentIn(level, atAge(viewed, { gender, ageKey })), points, letter };
         })
 );
