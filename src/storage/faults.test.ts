@@ -90,6 +90,17 @@ describe('a rejected write', () => {
         expect(app.getState().notice).toBeNull();
     });
 
+    test('that lands after all is written over, though its change has been taken back', async () => {
+        const app = await launch(storageWith({}, (operation) => operation === 'write'));
+        const [entry] = selectEntries(app.getState(), FIRST);
+        await app.act(entryToggled(entry));
+        // As when iOS next stores its manifest, which holds the short values.
+        app.storage.map.set(FIRST_KEY, app.storage.refused.get(FIRST_KEY));
+        app.storage.fault = () => false;
+        await app.act(entryToggled(entry));
+        expect(selectEntries((await app.relaunch()).getState(), FIRST)[0].selected).toBe(false);
+    });
+
     test('of the selection is reported once, so that it does not hide "Saved"', async () => {
         const app = await launch(storageWith({}, (operation, key) => operation === 'write' && key === 'selection'));
         for (const key of '231') await app.act(keyTyped(key));
