@@ -16,6 +16,8 @@ export default defineConfig({
     expect: { timeout: 10_000 },
     use: {
         hasTouch: true,
+        // Filling the offline cache takes longer than most tests. `offline.spec.ts` allows it.
+        serviceWorkers: 'block',
         viewport: { width: 1180, height: 820 },
         baseURL: `http://127.0.0.1:${PORT}`,
         launchOptions: { executablePath: findBrowser() }

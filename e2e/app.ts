@@ -98,16 +98,17 @@ export function drive(page) {
 /** Every test fails on an error in the page, or on a request to any other origin. */
 export const test = base.extend({
     device: [WINDOWS.tablet, { option: true }],
-    app: async ({ page, context, baseURL, device }, run) => {
+    /** For a test that opens the app itself, on stored keys of its own. */
+    closedApp: async ({ page, context, baseURL, device }, run) => {
         const faults = [];
         page.on('pageerror', ({ message }) => message.includes('on purpose') || faults.push(message));
         context.on('request', (request) => request.url().startsWith(baseURL) || faults.push(request.url()));
         const app = drive(page);
         await app.setWindow(device);
-        await app.open();
         await run(app);
         expect(faults).toEqual([]);
-    }
+    },
+    app: async ({ closedApp }, run) => run(await closedApp.open())
 });
 
 export { expect };

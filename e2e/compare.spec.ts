@@ -138,19 +138,20 @@ test.describe('Events', () => {
         await expect(app.id(/^curve-time-/)).toHaveText(Array(29).fill('–'));
     });
 
-    for (const [text, words] of [
-        ['', 'Type a time or points'],
-        ['1:75', 'not valid'],
-        ['5.00', 'over 9999 points'],
-        ['59:59.99', 'under 1 point']
-    ]) {
-        test(`with "${text}" typed there are no equivalents, and Compare says what to do`, async ({ app }) => {
+    test('with nothing to compare typed there are no equivalents, and Compare says what to do', async ({ app }) => {
+        for (const [text, words] of [
+            ['', 'Type a time or points'],
+            ['1:75', 'not valid'],
+            ['5.00', 'over 9999 points'],
+            ['59:59.99', 'under 1 point']
+        ]) {
             await app.time.fill(text);
             await app.tap('tab-compare');
             await expect(app.id('compare-obstacle')).toContainText(words);
             await expect(app.id(/^compare-equal-/)).toHaveText(Array(17).fill('–'));
-        });
-    }
+            await app.tap('tab-converter');
+        }
+    });
 
     test('on a small phone, labels are whole, four rows show, and chosen ages are there after a restart', async ({
         app,
@@ -203,7 +204,9 @@ test.describe('Events', () => {
 });
 
 test.describe('Saved swims', () => {
-    test('after three meets, a coach’s five questions each take two taps at most @phone', async ({ app }) => {
+    test('after three meets, a coach’s five questions each take two taps at most @phone', async ({
+        closedApp: app
+    }) => {
         const sister = { ...DAUGHTER, ageKey: '13', stroke: 'IM', distance: 200 };
         const brother = { ...DAUGHTER, gender: 'M', ageKey: '10', distance: 50 };
         const rowOf = (text) => app.id('swim-row').filter({ hasText: text });
@@ -240,7 +243,9 @@ test.describe('Saved swims', () => {
         await expect(app.id('source-WA')).toBeChecked();
     });
 
-    test('long names that begin alike show whole, beside a target and an estimate’s note @phone', async ({ app }) => {
+    test('long names that begin alike show whole, beside a target and an estimate’s note @phone', async ({
+        closedApp: app
+    }) => {
         await app.open(
             storedMeets([
                 yards('Squad A, second heat, lane 4 M 8 FR 50', 3650),
@@ -255,7 +260,7 @@ test.describe('Saved swims', () => {
         await expect(app.id('swim-notes')).toContainText('† Ages 8 and 9 are estimated');
     });
 
-    test('a new worksheet offers the swims of the others', async ({ app, page }) => {
+    test('a new worksheet offers the swims of the others', async ({ closedApp: app, page }) => {
         await app.open(storedWorksheets([0, 2]));
         await app.tap('tab-compare', 'compare-view-saved');
         await expect(page.getByText('“Meet 0” has no saved swims yet.')).toBeVisible();

@@ -61,7 +61,7 @@ test('the gear opens Settings, and its Done closes it', async ({ app }) => {
     await expect(app.id('close-settings')).toHaveCount(0);
 });
 
-test('any row’s pencil opens its note, and "Save name" ticks nothing', async ({ app, page }) => {
+test('any row’s pencil opens its note, and "Save name" ticks nothing', async ({ closedApp: app, page }) => {
     await app.open(storedWorksheets([4]));
     await app.tap('tab-worksheet', 'worksheet-row');
     for (const pencil of await app.id('entry-edit').all()) {
@@ -74,7 +74,7 @@ test('any row’s pencil opens its note, and "Save name" ticks nothing', async (
     await expect(app.id('selected-count')).toHaveText('0 selected');
 });
 
-test('a swiped row’s Delete takes one swim, and does nothing to the next', async ({ app, page }) => {
+test('a swiped row’s Delete takes one swim, and does nothing to the next', async ({ closedApp: app, page }) => {
     await app.open(storedWorksheets([3]));
     await app.tap('tab-worksheet', 'worksheet-row');
     await app.swipeAside(app.id('entry-row').first());

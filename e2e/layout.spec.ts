@@ -39,7 +39,7 @@ function findFaults() {
 
 for (const [name, { colorScheme, ...window }] of Object.entries(TOURS)) {
     test(`${name}: no text is cut, every target is 44 points, and the keypad needs no scrolling`, async ({
-        app,
+        closedApp: app,
         page
     }) => {
         test.slow();

@@ -10,6 +10,8 @@ import { writeServiceWorker } from '../scripts/serviceWorker';
 import { drive } from './app';
 import { MAN, pointsFor } from './figures';
 
+test.use({ serviceWorkers: 'allow' });
+
 /** Serves a copy of the export from a subfolder of a server of its own, and waits for it to be cached. */
 async function visitCopy(page, root) {
     const folder = `${root}/club/app`;

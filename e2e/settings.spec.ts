@@ -72,7 +72,7 @@ for (const [locale, time, date] of [
 ]) {
     test.describe(locale, () => {
         test.use({ locale });
-        test('a first launch follows the device’s region', async ({ app }) => {
+        test('a first launch follows the device’s region', async ({ closedApp: app }) => {
             await app.open(storedWorksheets([1]));
             await app.tap('tab-worksheet', 'worksheet-row');
             await expect(app.id('entry-time')).toHaveText(time);

@@ -66,7 +66,7 @@ test('check 11: a swiped entry and a deleted worksheet stay gone', async ({ app,
     expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual(['selection', 'worksheets']);
 });
 
-test('a finger scrolls the list, and swipes one row aside at a time', async ({ app, page, context }) => {
+test('a finger scrolls the list, and swipes one row aside at a time', async ({ closedApp: app, page, context }) => {
     await app.open(storedWorksheets([60]));
     await app.tap(...OPEN_SHEET);
     const browser = await context.newCDPSession(page);
@@ -115,7 +115,7 @@ test('names and notes stay text, and bad ones are refused in words', async ({ ap
     await expect(app.id('entry-note')).toHaveText(text);
 });
 
-test('an entry from another edition keeps its points and wears a badge', async ({ app }) => {
+test('an entry from another edition keeps its points and wears a badge', async ({ closedApp: app }) => {
     await app.open(storedWorksheets([1], { tableVersion: 'wa-lcm-2024', points: 823 }));
     await app.save('5000');
     await app.tap(...OPEN_SHEET);
@@ -123,7 +123,7 @@ test('an entry from another edition keeps its points and wears a badge', async (
     await expect(app.id('version-badge')).toHaveText(['Earlier table (2024)']);
 });
 
-test('a full worksheet refuses a swim, draws only the rows in view, and sums them all', async ({ app }) => {
+test('a full worksheet refuses a swim, draws only the rows in view, and sums them all', async ({ closedApp: app }) => {
     await app.open(storedWorksheets([500]));
     await app.type('5000');
     await app.tap('save');
@@ -176,7 +176,7 @@ test('a second tab keeps the first one’s saves, and both see them all', async 
 });
 
 test('a swim is named in two taps from another worksheet’s names, and a slip replaces no text @phone', async ({
-    app
+    closedApp: app
 }) => {
     await app.open(storedWorksheets([0, 12], squad));
     await app.save('5000');
@@ -197,7 +197,7 @@ test('a swim is named in two taps from another worksheet’s names, and a slip r
     await expect(app.id('entry-note')).toHaveText(['Lane 1']);
 });
 
-test('each deletion leaves an Undo line in its place, until the list is shown', async ({ app }) => {
+test('each deletion leaves an Undo line in its place, until the list is shown', async ({ closedApp: app }) => {
     await app.open(storedWorksheets([3], squad));
     await app.tap(...OPEN_SHEET, 'entry-edit', 'dialog-delete', 'entry-edit', 'dialog-delete', 'tab-converter');
     await app.save('5000');
@@ -212,7 +212,7 @@ test('each deletion leaves an Undo line in its place, until the list is shown', 
 });
 
 test('a worksheet of 500 opens at its newest swim, reaches its oldest, and returns to the one opened @phone', async ({
-    app
+    closedApp: app
 }) => {
     await app.open(storedWorksheets([500], (index) => ({ note: `Swim ${index}.` })));
     await app.tap(...OPEN_SHEET);
@@ -226,7 +226,7 @@ test('a worksheet of 500 opens at its newest swim, reaches its oldest, and retur
     await expect(rowOf(2)).toBeInViewport({ ratio: 0.99 });
 });
 
-test('one flick of a list of 30 worksheets reaches the oldest', async ({ app }) => {
+test('one flick of a list of 30 worksheets reaches the oldest', async ({ closedApp: app }) => {
     await app.open(storedWorksheets(Array(30).fill(1)));
     await app.tap('tab-worksheet');
     await app.id('worksheet-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
