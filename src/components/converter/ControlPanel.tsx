@@ -14,11 +14,11 @@ import { RacePickers } from './RacePickers';
 
 export function ControlPanel(folding: Folding): ReactElement {
     const window = useWindow();
-    const { isLandscape, isCompact, isShort, isLow, gap, gutter } = window;
+    const { isLandscape, isCompact, isLow, gap, gutter } = window;
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
     const pickers = placePickers(window);
     const isAside = pickers === 'aside';
-    const isTight = isShort || (isLow && isCompact);
+    const isTight = isLow && isCompact;
     const spacing = isTight ? space.xs : gap;
     const width = isLandscape ? panelWidthOf(window, pickers) : undefined;
     const side = width ? ({ edge: isLeftHanded ? 'left' : 'right', width: width + gutter } as const) : undefined;

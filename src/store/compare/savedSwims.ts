@@ -5,26 +5,18 @@ import { FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source }
 import type { RootState } from '../store';
 import type { Entry } from '../worksheets/model';
 import { type Name, namesIn } from '../worksheets/names';
-import {
-    selectActiveId,
-    selectEntries,
-    selectReadStatus,
-    selectUnsavedIds,
-    selectWorksheetIds
-} from '../worksheets/selectors';
+import { selectActiveId, selectReadStatus, selectSavedEntries, selectWorksheetIds } from '../worksheets/selectors';
 
 import { selectIsScopeLoading, selectScopeIds } from './scope';
 import { type Bests, bestsOf, ORDERS, type ScoredSwim, scoreEntry } from './scoredSwim';
 
-const without = weakMapMemoize((entries: Entry[], ids: string[]) => entries.filter(({ id }) => !ids.includes(id)));
 const scoreAll = weakMapMemoize((entries: Entry[], source: Source) => entries.map((each) => scoreEntry(each, source)));
 
 /** Selects some worksheets' saved entries, and gives the same result for as long as none of those changes. */
 function selectorOfEntries(selectIds: (state: RootState) => string[]): (state: RootState) => Entry[][] {
-    return lruMemoize(
-        (state: RootState) => selectIds(state).map((id) => without(selectEntries(state, id), selectUnsavedIds(state))),
-        { resultEqualityCheck: shallowEqual }
-    );
+    return lruMemoize((state: RootState) => selectIds(state).map((id) => selectSavedEntries(state, id)), {
+        resultEqualityCheck: shallowEqual
+    });
 }
 
 /** Until all on view are read, only the active one shows, so that the rest are sorted once and not as each arrives. */

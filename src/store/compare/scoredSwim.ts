@@ -13,7 +13,7 @@ import {
     type Swim
 } from '../../scoring';
 import type { CompareState } from '../selection/state';
-import type { Entry } from '../worksheets/model';
+import { type Entry, oldestFirst } from '../worksheets/model';
 import { nameKeyOf } from '../worksheets/names';
 
 /** A saved swim, scored afresh on today's tables. */
@@ -59,9 +59,7 @@ export const ORDERS: Record<CompareState['order'], Order> = {
         offScaleLast(one, other) ||
         (other.base?.hundredths ?? 0) * one.hundredths - (one.base?.hundredths ?? 0) * other.hundredths,
     event: (one, other) =>
-        offScaleLast(one, other) ||
-        one.eventRank - other.eventRank ||
-        Number(one.entry.createdAt > other.entry.createdAt) - Number(one.entry.createdAt < other.entry.createdAt)
+        offScaleLast(one, other) || one.eventRank - other.eventRank || oldestFirst(one.entry, other.entry)
 };
 
 /** The fastest and the next fastest time of a series, by its name. A tie gives one time twice. */

@@ -31,6 +31,10 @@ export type Entry = v.InferOutput<typeof entrySchema>;
 /** A swim that Save has taken, before storage has said which worksheet it goes to. */
 export type WaitingEntry = Omit<Entry, 'worksheetId'>;
 
+export function oldestFirst(one: Entry, other: Entry): number {
+    return Number(one.createdAt > other.createdAt) - Number(one.createdAt < other.createdAt);
+}
+
 export function isOnCurrentEdition(entry: Race & { tableVersion: string }): boolean {
     return baseTimeOf(entry)?.version === entry.tableVersion;
 }

@@ -4,7 +4,7 @@ import { isSameRace } from '../../scoring';
 import { selectConversion } from '../selection/selectors';
 import type { RootState } from '../store';
 
-import type { Entry, WaitingEntry, Worksheet } from './model';
+import { type Entry, oldestFirst, type WaitingEntry, type Worksheet } from './model';
 import { namesIn } from './names';
 import { type Contents, listAdapter, type ReadStatus } from './slice';
 
@@ -14,7 +14,7 @@ export const { selectAll: selectWorksheets } = listAdapter.getSelectors((state: 
 
 export const selectWorksheetIds = (state: RootState): string[] => state.worksheets.list.ids;
 export const selectActiveId = (state: RootState): string | null => state.worksheets.activeId;
-export const selectUnsavedIds = (state: RootState): string[] => state.worksheets.unsavedIds;
+const selectUnsavedIds = (state: RootState): string[] => state.worksheets.unsavedIds;
 export const selectIsUnsaved = (state: RootState, id: string): boolean => selectUnsavedIds(state).includes(id);
 
 export function selectWorksheet(state: RootState, id: string): Worksheet | undefined {
@@ -47,6 +47,10 @@ const entriesOf = weakMapMemoize((contents?: Contents): Entry[] => {
 
 export const selectEntries = (state: RootState, id: string): Entry[] => entriesOf(state.worksheets.contents[id]);
 
+export const selectSavedEntries = createSelector([selectEntries, selectUnsavedIds], (entries, unsavedIds) =>
+    entries.filter(({ id }) => !unsavedIds.includes(id))
+);
+
 export interface Sum {
     count: number;
     points: number;
@@ -64,8 +68,7 @@ function sumOf(entries: Entry[]): Sum {
 }
 
 /** A swim that is not saved counts towards no total, and a target only where it is ticked. */
-export const selectTotals = createSelector([selectEntries, selectUnsavedIds], (entries, unsavedIds) => {
-    const saved = entries.filter(({ id }) => !unsavedIds.includes(id));
+export const selectTotals = createSelector([selectEntries, selectSavedEntries], (entries, saved) => {
     const swims = sumOf(saved.filter(({ isTarget }) => !isTarget));
     const ticked = sumOf(saved.filter(({ selected }) => selected));
     return { swims, ticked, targets: saved.length - swims.count, unsaved: entries.length - saved.length };
@@ -78,7 +81,7 @@ export const selectRecentNames = createSelector(
         if (list.ids.some((id) => !statuses[id])) return [];
         const newestFirst = list.ids
             .flatMap((id) => entriesOf(contents[id]))
-            .sort((one, other) => Number(one.createdAt < other.createdAt) - Number(one.createdAt > other.createdAt));
+            .sort((one, other) => oldestFirst(other, one));
         return namesIn(newestFirst, MOST_RECENT_NAMES).map(({ text }) => text);
     }
 );
