@@ -14,7 +14,7 @@ import {
     pointsIn,
     pointsOf,
     powerPointsIn,
-    progressOf,
+    gradeOf,
     timeIn
 } from '.';
 
@@ -43,15 +43,15 @@ test('every age-group standard earns its letter at each age of its group, and on
     );
     const misses = marks.filter(
         ({ race, letter, time }) =>
-            progressOf(race, time).letter !== letter ||
-            progressOf(race, time + 1).letter !== (LETTERS[LETTERS.indexOf(letter) - 1] ?? null)
+            gradeOf(race, time).letter !== letter ||
+            gradeOf(race, time + 1).letter !== (LETTERS[LETTERS.indexOf(letter) - 1] ?? null)
     );
     expect(marks.length).toBeGreaterThan(6000);
     // Those few pass 1500 points, and so are no mark.
     expect(misses.map(({ race, time }) => [race.ageKey, pointsIn(race, time) > 1500])).toEqual(
         Array(6).fill(['8', true])
     );
-    expect(misses.map(({ race }) => progressOf(race, null).ladder.length)).toEqual(Array(6).fill(5));
+    expect(misses.map(({ race }) => gradeOf(race, null).ladder.length)).toEqual(Array(6).fill(5));
 });
 
 test('no USA Masters band on the curve is faster than a younger one', () => {
@@ -91,9 +91,9 @@ test('every swim on the scale has a next mark, which its gap reaches and a hundr
         fc.property(fc.constantFrom(...RACES), fc.integer({ min: 88, max: 1200 }), (race, percent) => {
             const time = Math.min(MAX_HUNDREDTHS, Math.round((baseTimeOf(race).hundredths * percent) / 100));
             fc.pre(pointsIn(race, time) > 0 && pointsIn(race, time) < 1500);
-            const { name, gap } = progressOf(race, time).next;
+            const { name, gap } = gradeOf(race, time).next;
             const reaches = (each) =>
-                LETTERS.includes(name) ? progressOf(race, each).letter === name : pointsIn(race, each) >= name;
+                LETTERS.includes(name) ? gradeOf(race, each).letter === name : pointsIn(race, each) >= name;
             return gap > 0 && reaches(time - gap) && !reaches(time - gap + 1);
         }),
         { numRuns: 3000 }

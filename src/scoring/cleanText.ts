@@ -3,7 +3,7 @@ const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const WIDE = /[\s\uff00-\uffef]/g;
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
-/** Folds what other keyboards and pasted documents write into plain ASCII digits and marks. */
+/** Folds what other keyboards and pasted documents write into plain ASCII digits and separators. */
 export function cleanText(text: string): string {
     return text
         .replace(/[‘’′´`]/g, "'")

@@ -2,17 +2,7 @@ import { hundredthsOf, raceIn, readChecks } from '../../test/checks';
 
 import bundled from './tables.json';
 
-import {
-    atAge,
-    baseTimeOf,
-    createScorer,
-    equivalentIn,
-    formatTime,
-    inPool,
-    pointsIn,
-    powerPointsIn,
-    progressOf
-} from '.';
+import { atAge, baseTimeOf, createScorer, equivalentIn, formatTime, inPool, pointsIn, powerPointsIn, gradeOf } from '.';
 
 // Every figure that depends on the season is in this file, and goes through the bundled tables.
 jest.unmock('./tables.json');
@@ -70,7 +60,7 @@ describe('the 557 published World Aquatics results', () => {
 
 test('all 159 letters that USA Swimming’s times database printed are exact', () => {
     const rows = readChecks('printed-letters');
-    const letterOf = (row) => progressOf(raceIn(row), hundredthsOf(row.time)).letter ?? 'none';
+    const letterOf = (row) => gradeOf(raceIn(row), hundredthsOf(row.time)).letter ?? 'none';
     expect([rows.length, rows.filter((row) => letterOf(row) !== row.printed)]).toEqual([159, []]);
 });
 
@@ -83,8 +73,8 @@ test.each([
     [{ gender: 'M', ageKey: '10', distance: 50 }, '34.70', { letter: 'B', nextAge: { ageKey: '11', letter: null } }],
     [{ stroke: 'IM' }, '1:15.00', { nextAge: null }],
     [{ ageKey: '18' }, '1:00.00', { nextAge: null }]
-])('%j in %s has its age group’s letter', (change, time, progress) => {
-    expect(progressOf({ ...GIRL, ...change }, hundredthsOf(time))).toMatchObject(progress);
+])('%j in %s has its age group’s letter', (change, time, grade) => {
+    expect(gradeOf({ ...GIRL, ...change }, hundredthsOf(time))).toMatchObject(grade);
 });
 
 test('487 of 489 published Power Points are within one point', () => {
@@ -140,5 +130,5 @@ test('1:05.00 at 12 has its points and its equals', () => {
 });
 
 test('50.00 in men’s LCM 100 free is 799, with 800 as its next mark', () => {
-    expect([pointsIn(MAN, 5000), progressOf(MAN, 5000).next.name]).toEqual([799, 800]);
+    expect([pointsIn(MAN, 5000), gradeOf(MAN, 5000).next.name]).toEqual([799, 800]);
 });

@@ -6,7 +6,7 @@ export * from './ages';
 export * from './events';
 export * from './format';
 export * from './limits';
-export type { Mark, Progress } from './marks';
+export type { Mark, Grade } from './marks';
 export { type ParsedPoints, parsePoints } from './parsePoints';
 export { decimalsIn, type ParsedTime, parseTime } from './parseTime';
 export * from './race';
@@ -34,5 +34,8 @@ export const {
     equivalents,
     standardsOf,
     singleAgeTimesOf,
-    progressOf
+    gradeOf
 } = createScorer(tables, standards);
+
+/** The name that `gradeOf` is published under. */
+export const progressOf = gradeOf;

@@ -15,7 +15,7 @@ export interface Mark {
 }
 
 /** Where a swim stands among the marks of its race. */
-export interface Progress {
+export interface Grade {
     /** The age group's standards, if the race has any. */
     standards: Standards | null;
     letter: Letter | null;
@@ -43,14 +43,14 @@ function placeAmong(ladder: Mark[], hundredths: number): number {
     return slower && faster && slower > faster ? index + (slower - hundredths) / (slower - faster) : index;
 }
 
-function afterAgeingUp(scale: Scale, race: Race, { group }: Standards, hundredths: number): Progress['nextAge'] {
+function afterAgeingUp(scale: Scale, race: Race, { group }: Standards, hundredths: number): Grade['nextAge'] {
     const ageKey = AGES[AGES.indexOf(race.ageKey) + 1];
     const older = ageKey && scale.standardsOf({ ...race, ageKey });
     return ageKey && older && older.group !== group ? { ageKey, letter: letterOf(older.times, hundredths) } : null;
 }
 
 /** A time off the scale has no letter, next mark or place, so that nothing flashes while its digits are typed. */
-export function findProgress(scale: Scale, race: Race, hundredths: number | null): Progress {
+export function findGrade(scale: Scale, race: Race, hundredths: number | null): Grade {
     const standards = scale.standardsOf(race);
     const lettered = standards?.times
         .map((time, index) => ({ name: LETTERS[index] ?? 'B', hundredths: time }))

@@ -1,7 +1,7 @@
 import type { Pool } from './events';
 import { formatTime, splitDigits } from './format';
 import { MAX_HUNDREDTHS, MAX_TEXT_LENGTH, MIN_HUNDREDTHS } from './limits';
-import { splitMarks } from './sheetMarks';
+import { splitSuffix } from './suffixes';
 
 /** More keys can mend what is `incomplete`. Its reason says what is wrong with it as it stands. */
 export type ParsedTime =
@@ -71,7 +71,7 @@ function fromGroups(text: string): ParsedTime {
     return parsed === TOO_FAST && !separators.includes('.') ? INCOMPLETE : parsed;
 }
 
-function fromUnmarked(time: string, isSeconds: boolean): ParsedTime {
+function fromBareTime(time: string, isSeconds: boolean): ParsedTime {
     const [, seconds, fraction = ''] = /^(\d+)(?:\.(\d*))?$/.exec(time) ?? [];
     // "102 s" counts seconds, where "102" alone fills from the right.
     if (isSeconds && seconds) return fromParts('', seconds, fraction);
@@ -86,21 +86,21 @@ const DECIMALS = /(?:\.|:\d+:)(\d*)$/;
 
 /** How many decimal places have been typed, or `null` before the separator that opens them. */
 export function decimalsIn(text: string): number | null {
-    return DECIMALS.exec(splitMarks(text).time)?.[1]?.length ?? null;
+    return DECIMALS.exec(splitSuffix(text).time)?.[1]?.length ?? null;
 }
 
 /** Reads a time as people type or paste it. Never throws. */
 export function parseTime(text: string): ParsedTime {
     if (text.length > MAX_TEXT_LENGTH) return TOO_MUCH_TEXT;
-    const { time, isVoid, unit, pool, marks, hasProse } = splitMarks(text);
+    const { time, isVoid, unit, pool, suffix, hasProse } = splitSuffix(text);
     const hasDecimals = Boolean(DECIMALS.exec(time)?.[1]);
     if (isVoid) return NO_TIME;
-    if (!time && (marks || unit)) return /^-\s*\d/.test(marks) ? NEGATIVE : NOT_A_TIME;
-    if (ANY_NUMERAL.test(marks)) return hasDecimals ? SEVERAL_NUMBERS : NOT_A_TIME;
+    if (!time && (suffix || unit)) return /^-\s*\d/.test(suffix) ? NEGATIVE : NOT_A_TIME;
+    if (ANY_NUMERAL.test(suffix)) return hasDecimals ? SEVERAL_NUMBERS : NOT_A_TIME;
     // Words after anything less than a time make it something else, such as "100 free" or "1.05 min".
     if (hasProse && !hasDecimals) return NOT_A_TIME;
     if (unit === 'minutes' && !time.includes(':')) return NOT_A_TIME;
 
-    const parsed = fromUnmarked(time, unit === 'seconds');
+    const parsed = fromBareTime(time, unit === 'seconds');
     return parsed.kind === 'valid' && pool ? { ...parsed, pool } : parsed;
 }

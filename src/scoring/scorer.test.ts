@@ -13,7 +13,7 @@ import {
     pointsFromTime,
     pointsIn,
     powerPoints,
-    progressOf,
+    gradeOf,
     tableIdOf,
     timeFromPoints
 } from '.';
@@ -92,15 +92,15 @@ describe('marks', () => {
         ['at its top', MAN, 4053, null, null],
         ['off the scale', GIRL, 1050, null, null]
     ])('%s', (_, race, time, letter, next) => {
-        expect(progressOf(race, time)).toMatchObject({ letter, next });
+        expect(gradeOf(race, time)).toMatchObject({ letter, next });
     });
 
     test('the ladder shows what the marks need before there is a swim, and then its place', () => {
-        expect(progressOf(GIRL, null)).toMatchObject({ place: null, ladder: { 2: { name: 'A', hundredths: 6399 } } });
-        expect(progressOf(MAN, null).ladder[4]).toEqual({ name: 700, hundredths: 5225 });
-        expect(progressOf(GIRL, 6669).place).toBe(1.5);
-        expect(progressOf(MAN, 5000).ladder.map(({ name }) => name)).toEqual([650, 700, 750, 800, 850, 900]);
-        expect(progressOf(MAN, 4060).ladder.at(-1).name).toBe(1500);
+        expect(gradeOf(GIRL, null)).toMatchObject({ place: null, ladder: { 2: { name: 'A', hundredths: 6399 } } });
+        expect(gradeOf(MAN, null).ladder[4]).toEqual({ name: 700, hundredths: 5225 });
+        expect(gradeOf(GIRL, 6669).place).toBe(1.5);
+        expect(gradeOf(MAN, 5000).ladder.map(({ name }) => name)).toEqual([650, 700, 750, 800, 850, 900]);
+        expect(gradeOf(MAN, 4060).ladder.at(-1).name).toBe(1500);
     });
 });
 

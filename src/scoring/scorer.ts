@@ -1,7 +1,7 @@
 import { eventKey, type Stroke } from './events';
 import { cubicPoints, fittedPowerPoints, slowestTimeFor } from './formulas';
 import { MAX_HUNDREDTHS, MAX_SHOWN_POINTS, MIN_HUNDREDTHS, MIN_POINTS } from './limits';
-import { findProgress, type Progress } from './marks';
+import { findGrade, type Grade } from './marks';
 import { isSameRace, type Race, raceOf, type Swim, tableIdOf } from './race';
 import { FALLBACK_SOURCE, type Source, SOURCES } from './sources';
 import { findStandards, findTimes, type Standards } from './standards';
@@ -41,7 +41,7 @@ export interface Scorer {
     equivalents: (level: Level | null, races: readonly Race[]) => Equivalent[];
     standardsOf: (race: Race) => Standards | null;
     singleAgeTimesOf: (race: Race) => number[] | null;
-    progressOf: (race: Race, hundredths: number | null) => Progress;
+    gradeOf: (race: Race, hundredths: number | null) => Grade;
 }
 
 const NO_DERIVATIONS: readonly Derivation[] = [];
@@ -124,7 +124,7 @@ export function createScorer(tables: ScoringTables, standards: StandardTables = 
         },
         standardsOf: (race) => findStandards(standards, race),
         singleAgeTimesOf: (race) => findTimes(standards, race, race.ageKey),
-        progressOf: (race, hundredths) => findProgress(scorer, race, hundredths)
+        gradeOf: (race, hundredths) => findGrade(scorer, race, hundredths)
     };
     return scorer;
 }

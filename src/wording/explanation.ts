@@ -10,13 +10,13 @@ import {
     offersPool,
     type Pool,
     powerPointsIn,
-    type Progress,
-    progressOf,
+    type Grade,
+    gradeOf,
     type Race,
     singleAgeTimesOf
 } from '../scoring';
 
-import { letterName, progressSentences, standardsName, withArticle } from './marks';
+import { letterName, gradeSentences, standardsName, withArticle } from './marks';
 import { counted, eventName, groupName } from './names';
 import { DERIVATIONS, editionOf, NO_TABLE, whyNoTable } from './provenance';
 
@@ -37,7 +37,7 @@ interface Subject {
     base: BaseTime;
     /** `null` unless there is one on the scale. */
     swim: { hundredths: number; points: number } | null;
-    progress: Progress;
+    grade: Grade;
     separator: DecimalSeparator;
 }
 
@@ -49,8 +49,8 @@ function sentences(...parts: (string | false | null | undefined)[]): string {
     return parts.filter(Boolean).join(' ');
 }
 
-function letters({ race, swim, progress, separator }: Subject): Passage[] {
-    const { standards, letter } = progress;
+function letters({ race, swim, grade, separator }: Subject): Passage[] {
+    const { standards, letter } = grade;
     if (!standards) return [];
     const group = standardsName(standards);
     const times = standards.times.map((time, index) => `${LETTERS[index]}\u00a0${formatTime(time, separator)}`);
@@ -62,7 +62,7 @@ function letters({ race, swim, progress, separator }: Subject): Passage[] {
             text: sentences(
                 `${letter ?? 'B'} is the ${ORDINALS[LETTERS.indexOf(letter ?? 'B')]} of ${LEVELS}, which meets print beside a time.`,
                 `For ${race.gender} ${group} they are ${times.join(', ')}.`,
-                ...progressSentences(progress, separator)
+                ...gradeSentences(grade, separator)
             )
         },
         {
@@ -76,7 +76,7 @@ function letters({ race, swim, progress, separator }: Subject): Passage[] {
     ];
 }
 
-function points({ race, base, swim, progress, separator }: Subject): Passage {
+function points({ race, base, swim, grade, separator }: Subject): Passage {
     const event = `${groupName(race)} ${eventName(race)} in a ${POOL_SIZES[race.pool]} pool`;
     const best = `a 1000-point swim: ${formatTime(base.hundredths, separator)}, about record level for ${event}`;
     const whose = race.source === 'USA' && 'This scale is the app’s own, and no meet prints it.';
@@ -89,7 +89,7 @@ function points({ race, base, swim, progress, separator }: Subject): Passage {
         text: sentences(
             `${formatTime(swim.hundredths, separator)} is ${gap} ${best}.`,
             whose,
-            ...(progress.standards ? [] : progressSentences(progress, separator))
+            ...(grade.standards ? [] : gradeSentences(grade, separator))
         )
     };
 }
@@ -143,6 +143,6 @@ export function explainScore(score: Score, separator: DecimalSeparator): Passage
     const base = baseTimeOf(race);
     if (!base) return [{ heading: NO_TABLE, text: `${whyNoTable(race)}.` }, COMPARING];
     const swim = hundredths !== null && isOnScale(score.points) ? { hundredths, points: score.points } : null;
-    const subject = { race, base, swim, progress: progressOf(race, swim?.hundredths ?? null), separator };
+    const subject = { race, base, swim, grade: gradeOf(race, swim?.hundredths ?? null), separator };
     return [letters, points, age, otherScores, () => COMPARING, formula].flatMap((write) => write(subject));
 }

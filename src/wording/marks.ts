@@ -1,4 +1,4 @@
-import { type DecimalSeparator, formatTime, type Letter, type Progress, type Standards } from '../scoring';
+import { type DecimalSeparator, formatTime, type Letter, type Grade, type Standards } from '../scoring';
 
 export function standardsName({ group }: Standards): string {
     return group.replace('-under', ' & under');
@@ -9,7 +9,7 @@ export function letterName(letter: Letter | null): string {
 }
 
 /** `BB · 11-12`, for a swim that has standards and is on the scale. */
-export function letterWithGroup({ standards, letter, place }: Progress): string | null {
+export function letterWithGroup({ standards, letter, place }: Grade): string | null {
     return standards && place !== null ? `${letterName(letter)} · ${standardsName(standards)}` : null;
 }
 
@@ -19,7 +19,7 @@ export function withArticle(letter: Letter): string {
 }
 
 /** `1.01 faster is an A`, or where space is short, `1.01 to A`. */
-export function nextMarkLine({ next }: Progress, separator: DecimalSeparator, isShort = false): string | null {
+export function nextMarkLine({ next }: Grade, separator: DecimalSeparator, isShort = false): string | null {
     if (!next) return null;
     const { name } = next;
     const gap = formatTime(next.gap, separator);
@@ -27,17 +27,17 @@ export function nextMarkLine({ next }: Progress, separator: DecimalSeparator, is
 }
 
 /** `At 13: BB`. */
-export function nextAgeLine({ nextAge }: Progress): string | null {
+export function nextAgeLine({ nextAge }: Grade): string | null {
     return nextAge && `At ${nextAge.ageKey}: ${nextAge.letter ?? 'not yet a B'}`;
 }
 
 /** The letter and the next mark as sentences, to be read or spoken. */
-export function progressSentences(progress: Progress, separator: DecimalSeparator): string[] {
-    const { standards, letter, nextAge } = progress;
-    const next = nextMarkLine(progress, separator);
+export function gradeSentences(grade: Grade, separator: DecimalSeparator): string[] {
+    const { standards, letter, nextAge } = grade;
+    const next = nextMarkLine(grade, separator);
     return [
         standards && letter && `It meets the ${standardsName(standards)} ${letter} standard.`,
-        next && `${next}${typeof progress.next?.name === 'number' ? ' points' : ''}.`,
-        nextAge && `${nextAgeLine(progress)}.`
+        next && `${next}${typeof grade.next?.name === 'number' ? ' points' : ''}.`,
+        nextAge && `${nextAgeLine(grade)}.`
     ].filter((sentence) => sentence !== null);
 }

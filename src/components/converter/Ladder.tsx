@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectProgress } from '../../store/selection/selectors';
+import { selectGrade } from '../../store/selection/selectors';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { space, themedStyles } from '../../theme';
@@ -15,7 +15,7 @@ const TRACK = 8;
 
 /** How far along the track the swim is, as a percentage. Each mark stands in the middle of its share. */
 function selectReach(state: RootState): number | null {
-    const { place, ladder } = selectProgress(state);
+    const { place, ladder } = selectGrade(state);
     return place === null ? null : Math.min(99, Math.max(1, (100 * (place + 0.5)) / ladder.length));
 }
 
@@ -33,7 +33,7 @@ function Reach(): ReactElement | null {
 /** The marks of the race with what each needs, and the swim's place among them. */
 export function Ladder(): ReactElement {
     const styles = useStyles();
-    const marks = useAppSelector((state) => selectProgress(state).ladder, isEqual);
+    const marks = useAppSelector((state) => selectGrade(state).ladder, isEqual);
     const separator = useAppSelector(selectSeparator);
     return (
         <View style={styles.ladder}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectAnchor, selectConversion, selectProgress } from '../../store/selection/selectors';
+import { selectAnchor, selectConversion, selectGrade } from '../../store/selection/selectors';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme';
@@ -21,19 +21,17 @@ interface Props {
 const SMALL_TILE_FONT_SCALE = 1.15;
 
 function selectGroup(state: RootState): string | null {
-    const { standards, place } = selectProgress(state);
+    const { standards, place } = selectGrade(state);
     return standards && place !== null ? standardsName(standards) : null;
 }
 
 /** How good the swim is: its letter, and what the next mark needs. It is out of the flow, so nothing shifts for it. */
 export function NextMark({ form, left }: Props): ReactElement | null {
     const isLarge = form === 'large';
-    const letter = useAppSelector((state) => selectProgress(state).letter);
+    const letter = useAppSelector((state) => selectGrade(state).letter);
     const group = useAppSelector(selectGroup);
-    const nextAge = useAppSelector((state) => nextAgeLine(selectProgress(state)));
-    const line = useAppSelector((state) =>
-        nextMarkLine(selectProgress(state), selectSeparator(state), form === 'tight')
-    );
+    const nextAge = useAppSelector((state) => nextAgeLine(selectGrade(state)));
+    const line = useAppSelector((state) => nextMarkLine(selectGrade(state), selectSeparator(state), form === 'tight'));
     const awaitsTime = useAppSelector(
         (state) => selectAnchor(state) === 'time' && selectConversion(state).reading === 'empty'
     );

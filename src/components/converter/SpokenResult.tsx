@@ -5,13 +5,13 @@ import { useAppSelector } from '../../store/hooks';
 import {
     selectFieldText,
     selectIsTyping,
-    selectProgress,
+    selectGrade,
     selectRace,
     selectResult
 } from '../../store/selection/selectors';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
-import { progressSentences } from '../../wording/marks';
+import { gradeSentences } from '../../wording/marks';
 import { spokenEvent } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 import { LiveRegion } from '../shared/LiveRegion';
@@ -20,7 +20,7 @@ function selectSpeech(state: RootState): string | null {
     if (selectIsTyping(state) || !selectResult(state)) return null;
     const [time, points] = [selectFieldText(state, 'time'), selectFieldText(state, 'points')];
     const score = `${time} in ${spokenEvent(selectRace(state))} is ${points} points.`;
-    return [score, ...progressSentences(selectProgress(state), selectSeparator(state))].join(' ');
+    return [score, ...gradeSentences(selectGrade(state), selectSeparator(state))].join(' ');
 }
 
 /** Speaks the result once typing pauses, since speaking every key's result would drown the keys. */

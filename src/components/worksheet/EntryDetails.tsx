@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
-import { baseTimeOf, formatTime, progressOf } from '../../scoring';
+import { baseTimeOf, formatTime, gradeOf } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
 import { selectSeparator } from '../../store/settings';
 import { isOnCurrentEdition, type WaitingEntry } from '../../store/worksheets/model';
@@ -19,7 +19,7 @@ export function EntryDetails({ entry, isUnsaved }: { entry: WaitingEntry; isUnsa
     const separator = useAppSelector(selectSeparator);
     const { note, source, category, timeHundredths } = entry;
     const isCurrent = isOnCurrentEdition(entry);
-    const letter = letterWithGroup(progressOf(entry, timeHundredths));
+    const letter = letterWithGroup(gradeOf(entry, timeHundredths));
     const tone = isUnsaved ? 'secondary' : 'text';
     // Without a name, the event leads and the rest moves up.
     const [first, second, third] = [note, dotted(eventName(entry), entry.pool), groupName(entry)].filter(Boolean);

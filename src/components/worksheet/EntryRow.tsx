@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
-import { type DecimalSeparator, formatTime, progressOf } from '../../scoring';
+import { type DecimalSeparator, formatTime, gradeOf } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSeparator } from '../../store/settings';
 import { type Entry, isOnCurrentEdition } from '../../store/worksheets/model';
@@ -35,7 +35,7 @@ function spokenEntry(entry: Entry, isUnsaved: boolean, separator: DecimalSeparat
         spokenRace(entry),
         formatTime(entry.timeHundredths, separator),
         counted(entry.points, 'point'),
-        letterWithGroup(progressOf(entry, entry.timeHundredths)),
+        letterWithGroup(gradeOf(entry, entry.timeHundredths)),
         SOURCE_NAMES[entry.source],
         !isOnCurrentEdition(entry) && pastEditionName(entry.tableVersion),
         dateName(entry.createdAt)

@@ -24,7 +24,7 @@ import { selectSavedSwim } from '../worksheets/selectors';
 
 import { selectBackToSwim, selectCaption, selectMessage } from './captions';
 import { selectOtherAges, selectOtherPools, selectPoolsAndNextAge } from './otherRaces';
-import { selectProblem, selectProgress, selectResult } from './selectors';
+import { selectProblem, selectGrade, selectResult } from './selectors';
 import {
     categoryChosen,
     columnToggled,
@@ -109,7 +109,7 @@ describe('typing', () => {
 
     test('no letter or mark shows on the way to a time', () => {
         const marks = ['1', '10', '105', '1050', '10500'].map(
-            (keys) => selectProgress(after(GIRL, keys).state).next?.name
+            (keys) => selectGrade(after(GIRL, keys).state).next?.name
         );
         expect(marks).toEqual([undefined, undefined, undefined, undefined, 'A']);
     });

@@ -9,8 +9,8 @@ import {
     type Level,
     MAX_SHOWN_POINTS,
     pointsOf,
-    type Progress,
-    progressOf,
+    type Grade,
+    gradeOf,
     type Race
 } from '../../scoring';
 import { DASH } from '../../wording/names';
@@ -30,7 +30,7 @@ export const selectColumns = (state: RootState): AgeGroup[] => state.selection.c
 
 // Every key makes new text, so only the last of each result is worth keeping.
 const pointsOnce = lruMemoize(pointsOf);
-const progressOnce = lruMemoize(progressOf);
+const gradeOnce = lruMemoize(gradeOf);
 
 export const selectConversion = (state: RootState): Conversion => conversionOf(state.selection);
 
@@ -41,8 +41,8 @@ export const selectLevelPoints = (state: RootState): number | null => pointsOnce
 
 export const selectIsOverScale = (state: RootState): boolean => isOverScale(selectConversion(state).points);
 
-export function selectProgress(state: RootState): Progress {
-    return progressOnce(selectRace(state), selectConversion(state).hundredths);
+export function selectGrade(state: RootState): Grade {
+    return gradeOnce(selectRace(state), selectConversion(state).hundredths);
 }
 
 export function selectFieldText(state: RootState, field: Field): string {

@@ -1,4 +1,4 @@
-import { type DecimalSeparator, formatPoints, formatTime, isOnScale, progressOf } from '../../../scoring';
+import { type DecimalSeparator, formatPoints, formatTime, isOnScale, gradeOf } from '../../../scoring';
 import { type Bests, measureAgainst, type ScoredSwim } from '../../../store/compare/scoredSwim';
 import { dateName } from '../../../wording/dates';
 import { letterWithGroup, nextMarkLine } from '../../../wording/marks';
@@ -52,7 +52,7 @@ export function describeSwim(
     worksheet?: string
 ): DescribedSwim {
     const { race, hundredths, points, entry } = swim;
-    const marks = progressOf(race, hundredths);
+    const marks = gradeOf(race, hundredths);
     const caveat = caveatOf(swim.base);
     const best = swim.counts ? bests.get(swim.series) : undefined;
     const isFastest = best?.fastest === hundredths;

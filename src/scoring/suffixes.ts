@@ -2,7 +2,7 @@ import { cleanText } from './cleanText';
 import { type Pool, POOLS } from './events';
 
 /** Text from a result sheet, taken apart. */
-export interface MarkedTime {
+export interface SuffixedTime {
     /** The digits, with every separator as a colon or a point. */
     time: string;
     /** A code such as DQ stands beside or for the time. */
@@ -10,12 +10,12 @@ export interface MarkedTime {
     unit: 'seconds' | 'minutes' | null;
     pool: Pool | undefined;
     /** All that follows the time and its unit: a course, cuts, rounds, records and the like. */
-    marks: string;
-    /** Some of the marks could as well be prose, as in "100 free". */
+    suffix: string;
+    /** Some of the suffix could as well be prose, as in "100 free". */
     hasProse: boolean;
 }
 
-// Before a time: exhibition swims (x), judges' decisions (J), brackets, and a spreadsheet's mark for text.
+// Before a time: exhibition swims (x), judges' decisions (J), brackets, and a spreadsheet's prefix for text.
 const PARTS = /^[\s([*#xj']*([\d\s:.,;'"]*)(.*)$/is;
 // A small "s" is the unit; only the capital names the short course metres pool.
 const SECONDS = /^(s|[Ss]ecs?|[Ss]econds)(?![A-Za-z])/;
@@ -28,7 +28,7 @@ const COURSE = '(SCY|SCM|LCM|Y(?:AR)?DS?|[YSL])';
 const FLAGS = '[QRXJ]*';
 const RECORD = '[PS]B|[WNCM]R';
 const VOID_WORD = new RegExp(`^${FLAGS}${COURSE}?(NT|NS|DQ|DSQ|DISQ|DNF|DNS|DFS|SCR|WDR?)${COURSE}?${FLAGS}$`, 'i');
-const PLAIN_MARK = new RegExp(`^(${FLAGS}|${RECORD})$`, 'i');
+const PLAIN_WORD = new RegExp(`^(${FLAGS}|${RECORD})$`, 'i');
 // Run on to the time, a course may have any cuts and flags around it.
 const COURSE_RUN_ON = new RegExp(`^[ABCFJPQRX]*${COURSE}(?:[ABCFJLMPQRX]|SB|[WN]R)*$`, 'i');
 // Set apart it has one at most, or "lap" would be a pool. There SB is a season's best, and SF a semi-final.
@@ -40,12 +40,12 @@ function poolIn(word: string, isRunOn: boolean): Pool | undefined {
     return POOLS.find((pool) => pool === course) ?? POOL_OF_LETTER[course.charAt(0)];
 }
 
-export function splitMarks(text: string): MarkedTime {
+export function splitSuffix(text: string): SuffixedTime {
     const [, digits = '', tail = ''] = PARTS.exec(cleanText(text)) ?? [];
-    const marks = tail.replace(SECONDS, '').replace(MINUTES, '');
-    const words = (marks.match(WORDS) ?? []).map((word, index) => ({
+    const suffix = tail.replace(SECONDS, '').replace(MINUTES, '');
+    const words = (suffix.match(WORDS) ?? []).map((word, index) => ({
         word,
-        pool: poolIn(word, index === 0 && marks.startsWith(word) && !/\s$/.test(digits))
+        pool: poolIn(word, index === 0 && suffix.startsWith(word) && !/\s$/.test(digits))
     }));
     return {
         time: digits
@@ -56,7 +56,7 @@ export function splitMarks(text: string): MarkedTime {
         isVoid: words.some(({ word }) => VOID_WORD.test(word)),
         unit: (SECONDS.test(tail) && 'seconds') || (MINUTES.test(tail) && 'minutes') || null,
         pool: words.find(({ pool }) => pool)?.pool,
-        marks,
-        hasProse: words.some(({ word, pool }) => !pool && !PLAIN_MARK.test(word))
+        suffix,
+        hasProse: words.some(({ word, pool }) => !pool && !PLAIN_WORD.test(word))
     };
 }
