@@ -5,7 +5,7 @@ import { categoryChosen, focusSwapped, keyDeleted, keyTyped, raceChosen } from '
 import { MemoryStorage } from './MemoryStorage';
 
 export const SWAP = focusSwapped();
-export const DELETE = keyDeleted();
+export const DELETE = (dispatch) => dispatch(keyDeleted());
 export const WAIT = 1600;
 export const GIRL = [categoryChosen('Youth'), raceChosen({ gender: 'F', pool: 'SCY' })];
 

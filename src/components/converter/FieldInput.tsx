@@ -5,7 +5,14 @@ import { TextInput } from 'react-native';
 import { formatTime } from '../../scoring';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { selectAnchor, selectFieldText, selectFocus, selectIsOverScale } from '../../store/selection/selectors';
-import { fieldFocused, inputSettled, keyDeleted, keyTyped, textReplaced } from '../../store/selection/slice';
+import {
+    fieldFocused,
+    inputSettled,
+    keyDeleted,
+    keyTyped,
+    textEdited,
+    textReplaced
+} from '../../store/selection/slice';
 import { type Field, isComplete } from '../../store/selection/state';
 import { selectSeparator } from '../../store/settings';
 import { MIN_TARGET, themedStyles, useColors } from '../../theme';
@@ -26,6 +33,7 @@ interface Props {
     onPress: () => void;
 }
 
+const ACTIONS = { key: keyTyped, edit: textEdited, paste: textReplaced };
 const LINE_HEIGHT = 1.2;
 const LEAST_FONT_SIZE = 14;
 
@@ -44,8 +52,7 @@ export function FieldInput(props: Props): ReactElement {
 
     function onEdit(edit: Edit): void {
         if (selectFocus(store.getState()) !== field) store.dispatch(fieldFocused(field));
-        if (edit.kind === 'key') store.dispatch(keyTyped(edit.key));
-        else store.dispatch(edit.kind === 'delete' ? keyDeleted() : textReplaced(edit.text));
+        store.dispatch(edit.kind === 'delete' ? keyDeleted() : ACTIONS[edit.kind](edit.text));
     }
 
     const isActive = useIsFocused() && hasFocus;

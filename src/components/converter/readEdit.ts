@@ -3,7 +3,7 @@ export interface Range {
     end: number;
 }
 
-export type Edit = { kind: 'key'; key: string } | { kind: 'delete' } | { kind: 'replace'; text: string };
+export type Edit = { kind: 'key' | 'edit' | 'paste'; text: string } | { kind: 'delete' };
 
 /**
  * Works out what a hardware keyboard or a paste did to a field. The field shows 0.50 where the keys were 50, so its
@@ -12,13 +12,14 @@ export type Edit = { kind: 'key'; key: string } | { kind: 'delete' } | { kind: '
 export function readEdit(before: string, selected: Range, after: string, isComplete: boolean): Edit {
     const { start, end } = selected;
     const isAtEnd = start >= before.length;
-    if (start === 0 && end >= before.length) return { kind: 'replace', text: after };
+    if (start === 0 && end >= before.length) return { kind: after.length > 1 ? 'paste' : 'edit', text: after };
     if (isAtEnd && after === before.slice(0, -1)) return { kind: 'delete' };
 
     const [head, tail] = [before.slice(0, start), before.slice(end)];
     const fits = after.length > head.length + tail.length && after.startsWith(head) && after.endsWith(tail);
     const inserted = fits ? after.slice(head.length, after.length - tail.length) : '';
-    if (inserted.length === 1 && (isAtEnd || isComplete)) return { kind: 'key', key: inserted };
+    if (inserted.length === 1 && (isAtEnd || isComplete)) return { kind: 'key', text: inserted };
     // A paste at the caret is a whole value, not more digits for the one that is there.
-    return { kind: 'replace', text: inserted.length > 1 && (start === end || isComplete) ? inserted : after };
+    const isPaste = inserted.length > 1 && (start === end || isComplete);
+    return isPaste ? { kind: 'paste', text: inserted } : { kind: 'edit', text: after };
 }

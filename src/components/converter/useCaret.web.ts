@@ -26,7 +26,7 @@ export function useCaret({ inputRef, isActive, onEdit }: CaretOptions): Caret {
             if (isInField && element.selectionStart !== element.value.length) return;
             event.preventDefault();
             event.stopPropagation();
-            onEdit(key === 'Backspace' ? { kind: 'delete' } : { kind: 'key', key });
+            onEdit(key === 'Backspace' ? { kind: 'delete' } : { kind: 'key', text: key });
         }
 
         const listening = new AbortController();

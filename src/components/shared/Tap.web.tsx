@@ -1,8 +1,8 @@
 import type { DOMAttributes, MouseEvent, ReactElement, SyntheticEvent } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 
-import { pressOnce } from './tapGuard';
+import { FINGERTIP, pressOnce } from './tapGuard';
 import type { TapProps } from './tapProps';
 
 const LONG_PRESS_MS = 500;
@@ -46,7 +46,9 @@ function keyHandlers(props: TapProps): DOMAttributes<HTMLButtonElement> {
             if (!event.cancelable) return;
             event.preventDefault();
             const { clientX: x = 0, clientY: y = 0 } = event.changedTouches[0] ?? {};
-            if (!press.isSpent) pressOnce(props, { x, y, at: event.timeStamp });
+            const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
+            const hasSlidOff = Math.max(left - x, x - right, top - y, y - bottom) > FINGERTIP;
+            if (!press.isSpent && !hasSlidOff) pressOnce(props, { x, y, at: event.timeStamp });
         },
         onClick: (event) => (event.detail > 0 && press.isSpent ? undefined : click(props, event))
     };
@@ -67,11 +69,13 @@ export function Tap(props: TapProps): ReactElement {
         testID,
         onClick: (event: MouseEvent) => click(props, event),
         ...(isKey && !disabled && keyHandlers(props)),
-        style: [styles.button, style],
+        style: [styles.button, isKey && styles.key, style],
         children
     });
 }
 
 const styles = StyleSheet.create({
-    button: { display: 'flex', flexDirection: 'column', flexShrink: 0, minWidth: 0 }
+    button: { display: 'flex', flexDirection: 'column', flexShrink: 0, minWidth: 0 },
+    // A thumb that slides would otherwise begin a scroll, which cancels the key.
+    key: { touchAction: 'none' } as ViewStyle
 });

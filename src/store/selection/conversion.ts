@@ -10,6 +10,7 @@ import {
     parseTime,
     pointsIn,
     pointsOf,
+    type Pool,
     type Race,
     type Swim
 } from '../../scoring';
@@ -27,6 +28,8 @@ export interface Conversion {
     points: number | null;
     /** The points typed were outside the range, and `points` is its nearest end. */
     clamped: boolean;
+    /** The pool that the text's course letter names. */
+    pool?: Pool;
 }
 
 function convert(race: Race, anchor: Field, text: string, swim: Swim | null): Conversion {
@@ -49,14 +52,14 @@ function convert(race: Race, anchor: Field, text: string, swim: Swim | null): Co
         const level = swim && pointsOf(swim) === points ? swim : { points };
         return { ...conversion, level, hundredths: equivalentIn(level, race).hundredths, points, clamped };
     }
-    const { hundredths } = parsed;
-    return { ...conversion, level: { race, hundredths }, hundredths, points: pointsIn(race, hundredths) };
+    const { hundredths, pool } = parsed;
+    return { ...conversion, level: { race, hundredths }, hundredths, points: pointsIn(race, hundredths), pool };
 }
 
 // Every key makes new text, so only the last result is worth keeping.
 const convertOnce = lruMemoize(convert);
 
-export function conversionOf({ race, input }: SelectionState): Conversion {
+export function conversionOf({ race, input }: Pick<SelectionState, 'race' | 'input'>): Conversion {
     return convertOnce(race, input.anchor, input.text, input.swim);
 }
 

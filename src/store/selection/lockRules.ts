@@ -10,14 +10,22 @@ function lockDerived(state: SelectionState, anchor: Field, text: string): void {
     const { race, input } = state;
     const { hundredths } = conversionOf(state);
     if (hundredths !== null && showsTypedTime(state)) input.swim = { race: { ...race }, hundredths };
-    Object.assign(input, { anchor, text, phase: 'settled', isDerived: true });
+    Object.assign(input, { anchor, text, phase: 'settled', typed: null, isDerived: true });
 }
 
 /** Shows a swim with its time locked, as if that had just been typed. */
 export function showSwim(state: SelectionState, { race, hundredths }: Swim): void {
     changeRace(state, race);
     const text = formatTime(hundredths);
-    Object.assign(state.input, { anchor: 'time', focus: 'time', text, phase: 'settled', swim: null, isDerived: false });
+    Object.assign(state.input, {
+        anchor: 'time',
+        focus: 'time',
+        text,
+        phase: 'settled',
+        typed: null,
+        swim: null,
+        isDerived: false
+    });
     resetCompareView(state);
 }
 

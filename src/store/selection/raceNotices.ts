@@ -14,10 +14,11 @@ import {
     levelLoaded,
     sourceChosen,
     swimRecalled,
+    textEdited,
     textReplaced
 } from './slice';
 
-const isTyping = isAnyOf(keyTyped, textReplaced);
+const isTyping = isAnyOf(keyTyped, textEdited, textReplaced);
 const showsSwim = isAnyOf(entryOpened, swimRecalled);
 const choosesAge = isAnyOf(categoryChosen, levelLoaded);
 

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import { launch, settle } from '../../../test/launch';
-import { MemoryStorage } from '../../../test/MemoryStorage';
 import { after, DELETE, GIRL, run, SWAP, WAIT } from '../../../test/steps';
 import {
     AGES,
@@ -17,7 +16,6 @@ import {
     STROKES,
     timeIn
 } from '../../scoring';
-import { openSession } from '../../session';
 import { settingsChanged } from '../settings';
 import { saveSwim } from '../worksheets/saving';
 import { selectSavedSwim } from '../worksheets/selectors';
@@ -36,6 +34,7 @@ import {
     raceChosen,
     sourceChosen,
     swimRecalled,
+    textEdited,
     textReplaced
 } from './slice';
 import { TABS } from './state';
@@ -65,7 +64,7 @@ describe('typing', () => {
         ['delete edits a derived value', ['5000', SWAP, DELETE], ['1:48.13', '79']],
         ['points give a time', [SWAP, '700'], ['52.25', '700']],
         ['points are clamped', [SWAP, '200000'], ['40.53', '1500']],
-        ['one delete undoes the digit that was too many', [SWAP, '70000', DELETE], ['52.25', '700']],
+        ['one delete undoes the digit that was too many', [SWAP, '7000', DELETE], ['52.25', '700']],
         ['a time past an hour is a dash', [MILE, SWAP, '1'], ['–', '1']],
         ['a huge score reads 9999+', ['500'], ['5.00', '9999+']],
         ['invalid text blanks the output', ['1:75.00'], ['1:75.00', '']],
@@ -157,26 +156,78 @@ describe('one value after another', () => {
         ['after a red 1:0523', ['1:0523', WAIT, '1:05.23'], '1:05.23'],
         ['with leading zeros as bare digits', ['5234', WAIT, '010500'], '1:05.00'],
         ['with leading zeros and a short wait', ['5234', 800, '010500'], '1:05.00'],
-        ['after a paste', [() => textReplaced('58.3'), 2000, '59.1', SWAP], '59.10'],
-        ['thousandths are held back', ['58.129'], '58.12'],
+        ['after a paste', [textReplaced('58.3'), 2000, '59.1', SWAP], '59.10'],
+        ['thousandths are cut off', ['58.129', WAIT], '58.12'],
         ['thousandths do not begin a value after a wait', ['58.129', 800, '59.10'], '59.10'],
-        ['a delete takes the last digit that shows', ['58.129', DELETE], '58.1'],
-        ['a delete forgets the wait', ['5234', 800, '5', DELETE, '5310'], '5234:53.10']
+        ['a delete takes the last digit that shows', ['58.129', DELETE], '58.12'],
+        ['a delete keeps the wait', ['5234', 800, '5', DELETE, '5310'], '53.10'],
+        ['a delete brings no earlier value back', ['5234', 800, '5310', Array(5).fill(DELETE)], ''],
+        ['a paste is never cut', [textReplaced('52345310')], '5234:53.10'],
+        ['nor is an edit in the middle', [textEdited('5234531'), '0'], '5234:53.10']
     ])('%s', (_, steps, time) => {
-        const { store } = openSession(new MemoryStorage());
-        for (const step of steps) run(store, typeof step === 'function' ? step() : step);
-        expect(run(store).fields[0]).toBe(time);
+        expect(after(steps).fields[0]).toBe(time);
     });
 
-    test.each([0, 700, 2000])('1:75.00 at %i ms a key stays red', (gap) => {
-        const { fields, state } = after([...'1:75.00'].map((key) => [key, gap]));
-        expect([fields, selectProblem(state)]).toEqual([['1:75.00', ''], 'Seconds must be below 60']);
+    const paced = (keys) => [...keys].flatMap((key) => [200, key]).slice(1);
+    const hurried = (...steps) => after(steps.map((step) => (typeof step === 'string' ? paced(step) : step)));
+
+    test.each([
+        [['5234', 400, '5310'], '53.10', '667'],
+        [['5234', 400, '5310', 400, '10500'], '1:05.00', '363'],
+        [['5234', 400, '5310', 400, '10500', 400, '10620'], '1:06.20', '344'],
+        [['58.4', 400, '59.1'], '59.1', '483'],
+        [['1:05', 400, '1:07'], '1:07', '332'],
+        [['52341', 700, '4520'], '1:45.20', '85'],
+        [['58.4', 4000, '6', 200, 'delete', 200, '59.1'], '59.1', '483'],
+        [['5234', 1000, '54', 200, 'delete', 200, '310'], '53.10', '667'],
+        [['1052', 3000, '10523'], '1:05.23', '359'],
+        [['1:2', 3000, '1:25.00'], '1:25.00', '162'],
+        [['58.', 3000, '59.'], '59.', '486'],
+        [['58.', 3000, '59.', 3000, '57.'], '57.', '539'],
+        [[SWAP, '700', 1100, '650'], '53.56', '650'],
+        [[SWAP, '2000'], '40.53', '1500'],
+        [[SWAP, '200', 1400, '0'], '40.53', '1500'],
+        [[textReplaced('58.3 PB'), '5310'], '53.10', '667']
+    ])('at 0.2 s a key, %j is %s', (steps, ...fields) => {
+        expect(hurried(...steps.map((step) => (step === 'delete' ? DELETE : step))).fields).toEqual(fields);
+    });
+
+    const waitsUpTo = (max) => fc.array(fc.integer({ min: 0, max }), { minLength: 9, maxLength: 9 });
+    const withWaits = (keys, waits) => [...keys].map((key, index) => [waits[index], key]);
+
+    test('1:75.00 stays red at any pace', () => {
+        fc.assert(
+            fc.property(waitsUpTo(5000), (waits) => {
+                const { fields, state } = after(withWaits('1:75.00', waits));
+                expect([fields, selectProblem(state)]).toEqual([['1:75.00', ''], 'Seconds must be below 60']);
+            }),
+            { numRuns: 300 }
+        );
+    });
+
+    test('keys that read as one time on the scale are never cut, at any waits under 1.5 s', () => {
+        const spelling = fc.constantFrom([/^/, ''], [/\D/g, ''], [/\d$/, ''], [':', '.'], [/$/, '9']);
+        fc.assert(
+            fc.property(
+                fc.constantFrom(50, 100, 400, 1500),
+                fc.integer({ min: 1, max: 1490 }),
+                spelling,
+                waitsUpTo(1499),
+                (distance, points, [from, to], waits) => {
+                    const hundredths = timeIn({ ...after().race, distance }, points);
+                    fc.pre(hundredths !== null);
+                    const keys = formatTime(hundredths).replace(from, to);
+                    expect(after(raceChosen({ distance }), withWaits(keys, waits)).text).toBe(keys);
+                }
+            ),
+            { numRuns: 500 }
+        );
     });
 
     test.each([
         ['700', '750', '750'],
         ['150', '200', '200'],
-        ['70', '80', '80'],
+        ['70', '650', '650'],
         ['70', '5', '705'],
         ['150', '0', '1500']
     ])('%s points, a wait and %s is %s', (first, second, points) => {

@@ -11,15 +11,11 @@ import {
     worksheetCreated
 } from '../worksheets/slice';
 
-import { deleteKey, moveFocus, replaceText } from './inputRules';
+import { moveFocus, replaceText } from './inputRules';
 import { changeRaceAtLevel, lockAndFocus, showSwim } from './lockRules';
 import { changeCategory, changeRace, changeSource, raceByDefaults } from './raceRules';
 import { type CompareState, type Field, INITIAL_SELECTION, type Place, type SelectionState } from './state';
-import { looksFinished, typeKey } from './typing';
-
-type Typed = PayloadAction<{ text: string; at: number }>;
-
-const timed = (text: string): Pick<Typed, 'payload'> => ({ payload: { text, at: Date.now() } });
+import { deleteKey, looksFinished, typeKey } from './typing';
 
 /** A change of source keeps the time, if there is one. */
 function keepTimeFor(state: SelectionState, source: Source): void {
@@ -53,12 +49,18 @@ export const selectionSlice = createSlice({
             changeRace(state, race);
         },
 
-        keyTyped: { prepare: timed, reducer: (state, { payload }: Typed) => typeKey(state, payload.text, payload.at) },
-        keyDeleted: (state) => deleteKey(state),
-        textReplaced: {
-            prepare: timed,
-            reducer: (state, { payload }: Typed) => replaceText(state, payload.text, payload.at)
+        keyTyped: {
+            prepare: (key: string) => ({ payload: { key, at: Date.now() } }),
+            reducer: (state, { payload }: PayloadAction<{ key: string; at: number }>) =>
+                typeKey(state, payload.key, payload.at)
         },
+        keyDeleted: {
+            prepare: () => ({ payload: Date.now() }),
+            reducer: (state, { payload: at }: PayloadAction<number>) => deleteKey(state, at)
+        },
+        /** A whole value, as from a paste or Clear. */
+        textReplaced: (state, { payload }: PayloadAction<string>) => replaceText(state, payload, 'settled'),
+        textEdited: (state, { payload }: PayloadAction<string>) => replaceText(state, payload),
         fieldFocused: (state, { payload }: PayloadAction<Field>) => moveFocus(state, payload),
         focusSwapped: (state) => moveFocus(state, state.input.focus === 'time' ? 'points' : 'time'),
         fieldLocked: (state, { payload }: PayloadAction<Field>) => lockAndFocus(state, payload),
@@ -134,6 +136,7 @@ export const {
     keyTyped,
     keyDeleted,
     textReplaced,
+    textEdited,
     fieldFocused,
     focusSwapped,
     fieldLocked,

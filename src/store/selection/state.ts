@@ -1,5 +1,7 @@
 import type { AgeGroup, AgeKey, Gender, Pool, Race, Swim } from '../../scoring';
 
+import type { TypedKey } from './pieces';
+
 export const FIELDS = ['time', 'points'] as const;
 export const TABS = ['converter', 'compare', 'worksheet'] as const;
 export const COMPARE_VIEWS = ['events', 'saved'] as const;
@@ -23,15 +25,11 @@ export type Phase = 'typing' | 'paused' | 'finished' | 'settled';
 export interface Input {
     anchor: Field;
     focus: Field;
-    /** The keys typed into the anchor. The other field is always derived. */
+    /** What the anchor holds. The other field is always derived. */
     text: string;
     phase: Phase;
-    /** When the last key came. */
-    typedAt: number | null;
-    /** The longest wait within the text that may have come between two values, and where the second would begin. */
-    wait: { ms: number; index: number } | null;
-    /** A third decimal, which is not shown. */
-    held: string;
+    /** The keys that end in the text, when the last one came, and the wait before one that was just deleted. */
+    typed: { keys: TypedKey[]; at: number; deletedWait: number } | null;
     /** The anchor's value was locked, not typed. */
     isDerived: boolean;
     /** The typed swim, kept while something worked out from it is locked. */
@@ -80,9 +78,7 @@ export const INITIAL_SELECTION: SelectionState = {
         focus: 'time',
         text: '',
         phase: 'settled',
-        typedAt: null,
-        wait: null,
-        held: '',
+        typed: null,
         isDerived: false,
         swim: null,
         savedId: null,

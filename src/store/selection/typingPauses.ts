@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { Listen } from '../store';
 
-import { keyDeleted, keyTyped, textReplaced, typingPaused, typingStopped } from './slice';
+import { keyDeleted, keyTyped, textEdited, typingPaused, typingStopped } from './slice';
 
 const PAUSE_MS = 1000;
 export const STOP_MS = 1500;
@@ -11,7 +11,7 @@ export const STOP_MS = 1500;
 export function timeTypingPauses(listen: Listen): void {
     let timer: ReturnType<typeof setTimeout> | undefined;
     listen({
-        matcher: isAnyOf(keyTyped, keyDeleted, textReplaced),
+        matcher: isAnyOf(keyTyped, keyDeleted, textEdited),
         effect(_, { dispatch }) {
             clearTimeout(timer);
             timer = setTimeout(() => {
