@@ -6,7 +6,7 @@ import { WINDOWS } from '../test/windows';
 import { expect, test } from './app';
 import { DAUGHTER, equalTime, MAN, pointsFor, timeFor } from './figures';
 
-const AGE_CHIPS = /^compare-age-(?!points)/;
+const AGE_CHIPS = /^compare-age-/;
 const herEqual = (change) => equalTime(DAUGHTER, '1:05.00', change);
 
 async function openAsParent(app, ...ids) {
@@ -32,7 +32,7 @@ test.describe('Events', () => {
         await expect(app.id(/^compare-cell-FR-100-/)).toHaveText(
             ['13', '18', 'open'].map((ageKey) => herEqual({ ageKey }))
         );
-        await expect(app.id('compare-notes')).toContainText('Open on the age 18 table');
+        await expect(app.id('compare-notes')).toContainText('fastest base time of any age');
     });
 
     test('a parent sees the equal time first, the ages in order, and what the time scores after a birthday', async ({
@@ -46,10 +46,11 @@ test.describe('Events', () => {
             'M 10',
             'F 45-49',
             'Same time',
-            'Its points'
+            'Would score'
         ]);
         await expect(app.id('compare-equal-FR-100')).toHaveText('1:05.00');
-        await expect(app.id('compare-age-points-13')).toHaveText(pointsFor({ ...DAUGHTER, ageKey: '13' }, '1:05.00'));
+        await expect(app.id('curve-time-13')).toHaveText(herEqual({ ageKey: '13' }));
+        await expect(app.id('compare-equal-FR-200').locator('..')).toHaveText(/^[\d:.]+(BB?|A+)$/);
         await expect(app.id('compare-letter-13')).toHaveText(/^(BB?|A+)$/);
         await expect(app.id('compare-points-FR-1650')).toHaveText('1500+');
         await expect(app.id('compare-title')).toHaveText(/^F 100 Free SCY at \d+ points, by age · USA$/);
@@ -59,8 +60,28 @@ test.describe('Events', () => {
         await expect(app.id(/^compare-remove-/)).toHaveCount(2);
         await app.tap('compare-remove-M-10');
         await expect(app.id(/^compare-remove-/)).toHaveCount(1);
-        await app.tap('compare-clear-ages');
+        await app.tap('compare-clear-ages', 'curve-same-time');
         await expect(app.id(/^compare-remove-/)).toHaveCount(0);
+
+        await page.reload();
+        await expect(app.id('curve-stop-13')).toContainText(pointsFor({ ...DAUGHTER, ageKey: '13' }, '1:05.00'));
+        await expect(app.id('compare-title')).toContainText('in 1:05.00');
+    });
+
+    test('a double tap adds an age once, and the swimmer’s own age leaves nothing to clear', async ({ app }) => {
+        await openAsParent(app);
+        await app.doubleTap(app.id('compare-age-13'));
+        await expect(app.id('compare-age-13')).toBeChecked();
+        await app.tap('tab-converter', 'age-13', 'tab-compare');
+        await expect(app.id('compare-title')).toBeVisible();
+        await expect(app.id('compare-clear-ages')).toHaveCount(0);
+    });
+
+    test('a toast leaves the grid over three rows @phone', async ({ app }) => {
+        await openAtPoints(app, '600', 'compare-pool-SCY', 'compare-other-source');
+        await expect(app.id('undo')).toBeInViewport();
+        await expect(app.id('tap-shield')).toHaveCount(0);
+        expect((await app.id('compare-grid').boundingBox()).height).toBeGreaterThan(52 + 3.5 * 44);
     });
 
     test('a coach is offered the other source for yards, keeps the 600, and can go back', async ({ app }) => {
@@ -174,7 +195,7 @@ test.describe('Events', () => {
         const [grid, strip] = await Promise.all(
             [app.id('compare-grid'), app.id('compare-age-13').locator('../../../..')].map((each) => each.boundingBox())
         );
-        expect(grid.height).toBeGreaterThan(52 + 3.8 * 44);
+        expect(grid.height).toBeGreaterThan(52 + 4 * 44);
         for (const label of await app.id(/^curve-time-/).all()) {
             const { x, width } = await label.boundingBox();
             const isCut = [strip.x, strip.x + strip.width].some((edge) => x < edge - 1 && x + width > edge + 1);

@@ -235,7 +235,7 @@ test('the letter and the next mark follow the keys, and nothing on the tile move
         expect(await boxes()).toEqual(before);
     }
     await expect(app.id('standard')).toHaveText(/^(BB?|A+) 11-12$/);
-    await expect(app.id('standard-next-age')).toHaveText(/^At 13: (BB?|A+)$/);
+    await expect(app.id('standard-next-age')).toHaveText(/^At 13: (BB?|A+), \d\.\d\d to (BB?|A+)$/);
     await expect(app.id('next-mark')).toHaveText(/^\d\.\d\d (faster is an?|to) (BB?|A+)$/);
 });
 
@@ -257,6 +257,7 @@ test('the source takes one tap, and the time and points stay in view beside the 
 test('a figure under the tiles loads when tapped, and one tap leads back @phone', async ({ app }) => {
     await app.choose(...GIRL);
     await app.type('10500');
+    await expect(app.id('letter-LCM')).toHaveText(/^(BB?|A+)$/);
     await app.tap('equivalent-LCM');
     await expect(app.id('race-heading')).toHaveText('100 Free · LCM · F 12');
     await expect(app.time).toHaveValue(equalTime(DAUGHTER, '1:05.00', { pool: 'LCM' }));
@@ -265,4 +266,40 @@ test('a figure under the tiles loads when tapped, and one tap leads back @phone'
     await app.tap('back-to-swim');
     await expect(app.id('race-heading')).toHaveText('100 Free · SCY · F 12');
     await expect(app.time).toHaveValue('1:05.00');
+});
+
+test('no control lies over the time’s numerals, so a tap there only starts a new time @phone', async ({ app }) => {
+    await app.choose('stroke-IM');
+    await app.type('23000');
+    await app.tap('points-lock');
+    await app.choose('stroke-FR');
+    await expect(app.id('back-to-swim')).toBeVisible();
+    const { height } = await app.time.boundingBox();
+    await app.time.tap({ position: { x: 60, y: height * 0.8 } });
+    await app.type('22500');
+    await expect(app.points).toHaveValue(pointsFor({ ...MAN, distance: 200 }, '2:25.00'));
+});
+
+test('a key counts though the thumb slides within it, and not once it has slid away @phone', async ({
+    app,
+    page,
+    context
+}) => {
+    const browser = await context.newCDPSession(page);
+    const { x, y } = await app.id('key-4').boundingBox();
+    for (const slide of [20, 40, 200]) {
+        for (let step = 0; step <= 4; step++) {
+            const touchPoints = [{ x: x + 10 + (slide * step) / 4, y: y + 20 }];
+            await browser.send('Input.dispatchTouchEvent', { type: step ? 'touchMove' : 'touchStart', touchPoints });
+        }
+        await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    }
+    await expect(app.time).toHaveValue('0.44');
+});
+
+test('a first launch says metres, and what the swap key does @phone', async ({ app }) => {
+    await app.type('6000');
+    await expect(app.id('pool-unit')).toHaveText('metres');
+    await expect(app.id('key-swap')).toContainText('Type points');
+    await expect(app.id('next-mark')).toHaveText(/ \d+ points$/);
 });

@@ -4,6 +4,7 @@ import { AGES_OF } from '../../src/scoring/ages';
 import bundled from '../../src/scoring/tables.json';
 
 import { bundleTables } from './bundle';
+import { fromFastest } from './fromFastest';
 import { fromRecords } from './fromRecords';
 import { fromStandards } from './fromStandards';
 
@@ -55,15 +56,22 @@ describe('from standards', () => {
     const row = (age, stroke, distance, time) => ({ pool: 'SCY', gender: 'F', age, stroke, distance, time });
     const rows = fromStandards([row('10', 'FR', 100, 7000), row('18', 'IM', 200, 14000), row('17-18', 'FR', 50, 2700)]);
 
-    test('come the single ages, ages 8 and 9, Open and the 100 IM, and no age group', () => {
+    test('come the single ages, ages 8 and 9 and the 100 IM, and no age group', () => {
         expect(rows.map(({ age, distance, time, derivations = [] }) => [age, distance, time, ...derivations])).toEqual([
             ['10', 100, 5556],
             ['18', 200, 11112],
             ['18', 100, 5112, 'im100'],
             ['8', 100, 6667, 'under10'],
-            ['9', 100, 6056, 'under10'],
-            ['open', 200, 11112, 'age18'],
-            ['open', 100, 5112, 'im100', 'age18']
+            ['9', 100, 6056, 'under10']
+        ]);
+    });
+
+    test('Open takes the fastest of any age, and what that was made from', () => {
+        const open = fromFastest([...rows, row('25-29', 'IM', 200, 11000)]);
+        expect(open.map(({ age, time, derivations }) => [age, time, ...derivations])).toEqual([
+            ['open', 5556, 'fastest'],
+            ['open', 11000, 'fastest'],
+            ['open', 5112, 'im100', 'fastest']
         ]);
     });
 });
@@ -84,4 +92,12 @@ test('records on a curve stay on it, one great record is evened out, and the old
     expect(timesFrom(smooth).filter((time, band) => Math.abs(time - smooth(band)) > 1)).toEqual([]);
     const evened = timesFrom((band) => (band === 4 || band === 14 ? 4800 : smooth(band)));
     expect([evened[4] > evened[3], evened[14]]).toEqual([true, 4800]);
+});
+
+test.each(['USA Youth', 'USA Masters'])('USA Open’s version changes with that of %s', (title) => {
+    const editions = JSON.parse(readData('editions.json')).map((each) =>
+        each.title === title ? { ...each, version: `${each.version}b` } : each
+    );
+    const versionIn = ({ tables }) => tables['USA:Open:open:F:SCY'].version;
+    expect(versionIn(withFile('editions.json', JSON.stringify(editions)))).not.toBe(versionIn(bundled));
 });

@@ -3,11 +3,12 @@ import * as v from 'valibot';
 import { type AgeKey, categoryOf } from '../../src/scoring/ages';
 import { eventKey, POOLS } from '../../src/scoring/events';
 import { tableIdOf } from '../../src/scoring/race';
-import { offersCategory, SOURCES } from '../../src/scoring/sources';
+import { offersCategory, type Source, SOURCES } from '../../src/scoring/sources';
 import { standardsIdOf } from '../../src/scoring/standards';
 import type { ScoringTables, TableBundle } from '../../src/scoring/tables';
 
 import type { BaseRow } from './baseRow';
+import { fromFastest } from './fromFastest';
 import { fromRecords } from './fromRecords';
 import { fromStandards } from './fromStandards';
 import { type PowerRow, powerRow, readRows, standardsRow, timeRow } from './readRows';
@@ -19,11 +20,12 @@ const SHARES_POWER_POINTS: Partial<Record<AgeKey, AgeKey>> = { 9: '8', 18: 'open
 const words = v.pipe(v.string(), v.nonEmpty());
 
 const editionSchema = v.strictObject({
-    file: words,
+    /** `fastest` has none: it is made from its source's editions that are listed before it. */
+    file: v.optional(v.string(), ''),
     source: v.picklist(SOURCES),
     pools: v.array(v.picklist(POOLS)),
     /** How the file's rows become base times. Official times and records are taken as they are. */
-    method: v.picklist(['official', 'record', 'standard', 'curve']),
+    method: v.picklist(['official', 'record', 'standard', 'curve', 'fastest']),
     version: words,
     title: words,
     label: words,
@@ -35,7 +37,15 @@ type ListedEdition = v.InferOutput<typeof editionSchema>;
 function readEditions(json: string): ListedEdition[] {
     const result = v.safeParse(v.array(editionSchema), JSON.parse(json));
     if (!result.success) throw new Error(`editions.json: ${v.summarize(result.issues)}`);
-    return result.output;
+    return result.output.map((edition, index, all) => {
+        if (edition.method !== 'fastest') return edition;
+        // Its version changes with those that it is made from.
+        const parts = all.slice(0, index).filter(({ source }) => source === edition.source);
+        return {
+            ...edition,
+            version: [edition.version, ...parts.map(({ version }) => version.replace(/^\D+/, ''))].join('-')
+        };
+    });
 }
 
 function addBaseTime(tables: ScoringTables, row: BaseRow, { source, version }: ListedEdition): void {
@@ -63,7 +73,10 @@ export function bundleTables(read: (file: string) => string): TableBundle {
     const listed = readEditions(read('editions.json'));
     const { editions, tables, standards }: TableBundle = { editions: [], tables: {}, standards: {} };
 
-    function baseRowsOf({ file, method }: ListedEdition): BaseRow[] {
+    const built: Record<Source, BaseRow[]> = { WA: [], USA: [] };
+
+    function baseRowsOf({ file, method, source }: ListedEdition): BaseRow[] {
+        if (method === 'fastest') return fromFastest(built[source]);
         if (method === 'standard') {
             const rows = readRows(standardsRow, file, read(file));
             for (const row of rows) {
@@ -84,6 +97,7 @@ export function bundleTables(read: (file: string) => string): TableBundle {
             const inPool = rows.filter((row) => row.pool === pool);
             if (inPool.length === 0) throw new Error(`${file}: has no ${pool} rows for ${version}`);
             for (const row of inPool) addBaseTime(tables, row, edition);
+            built[edition.source].push(...inPool);
         }
         editions.push({ version, title, label, origin });
     }

@@ -9,11 +9,10 @@ import type { StandardsRow } from './readRows';
 const A_POINTS = 500;
 const SHORT_MEDLEY_PERCENT = 46;
 
-/** Ages with no standards of their own, as a percentage of an age that has them. */
-const BORROWED_AGES: { age: AgeKey; from: AgeKey; percent: number; rule: Derivation }[] = [
-    { age: '8', from: '10', percent: 120, rule: 'under10' },
-    { age: '9', from: '10', percent: 109, rule: 'under10' },
-    { age: 'open', from: '18', percent: 100, rule: 'age18' }
+/** Ages with no standards of their own, as a percentage of age 10. */
+const UNDER_10: { age: AgeKey; percent: number }[] = [
+    { age: '8', percent: 120 },
+    { age: '9', percent: 109 }
 ];
 
 /** The smallest base time on which the A time scores 500. The cube root only starts the search. */
@@ -27,7 +26,7 @@ function scaled(row: BaseRow, percent: number, rule: Derivation): BaseRow {
     return { ...row, time: Math.round((row.time * percent) / 100), derivations: [...(row.derivations ?? []), rule] };
 }
 
-/** The USA Youth and Open base times. `data/README.md` gives each rule's reason. */
+/** The USA Youth base times. `data/README.md` gives each rule's reason. */
 export function fromStandards(rows: StandardsRow[]): BaseRow[] {
     const published = rows.flatMap((row): BaseRow[] => {
         const age = AGES.find((single) => single === row.age);
@@ -42,8 +41,8 @@ export function fromStandards(rows: StandardsRow[]): BaseRow[] {
         .map((row) => ({ ...scaled(row, SHORT_MEDLEY_PERCENT, 'im100'), distance: 100 }));
 
     const own = [...published, ...shortMedleys];
-    const borrowed = BORROWED_AGES.flatMap(({ age, from, percent, rule }) =>
-        own.filter((row) => row.age === from).map((row) => ({ ...scaled(row, percent, rule), age }))
+    const borrowed = UNDER_10.flatMap(({ age, percent }) =>
+        own.filter((row) => row.age === '10').map((row) => ({ ...scaled(row, percent, 'under10'), age }))
     );
     return [...own, ...borrowed];
 }

@@ -111,3 +111,11 @@ test('equivalents, typed back into their own tables, earn at least the points th
         { numRuns: 20 }
     );
 });
+
+test('no USA time scores more in Open than at any age', () => {
+    const harder = RACES.filter(
+        (race) =>
+            race.source === 'USA' && baseTimeOf(race).hundredths < baseTimeOf({ ...race, ageKey: 'open' }).hundredths
+    );
+    expect(harder).toEqual([]);
+});

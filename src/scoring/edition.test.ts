@@ -1,8 +1,27 @@
 import { hundredthsOf, raceIn, readChecks } from '../../test/checks';
+import { after, GIRL as AS_GIRL } from '../../test/steps';
+import { describeCell } from '../components/compare/events/describe';
+import { selectCurve } from '../store/compare/curve';
+import { compareChanged } from '../store/selection/slice';
+import { nextAgeLine } from '../wording/marks';
 
 import bundled from './tables.json';
 
-import { atAge, baseTimeOf, createScorer, equivalentIn, formatTime, inPool, pointsIn, powerPointsIn, gradeOf } from '.';
+import {
+    AGES,
+    atAge,
+    baseTimeOf,
+    createScorer,
+    equivalentIn,
+    eventsOf,
+    formatTime,
+    GENDERS,
+    gradeOf,
+    inPool,
+    pointsIn,
+    POOLS,
+    powerPointsIn
+} from '.';
 
 // Every figure that depends on the season is in this file, and goes through the bundled tables.
 jest.unmock('./tables.json');
@@ -30,7 +49,8 @@ test('no base time changes without its edition’s sum, so a typo cannot pass un
         'wa-lcm-2026': 549918,
         'wa-scm-2026': 544929,
         'wa-masters-2026-09-01': 27264960,
-        'usa-2024-2028': 18159871,
+        'usa-2024-2028': 16467471,
+        'usa-open-2024-2028-2026-08-28': 1690978,
         'usms-curve-2026-08-28': 39237977
     });
 });
@@ -131,4 +151,34 @@ test('1:05.00 at 12 has its points and its equals', () => {
 
 test('50.00 in men’s LCM 100 free is 799, with 800 as its next mark', () => {
     expect([pointsIn(MAN, 5000), gradeOf(MAN, 5000).next.name]).toEqual([799, 800]);
+});
+
+test('USA Open is not age 18’s in 17 of its 106 events, and a woman’s 33.00 in 50 breast is 527 there as at 25-29', () => {
+    const races = POOLS.flatMap((pool) =>
+        GENDERS.flatMap((gender) => eventsOf(pool).map((event) => ({ ...GIRL, pool, gender, ...event })))
+    );
+    const baseAt = (race, ageKey) => baseTimeOf({ ...race, ageKey }).hundredths;
+    expect([races.filter((race) => baseAt(race, 'open') !== baseAt(race, '18')).length, races.length]).toEqual([
+        17, 106
+    ]);
+    expect(['open', '25-29'].map((ageKey) => pointsIn({ ...GIRL, ageKey, stroke: 'BR', distance: 50 }, 3300))).toEqual([
+        527, 527
+    ]);
+});
+
+test('17:40.00 in the 1650 at 18 is the same time in Open, on the same base time', () => {
+    const race = { ...GIRL, ageKey: '18', distance: 1650 };
+    expect(equivalentIn({ race, hundredths: 106000 }, { ...race, ageKey: 'open' }).hundredths).toBe(106000);
+});
+
+test('each figure across ages has the letter of its own swim', () => {
+    jest.useFakeTimers();
+    const stopsOf = (...steps) =>
+        ['9', '12', '13']
+            .map((age) => describeCell(selectCurve(after(AS_GIRL, steps).state)[AGES.indexOf(age)], '.'))
+            .map(({ text, letter }) => `${text} ${letter}`);
+    expect(stopsOf('10500')).toEqual(['1:19.06 BB', '1:05.00 BB', '1:02.99 BB']);
+    expect(stopsOf('10500', compareChanged({ curve: 'time' }))).toEqual(['861 AA', '479 BB', '436 BB']);
+    expect(stopsOf('10395').slice(1)).toEqual(['1:03.95 A', '1:01.97 BB']);
+    expect(nextAgeLine(gradeOf(GIRL, 6500), '.')).toBe('At 13: BB, 4.11 to A');
 });

@@ -6,7 +6,7 @@ export * from './ages';
 export * from './events';
 export * from './format';
 export * from './limits';
-export type { Mark, Grade } from './marks';
+export type { Grade, Mark, NextMark } from './marks';
 export { type ParsedPoints, parsePoints } from './parsePoints';
 export { decimalsIn, type ParsedTime, parseTime } from './parseTime';
 export * from './race';
@@ -34,6 +34,7 @@ export const {
     equivalents,
     standardsOf,
     singleAgeTimesOf,
+    letterIn,
     gradeOf
 } = createScorer(tables, standards);
 

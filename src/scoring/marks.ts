@@ -14,14 +14,20 @@ export interface Mark {
     hundredths: number | null;
 }
 
+/** The mark that a time has yet to reach, and by how many hundredths. */
+export interface NextMark extends Mark {
+    hundredths: number;
+    gap: number;
+}
+
 /** Where a swim stands among the marks of its race. */
 export interface Grade {
     /** The age group's standards, if the race has any. */
     standards: Standards | null;
     letter: Letter | null;
-    next: { name: Mark['name']; gap: number } | null;
-    /** In an age group's last year, the same time's letter in the next group. */
-    nextAge: { ageKey: AgeKey; letter: Letter | null } | null;
+    next: NextMark | null;
+    /** In an age group's last year, the same time's letter and next mark in the next group. */
+    nextAge: { ageKey: AgeKey; letter: Letter | null; next: NextMark | null } | null;
     /** Up to six marks, slowest first. None is off the scale. */
     ladder: Mark[];
     /** The swim's place on the ladder: 0 at its first mark, 1.5 halfway from the second to the third. */
@@ -45,8 +51,9 @@ function placeAmong(ladder: Mark[], hundredths: number): number {
 
 function afterAgeingUp(scale: Scale, race: Race, { group }: Standards, hundredths: number): Grade['nextAge'] {
     const ageKey = AGES[AGES.indexOf(race.ageKey) + 1];
-    const older = ageKey && scale.standardsOf({ ...race, ageKey });
-    return ageKey && older && older.group !== group ? { ageKey, letter: letterOf(older.times, hundredths) } : null;
+    if (!ageKey || (scale.standardsOf({ ...race, ageKey })?.group ?? group) === group) return null;
+    const { letter, next } = findGrade(scale, { ...race, ageKey }, hundredths);
+    return { ageKey, letter, next };
 }
 
 /** A time off the scale has no letter, next mark or place, so that nothing flashes while its digits are typed. */
@@ -70,7 +77,9 @@ export function findGrade(scale: Scale, race: Race, hundredths: number | null): 
     return {
         standards,
         letter: standards && letterOf(standards.times, hundredths),
-        next: next?.hundredths ? { name: next.name, gap: hundredths - next.hundredths } : null,
+        next: next?.hundredths
+            ? { name: next.name, hundredths: next.hundredths, gap: hundredths - next.hundredths }
+            : null,
         nextAge: standards && afterAgeingUp(scale, race, standards, hundredths),
         ladder,
         place: placeAmong(ladder, hundredths)

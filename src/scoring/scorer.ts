@@ -1,10 +1,10 @@
 import { eventKey, type Stroke } from './events';
 import { cubicPoints, fittedPowerPoints, slowestTimeFor } from './formulas';
-import { MAX_HUNDREDTHS, MAX_SHOWN_POINTS, MIN_HUNDREDTHS, MIN_POINTS } from './limits';
+import { isOnScale, MAX_HUNDREDTHS, MAX_SHOWN_POINTS, MIN_HUNDREDTHS, MIN_POINTS } from './limits';
 import { findGrade, type Grade } from './marks';
-import { isSameRace, type Race, raceOf, type Swim, tableIdOf } from './race';
+import { isSameEvent, type Race, raceOf, type Swim, tableIdOf } from './race';
 import { FALLBACK_SOURCE, type Source, SOURCES } from './sources';
-import { findStandards, findTimes, type Standards } from './standards';
+import { findStandards, findTimes, type Letter, letterOf, type Standards } from './standards';
 import type { BaseTime, Derivation, ScoringTables, StandardTables } from './tables';
 
 /** A level of performance: a swim, or points alone. */
@@ -41,6 +41,8 @@ export interface Scorer {
     equivalents: (level: Level | null, races: readonly Race[]) => Equivalent[];
     standardsOf: (race: Race) => Standards | null;
     singleAgeTimesOf: (race: Race) => number[] | null;
+    /** `null` for a time that is slower than B or off the scale, and where there are no standards. */
+    letterIn: (race: Race, hundredths: number | null) => Letter | null;
     gradeOf: (race: Race, hundredths: number | null) => Grade;
 }
 
@@ -102,7 +104,8 @@ export function createScorer(tables: ScoringTables, standards: StandardTables = 
         const base = baseTimeOf(race);
         if (!level || points === null) return { race, base, hundredths: null };
         // Several times share one score, and the swimmer's own must not turn into the slowest of them.
-        const isOwn = 'race' in level && isSameRace(level.race, race);
+        const isOwn =
+            'race' in level && isSameEvent(level.race, race) && baseTimeOf(level.race)?.hundredths === base?.hundredths;
         return { race, base, hundredths: isOwn ? level.hundredths : scorer.timeIn(race, points) };
     }
 
@@ -124,6 +127,12 @@ export function createScorer(tables: ScoringTables, standards: StandardTables = 
         },
         standardsOf: (race) => findStandards(standards, race),
         singleAgeTimesOf: (race) => findTimes(standards, race, race.ageKey),
+        letterIn(race, hundredths) {
+            const times = scorer.standardsOf(race)?.times;
+            return times && hundredths && isOnScale(scorer.pointsIn(race, hundredths))
+                ? letterOf(times, hundredths)
+                : null;
+        },
         gradeOf: (race, hundredths) => findGrade(scorer, race, hundredths)
     };
     return scorer;

@@ -2,7 +2,7 @@
 export type Standing = 'official' | 'record' | 'standard' | 'curve' | 'derived' | 'estimate';
 
 /** How a base time that has no figure of its own is made from one that has. */
-export type Derivation = 'under10' | 'age18' | 'im100';
+export type Derivation = 'under10' | 'fastest' | 'im100';
 
 /** The curve fitted to USA Swimming's Power Points. `time` scores 1000 on it. */
 export interface PowerCurve {

@@ -26,6 +26,7 @@ function toStored({ race, lastAges, input, compare, place }: SelectionState): St
         savedId: input.savedId,
         savedIn: input.savedIn,
         compareView: compare.view,
+        curve: compare.curve,
         comparePool: compare.pool,
         compareGender: compare.gender,
         columns: compare.columns,
@@ -55,6 +56,7 @@ function fromStored(stored: StoredSelection, { input }: SelectionState): Selecti
         },
         compare: {
             view: stored.compareView,
+            curve: stored.curve,
             pool: stored.comparePool,
             gender: stored.compareGender,
             columns: stored.columns,

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { AGES, AGES_OF, DISTANCES, GENDERS, groupKey, POOLS, SOURCES, STROKES } from '../scoring';
 import { crashReportSchema } from '../store/crashes';
 import { choice, count, date, flag, id, raceFields, text, words } from '../store/fields';
-import { COMPARE_VIEWS, FIELDS, INITIAL_SELECTION, SWIM_ORDERS, TABS } from '../store/selection/state';
+import { COMPARE_VIEWS, CURVES, FIELDS, INITIAL_SELECTION, SWIM_ORDERS, TABS } from '../store/selection/state';
 import { type Settings, settingsSchema } from '../store/settings';
 import { entrySchema, worksheetSchema } from '../store/worksheets/model';
 
@@ -44,6 +44,7 @@ const selection = v.object({
     savedId: idOrNone,
     savedIn: idOrNone,
     compareView: choice(COMPARE_VIEWS, compare.view),
+    curve: choice(CURVES, compare.curve),
     comparePool: choice(POOLS, compare.pool),
     compareGender: choice(GENDERS, compare.gender),
     columns: listOf(v.object({ gender: raceFields.gender, ageKey: raceFields.ageKey }), groupKey),

@@ -1,6 +1,7 @@
 import { pointsIn } from '../scoring';
 
 import { explainScore } from './explanation';
+import { whyNoTable } from './provenance';
 
 const GIRL = { source: 'USA', ageKey: '12', gender: 'F', pool: 'SCY', stroke: 'FR', distance: 100 };
 
@@ -45,4 +46,9 @@ test.each([
         expect(text).not.toMatch(unsaid);
         expect(text).not.toMatch(/[a-z]+-\d{4}|null|undefined/);
     }
+});
+
+test('a child has no World Aquatics score for want of a Youth table', () => {
+    const race = { source: 'WA', ageKey: '12', gender: 'F', pool: 'LCM', stroke: 'FR', distance: 100 };
+    expect(whyNoTable(race)).toBe('World Aquatics has no Youth table');
 });

@@ -4,21 +4,20 @@ import {
     categoryOf,
     type DecimalSeparator,
     formatTime,
+    type Grade,
+    gradeOf,
     isOnScale,
     letterOf,
     LETTERS,
     offersPool,
-    type Pool,
     powerPointsIn,
-    type Grade,
-    gradeOf,
     type Race,
     singleAgeTimesOf
 } from '../scoring';
 
 import { letterName, gradeSentences, standardsName, withArticle } from './marks';
-import { counted, eventName, groupName } from './names';
-import { DERIVATIONS, editionOf, NO_TABLE, whyNoTable } from './provenance';
+import { counted, eventName, groupName, POOL_SIZES } from './names';
+import { CAVEATS, editionOf, NO_TABLE, whyNoTable } from './provenance';
 
 export interface Passage {
     heading: string;
@@ -41,7 +40,6 @@ interface Subject {
     separator: DecimalSeparator;
 }
 
-const POOL_SIZES: Record<Pool, string> = { SCY: '25-yard', SCM: '25-metre', LCM: '50-metre' };
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'highest'];
 const LEVELS = 'USA Swimming’s six levels';
 
@@ -131,7 +129,7 @@ function formula({ base, separator }: Subject): Passage {
             editionOf(base)?.origin,
             base.record !== undefined &&
                 `The record itself is ${formatTime(base.record, separator)}. Smoothing keeps one great swimmer from making a band harder than a younger one.`,
-            ...base.derivations.map((rule) => DERIVATIONS[rule]),
+            ...base.derivations.map((rule) => CAVEATS[rule].note),
             'Points are 1000 × (this base time ÷ the swim’s time)³, rounded down.'
         )
     };

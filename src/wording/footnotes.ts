@@ -1,22 +1,19 @@
 import { categoryOf, type Equivalent, isSameRace, MAX_POINTS, type Source } from '../scoring';
 
 import { counted, DASH, eventName, groupName, SOURCE_NAMES } from './names';
-import { CAVEAT_SIGNS, caveatOf, DERIVATIONS, whyNoTime } from './provenance';
+import { CAVEATS, whyNoTime } from './provenance';
 
 /** One age's figures: a column of the grid, with the current event first if that is in view, or a single stop on the curve. */
 type AgeFigures = Equivalent[];
 
-export const SAME_TIME_NOTE = `“Its points” scores the same time in each event; ${MAX_POINTS}+ is off the scale.`;
+export const SAME_TIME_NOTE = `The last column is what the same time would score in each event; ${MAX_POINTS}+ is off the scale.`;
 
 const eventNames = (figures: Equivalent[]): string[] => figures.map(({ race }) => eventName(race));
 
 export function caveatNotes(figures: AgeFigures): string[] {
-    return figures.flatMap(({ base, hundredths }) => {
-        const caveat = hundredths === null ? null : caveatOf(base);
-        return base && caveat
-            ? base.derivations.map((rule) => `${CAVEAT_SIGNS[caveat]}\u00a0${DERIVATIONS[rule]}`)
-            : [];
-    });
+    return figures
+        .flatMap(({ base, hundredths }) => (base && hundredths !== null ? base.derivations : []))
+        .map((rule) => `${CAVEATS[rule].sign}\u00a0${CAVEATS[rule].note}`);
 }
 
 function dashNotes(figures: AgeFigures): string[] {
@@ -32,7 +29,8 @@ function orderNotes(ages: AgeFigures[]): string[] {
     return bands.flatMap((older, index) => {
         const younger = bands.slice(0, index).findLast(([figure]) => figure?.race.gender === older[0]?.race.gender);
         const beaten = older.filter(
-            ({ hundredths }, row) => hundredths && hundredths < (younger?.[row]?.hundredths ?? 0)
+            ({ base, hundredths }, row) =>
+                hundredths && base && base.hundredths < (younger?.[row]?.base?.hundredths ?? 0)
         );
         if (!younger?.[0] || !beaten[0]) return [];
         const others = beaten.length > 1 ? ` and ${counted(beaten.length - 1, 'other event')}` : '';

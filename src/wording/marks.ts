@@ -1,5 +1,7 @@
 import { type DecimalSeparator, formatTime, type Letter, type Grade, type Standards } from '../scoring';
 
+import { counted, inPhrases } from './names';
+
 export function standardsName({ group }: Standards): string {
     return group.replace('-under', ' & under');
 }
@@ -19,16 +21,23 @@ export function withArticle(letter: Letter): string {
 }
 
 /** `1.01 faster is an A`, or where space is short, `1.01 to A`. */
-export function nextMarkLine({ next }: Grade, separator: DecimalSeparator, isShort = false): string | null {
+export function nextMarkLine(
+    { next }: Pick<Grade, 'next'>,
+    separator: DecimalSeparator,
+    isShort = false
+): string | null {
     if (!next) return null;
     const { name } = next;
-    const gap = formatTime(next.gap, separator);
-    return isShort ? `${gap} to ${name}` : `${gap} faster is ${typeof name === 'number' ? name : withArticle(name)}`;
+    const mark = typeof name === 'number' ? counted(name, 'point') : isShort ? name : withArticle(name);
+    return `${formatTime(next.gap, separator)} ${isShort ? 'to' : 'faster is'} ${mark}`;
 }
 
-/** `At 13: BB`. */
-export function nextAgeLine({ nextAge }: Grade): string | null {
-    return nextAge && `At ${nextAge.ageKey}: ${nextAge.letter ?? 'not yet a B'}`;
+/** `At 13: BB, 4.11 to A`. Where space is short, `3.10 to B` says by itself that there is no letter yet. */
+export function nextAgeLine({ nextAge }: Grade, separator: DecimalSeparator, isShort = false): string | null {
+    if (!nextAge) return null;
+    const next = nextMarkLine(nextAge, separator, true);
+    const letter = isShort && next ? nextAge.letter : letterName(nextAge.letter);
+    return `At ${nextAge.ageKey}: ${inPhrases(letter, next)}`;
 }
 
 /** The letter and the next mark as sentences, to be read or spoken. */
@@ -37,7 +46,7 @@ export function gradeSentences(grade: Grade, separator: DecimalSeparator): strin
     const next = nextMarkLine(grade, separator);
     return [
         standards && letter && `It meets the ${standardsName(standards)} ${letter} standard.`,
-        next && `${next}${typeof grade.next?.name === 'number' ? ' points' : ''}.`,
-        nextAge && `${nextAgeLine(grade)}.`
+        next && `${next}.`,
+        nextAge && `${nextAgeLine(grade, separator)}.`
     ].filter((sentence) => sentence !== null);
 }

@@ -14,6 +14,9 @@ import {
 export const DASH = '–';
 
 export const SOURCE_NAMES: Record<Source, string> = { WA: 'World Aquatics', USA: 'USA Swimming' };
+/** Whose points they are. USA Swimming publishes the standards, and this app makes a scale of them. */
+export const SCALE_NAMES: Record<Source, string> = { WA: SOURCE_NAMES.WA, USA: 'This app’s USA scale' };
+export const POOL_SIZES: Record<Pool, string> = { SCY: '25-yard', SCM: '25-metre', LCM: '50-metre' };
 export const MIXED_SOURCES = 'WA and USA mixed';
 export const STROKE_NAMES: Record<Stroke, string> = { FR: 'Free', BK: 'Back', BR: 'Breast', FL: 'Fly', IM: 'IM' };
 
@@ -31,9 +34,16 @@ export const SPOKEN_STROKES: Record<Stroke, string> = {
     IM: 'individual medley'
 };
 
+type Part = string | false | null | undefined;
+
 /** Joins the parts that are there with a middle dot. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
+export function dotted(...parts: Part[]): string {
     return parts.filter(Boolean).join(' · ');
+}
+
+/** The same with commas, as is needed for speech. */
+export function inPhrases(...parts: Part[]): string {
+    return parts.filter(Boolean).join(', ');
 }
 
 export function timeOrDash(hundredths: number | null | undefined, separator: DecimalSeparator): string {
@@ -65,8 +75,10 @@ export function raceName(race: Race): string {
     return dotted(eventName(race), race.pool, groupName(race));
 }
 
+export const unitOf = (pool: Pool): string => (pool === 'SCY' ? 'yards' : 'metres');
+
 export function spokenDistance(distance: number, pool: Pool): string {
-    return `${distance} ${pool === 'SCY' ? 'yards' : 'metres'}`;
+    return `${distance} ${unitOf(pool)}`;
 }
 
 export function spokenEvent({ stroke, distance, pool }: SwimEvent & { pool: Pool }): string {

@@ -6,6 +6,7 @@ import {
     EDITIONS,
     type Equivalent,
     isSwumIn,
+    offersCategory,
     offersPool,
     type Race
 } from '../scoring';
@@ -14,19 +15,38 @@ import { eventName, groupName, listed, SOURCE_NAMES } from './names';
 
 export const NO_TABLE = 'No table for this selection';
 
-/** A base time with no figure of its own is marked wherever it shows: by a word, or a sign where space is short. */
-export type Caveat = 'derived' | 'estimate';
+/** What is said of a base time that has no figure of its own, from the shortest form to the longest. */
+interface Caveat {
+    sign: string;
+    word: string;
+    phrase: string;
+    note: string;
+}
 
-export const CAVEAT_SIGNS: Record<Caveat, string> = { derived: '*', estimate: '†' };
-
-export const DERIVATIONS: Record<Derivation, string> = {
-    under10: 'Ages 8 and 9 are estimated from age 10, to about 3%.',
-    age18: 'USA Swimming scores Open on the age 18 table.',
-    im100: 'From 13, the 100 IM has no standard, and is derived from the 200 IM.'
+export const CAVEATS: Record<Derivation, Caveat> = {
+    under10: {
+        sign: '†',
+        word: 'estimate',
+        phrase: 'estimate from age 10',
+        note: 'Ages 8 and 9 are estimated from age 10, to about 3%.'
+    },
+    fastest: {
+        sign: '*',
+        word: 'all ages',
+        phrase: 'fastest of any age',
+        note: 'USA Open is scored on the fastest base time of any age.'
+    },
+    im100: {
+        sign: '*',
+        word: 'from 200 IM',
+        phrase: 'set from the 200 IM',
+        note: 'From 13, the 100 IM has no standard, and is set from the 200 IM.'
+    }
 };
 
 export function caveatOf(base: BaseTime | null): Caveat | null {
-    return base?.standing === 'derived' || base?.standing === 'estimate' ? base.standing : null;
+    const rule = base?.derivations[0];
+    return rule ? CAVEATS[rule] : null;
 }
 
 export function editionOf(base: BaseTime): Edition | undefined {
@@ -39,11 +59,16 @@ export function pastEditionName(version: string): string {
     return year ? `Earlier table (${year})` : 'Earlier table';
 }
 
+export function lacksCategory({ source }: Race, { ageKey }: Race): string {
+    return `${SOURCE_NAMES[source]} has no ${categoryOf(ageKey)} table`;
+}
+
 /** Why a race has no table. `events` names others that lack one for the same reason. */
 export function whyNoTable(race: Race, events = [eventName(race)]): string {
     if (!offersPool(race.source, race.pool)) {
         return `${SOURCE_NAMES[race.source]} has no ${race.pool === 'SCY' ? 'yards' : race.pool} table`;
     }
+    if (!offersCategory(race.source, categoryOf(race.ageKey))) return lacksCategory(race, race);
     if (!isSwumIn(race.pool, race)) return `${eventName(race)} is not swum in ${race.pool}`;
     if (categoryOf(race.ageKey) === 'Masters') return `No ${groupName(race)} record is listed for ${listed(events)}`;
     return `${listed(events)} ${events.length > 1 ? 'are' : 'is'} not scored for ${groupName(race)}`;

@@ -56,7 +56,8 @@ test('5: ages 13, 18 and Open each show a time for the same points', async () =>
     await app.type('10500');
     await app.tap('key-compare', 'compare-age-18', 'compare-age-open', 'compare-age-13');
     expect(app.texts(/^compare-cell-FR-100-/)).toEqual(['1:02.99', '59.44', '59.44']);
-    expect(app.text('compare-age-points-13')).toBe('436');
+    await app.tap('curve-same-time');
+    expect(app.text('curve-stop-13')).toBe('436BB');
 });
 
 test('6: Youth switches World Aquatics to USA Swimming, with a notice', async () => {

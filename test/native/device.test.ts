@@ -46,6 +46,7 @@ describe('Tap', () => {
         app.press('compare-age-30-34', -1, far);
         await app.wait(350);
         app.press('compare-age-35-39', -1, here);
+        await app.wait(350);
         expect(app.texts(/^compare-remove-/)).toEqual(['M 30-34WA', 'M 35-39WA']);
         expect([app.text('compare-equal-FR-100'), app.all('tap-shield', { includeHiddenElements: true })]).toEqual([
             '50.00',

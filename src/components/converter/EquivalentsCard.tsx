@@ -41,7 +41,28 @@ function nameOf(race: Race, own: Race, { kind, isLarge }: Props): string {
     const lack = isSwumIn(race.pool, race) ? 'no table' : 'not swum';
     const event = (isLarge || race.distance !== own.distance) && eventName(race);
     const name = race.pool === own.pool ? groupName(race) : dotted(event, race.pool);
-    return dotted(name, race.source !== own.source && race.source, base ? kind !== 'slim' && caveatOf(base) : lack);
+    return dotted(
+        name,
+        race.source !== own.source && race.source,
+        base ? kind !== 'slim' && caveatOf(base)?.word : lack
+    );
+}
+
+function EqualTime({ race, id, isLarge }: { race: Race; id: string; isLarge: boolean }): ReactElement {
+    const time = useAppSelector((state) => timeOrDash(selectEqualTime(state, race).hundredths, selectSeparator(state)));
+    const letter = useAppSelector((state) => selectEqualTime(state, race).letter);
+    return (
+        <View style={styles.time}>
+            <AppText bold fitted testID={`equivalent-${id}`} style={[styles.shrinks, isLarge && styles.large]}>
+                {time}
+            </AppText>
+            {letter && (
+                <AppText variant={isLarge ? 'caption' : 'note'} tone="secondary" fitted testID={`letter-${id}`}>
+                    {letter}
+                </AppText>
+            )}
+        </View>
+    );
 }
 
 /** The Converter's level in other pools or at other ages. A key redraws only the figures, and a tap loads one. */
@@ -72,12 +93,10 @@ export function EquivalentsCard(props: Props): ReactElement {
                                 disabled={isEmpty}
                                 onPress={() => dispatch(openEquivalent(race))}
                                 style={styles.figure}>
-                                <StoreText
-                                    select={(state) => timeOrDash(selectEqualTime(state, race), selectSeparator(state))}
-                                    bold
-                                    fitted
-                                    testID={`equivalent-${race.pool === own.pool ? groupKey(race) : race.pool}`}
-                                    style={isLarge && styles.large}
+                                <EqualTime
+                                    race={race}
+                                    id={race.pool === own.pool ? groupKey(race) : race.pool}
+                                    isLarge={isLarge}
                                 />
                                 <AppText variant="caption" tone="secondary" capped>
                                     {nameOf(race, own, props)}
@@ -106,6 +125,8 @@ const styles = StyleSheet.create({
     unseen: { opacity: 0 },
     item: { flex: 1 },
     figure: { flexGrow: 1, minHeight: MIN_TARGET, paddingTop: 3 },
-    large: { fontSize: 28, fontWeight: '700' },
+    time: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+    shrinks: { flexShrink: 1 },
+    large: { fontSize: 26, fontWeight: '700' },
     promise: { position: 'absolute', inset: 0, justifyContent: 'center' }
 });

@@ -3,19 +3,21 @@ import { Pressable, type TextInput, View } from 'react-native';
 
 import { useSize } from '../../hooks/useSize';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectBackToSwim } from '../../store/selection/captions';
 import { selectAnchor, selectConversion, selectFocus, selectProblem } from '../../store/selection/selectors';
 import { fieldFocused, inputSettled } from '../../store/selection/slice';
 import type { Field } from '../../store/selection/state';
 import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 
+import { BACK_SHARE, BackToSwim } from './BackToSwim';
 import { FieldInput } from './FieldInput';
 import { Ladder } from './Ladder';
 import type { TileForm } from './layout';
-import { NextMark } from './NextMark';
 import { NoTable } from './NoTable';
 import { fitNumerals } from './numerals';
 import { TileActions } from './TileActions';
 import { TileCaption } from './TileCaption';
+import { TileGrade } from './TileGrade';
 import { FIELD_NAMES, TileLabel } from './TileLabel';
 
 interface Props {
@@ -26,7 +28,7 @@ interface Props {
 }
 
 /** How much of their row the points may take. The letter and the next mark have the rest. */
-const POINTS_SHARE = { large: 0.48, small: 0.48, tight: 0.4, brief: 1 };
+const POINTS_SHARE = { large: 0.48, small: 0.42, tight: 0.38, brief: 1 };
 
 export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactElement {
     const styles = useStyles();
@@ -35,6 +37,7 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
     const hasFocus = useAppSelector((state) => selectFocus(state) === field);
     const isInvalid = useAppSelector((state) => isAnchor && selectProblem(state) !== null);
     const hasTable = useAppSelector((state) => selectConversion(state).base !== null);
+    const backText = useAppSelector((state) => (field === 'time' ? selectBackToSwim(state) : null));
     const [box, measured] = useSize();
     const inputRef = useRef<TextInput>(null);
 
@@ -46,7 +49,10 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
 
     const [isLarge, isBrief] = [form === 'large', form === 'brief'];
     const hasMarks = field === 'points' && hasTable && !isBrief;
-    const numerals = box && fitNumerals(field, box, hasMarks ? POINTS_SHARE[form] : 1);
+    const back = backText === null ? null : <BackToSwim text={backText} form={form} />;
+    const isBackBeside = back !== null && form === 'tight';
+    const share = isBackBeside ? 0.98 - BACK_SHARE : 1;
+    const numerals = box && fitNumerals(field, box, hasMarks ? POINTS_SHARE[form] : share);
     // In a small tile the actions stand in a column of their own, beside everything else.
     const besideActions = !isLarge && !isBrief && styles.besideActions;
     return (
@@ -77,11 +83,22 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
                             onPress={startAnew}
                         />
                     )}
-                    {numerals && hasMarks && <NextMark form={form} left={numerals.width} />}
-                    {!hasTable && !isAnchor && <NoTable isLarge={isLarge} hasOffer={!isBrief} />}
+                    {numerals && hasMarks && <TileGrade form={form} left={numerals.width} />}
+                    {!hasTable && !isAnchor && (
+                        <NoTable isLarge={isLarge} hasOffer={!isBrief && !isBackBeside} share={share} />
+                    )}
+                    {isBackBeside && back}
                 </View>
                 {hasMarks && hasLadder && <Ladder />}
-                {!isBrief && <TileCaption field={field} form={form} onExplain={onExplain} style={besideActions} />}
+                {!isBrief && (
+                    <TileCaption
+                        field={field}
+                        form={form}
+                        back={isBackBeside ? null : back}
+                        onExplain={onExplain}
+                        style={besideActions}
+                    />
+                )}
                 {!isBrief && <TileActions field={field} form={form} onExplain={onExplain} />}
             </Pressable>
         </View>

@@ -12,10 +12,12 @@ interface Props extends Pick<TapProps, 'testID' | 'label' | 'repeats' | 'disable
     /** A key shows a character, a word or an icon. */
     title?: string;
     icon?: IconName;
+    /** Under those, in small type. */
+    detail?: string;
     isPrimary?: boolean;
 }
 
-export function Key({ title = '', icon, isPrimary, repeats = true, onPress, ...props }: Props): ReactElement {
+export function Key({ title = '', icon, detail, isPrimary, repeats = true, onPress, ...props }: Props): ReactElement {
     const styles = useStyles();
     const isFilled = isPrimary && !props.disabled;
     const isWord = title.length > 1;
@@ -34,7 +36,7 @@ export function Key({ title = '', icon, isPrimary, repeats = true, onPress, ...p
             onPress={press}
             style={[styles.key, (isWord || icon) && styles.action, isFilled && styles.filled]}>
             {icon ? (
-                <Icon name={icon} size={28} />
+                <Icon name={icon} size={detail ? 20 : 28} />
             ) : (
                 <AppText
                     variant="label"
@@ -45,6 +47,11 @@ export function Key({ title = '', icon, isPrimary, repeats = true, onPress, ...p
                     {title}
                 </AppText>
             )}
+            {detail ? (
+                <AppText variant="note" tone={isFilled ? 'onFill' : restingTone} clipped style={styles.detail}>
+                    {detail}
+                </AppText>
+            ) : null}
         </Tap>
     );
 }
@@ -58,6 +65,7 @@ const useStyles = themedStyles((colors) => ({
         backgroundColor: colors.control
     },
     action: { flex: 1.2 },
+    detail: { maxWidth: '100%', flexShrink: 0, paddingHorizontal: 2 },
     filled: { backgroundColor: colors.accent },
     character: { fontSize: 28, fontWeight: '500' }
 }));

@@ -32,6 +32,14 @@ function SeparatorKey({ kind }: { kind: 'colon' | 'point' }): ReactElement {
     );
 }
 
+function SwapKey(): ReactElement {
+    const dispatch = useAppDispatch();
+    const other = useAppSelector((state) => (selectFocus(state) === 'time' ? 'points' : 'time'));
+    return (
+        <Key testID="key-swap" icon="swap-vertical" detail={`Type ${other}`} onPress={() => dispatch(focusSwapped())} />
+    );
+}
+
 export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const digit = (key: string): ReactElement => (
@@ -49,16 +57,7 @@ export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactEleme
                 onLongPress={() => dispatch(textReplaced(''))}
             />
         ],
-        [
-            ...['4', '5', '6'].map(digit),
-            <Key
-                key="swap"
-                testID="key-swap"
-                icon="swap-vertical"
-                label="Switch between time and points"
-                onPress={() => dispatch(focusSwapped())}
-            />
-        ],
+        [...['4', '5', '6'].map(digit), <SwapKey key="swap" />],
         [
             ...['7', '8', '9'].map(digit),
             <Key

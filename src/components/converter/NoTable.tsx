@@ -11,12 +11,19 @@ import { NO_TABLE } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 
+interface Props {
+    isLarge: boolean;
+    hasOffer: boolean;
+    /** How much of its row it may take. */
+    share: number;
+}
+
 /** Stands in for the result, with the way to one where another source has the table. */
-export function NoTable({ isLarge, hasOffer }: { isLarge: boolean; hasOffer: boolean }): ReactElement {
+export function NoTable({ isLarge, hasOffer, share }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const offer = useAppSelector((state) => otherSourceWithTable(selectRace(state)));
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, { width: `${100 * share}%` }]}>
             <AppText variant={isLarge ? 'title' : 'label'} tone="onFill" bold capped style={styles.text}>
                 {NO_TABLE}
             </AppText>

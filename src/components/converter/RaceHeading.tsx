@@ -5,7 +5,7 @@ import { baseTimeOf } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
 import { selectRace } from '../../store/selection/selectors';
 import { space } from '../../theme';
-import { raceName, SOURCE_NAMES, spokenRace } from '../../wording/names';
+import { raceName, SOURCE_NAMES, spokenRace, unitOf } from '../../wording/names';
 import { editionOf } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 
@@ -15,15 +15,21 @@ export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
     const isUnderToast = useAppSelector((state) => !isLarge && state.notice !== null);
     return (
         <View style={[styles.heading, isLarge && styles.oneLine]}>
-            <AppText
-                role="heading"
-                aria-label={spokenRace(race)}
-                variant={isLarge ? 'title' : 'body'}
-                bold={!isLarge}
-                fitted
-                testID="race-heading">
-                {raceName(race)}
-            </AppText>
+            <View style={styles.race}>
+                <AppText
+                    role="heading"
+                    aria-label={spokenRace(race)}
+                    variant={isLarge ? 'title' : 'body'}
+                    bold={!isLarge}
+                    fitted
+                    testID="race-heading"
+                    style={styles.shrinks}>
+                    {raceName(race)}
+                </AppText>
+                <AppText variant={isLarge ? 'label' : 'caption'} tone="secondary" fitted testID="pool-unit">
+                    {unitOf(race.pool)}
+                </AppText>
+            </View>
             <AppText
                 variant={isLarge ? 'label' : 'caption'}
                 tone="secondary"
@@ -39,6 +45,8 @@ export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
     heading: { paddingHorizontal: space.xs, paddingBottom: 1 },
+    race: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+    shrinks: { flexShrink: 1 },
     unseen: { opacity: 0 },
     oneLine: {
         flexDirection: 'row',

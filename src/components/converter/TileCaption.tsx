@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectBackToSwim, selectCaption, selectMessage } from '../../store/selection/captions';
+import { useAppSelector } from '../../store/hooks';
+import { selectCaption, selectMessage } from '../../store/selection/captions';
 import { selectConversion } from '../../store/selection/selectors';
-import { swimRecalled } from '../../store/selection/slice';
 import type { Field } from '../../store/selection/state';
 import { MIN_TARGET, space } from '../../theme';
 import { AppText } from '../shared/AppText';
@@ -18,24 +17,20 @@ import type { TileForm } from './layout';
 interface Props {
     field: Field;
     form: TileForm;
+    /** The way back to the typed swim, where that takes the caption's place. */
+    back: ReactElement | null;
     onExplain: () => void;
     style?: StyleProp<ViewStyle>;
 }
 
-const HEIGHTS = { large: MIN_TARGET, small: 34, tight: 20, brief: 0 };
+const TIGHT_HEIGHT = 20;
 
 /** The foot of a tile: what is wrong, the way back to the swim that was typed, or else what the score stands on. */
-export function TileCaption({ field, form, onExplain, style }: Props): ReactElement {
-    const dispatch = useAppDispatch();
+export function TileCaption({ field, form, back, onExplain, style }: Props): ReactElement {
     const message = useAppSelector((state) => selectMessage(state, field));
-    const back = useAppSelector((state) => (field === 'time' ? selectBackToSwim(state) : null));
     const hasTable = useAppSelector((state) => selectConversion(state).base !== null);
     const isLarge = form === 'large';
     const text = { variant: isLarge ? 'label' : 'caption', tone: 'onFill', style: styles.text } as const;
-    const iconSize = isLarge ? 18 : 15;
-    // A button keeps its size without taking the height from the numerals.
-    const reach = MIN_TARGET - HEIGHTS[form];
-    const button = [styles.button, { marginTop: -reach, paddingTop: reach }];
     const prompt = form === 'tight' ? '' : 'What this score means';
     const caption = (
         <StoreText {...text} fitted clipped select={(state) => selectCaption(state, field, isLarge) || prompt} />
@@ -43,7 +38,7 @@ export function TileCaption({ field, form, onExplain, style }: Props): ReactElem
     const hasCaption = hasTable && message === null && back === null;
 
     return (
-        <View style={[styles.foot, { minHeight: HEIGHTS[form] }, style]}>
+        <View style={[styles.foot, { minHeight: form === 'tight' ? TIGHT_HEIGHT : MIN_TARGET }, style]}>
             <LiveRegion text={message}>
                 {message !== null && (
                     <AppText {...text} bold capped testID={`${field}-message`}>
@@ -51,18 +46,11 @@ export function TileCaption({ field, form, onExplain, style }: Props): ReactElem
                     </AppText>
                 )}
             </LiveRegion>
-            {back !== null && (
-                <Tap onPress={() => dispatch(swimRecalled())} testID="back-to-swim" style={button}>
-                    <Icon name="arrow-undo" size={iconSize} tone="onFill" />
-                    <AppText {...text} bold clipped>
-                        {back}
-                    </AppText>
-                </Tap>
-            )}
+            {back}
             {hasCaption && form === 'tight' && <View testID={`${field}-caption`}>{caption}</View>}
             {hasCaption && form !== 'tight' && (
-                <Tap onPress={onExplain} testID={`${field}-caption`} style={button}>
-                    <Icon name="information-circle-outline" size={iconSize} tone="onFill" />
+                <Tap onPress={onExplain} testID={`${field}-caption`} style={styles.button}>
+                    <Icon name="information-circle-outline" size={isLarge ? 18 : 15} tone="onFill" />
                     {caption}
                 </Tap>
             )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EDITIONS } from '../../scoring';
 import { space } from '../../theme';
-import { DERIVATIONS } from '../../wording/provenance';
+import { CAVEATS } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
 
 import { Section } from './Section';
@@ -19,7 +19,11 @@ export function About(): ReactElement {
         ...EDITIONS
     ];
     return (
-        <Section title="About" footnote={Object.values(DERIVATIONS).join(' ')}>
+        <Section
+            title="About"
+            footnote={Object.values(CAVEATS)
+                .map(({ note }) => note)
+                .join(' ')}>
             {rows.map(({ title, version, origin }) => (
                 <View key={title} testID="about-row" style={styles.row}>
                     <View style={styles.line}>

@@ -45,7 +45,8 @@ const variants = StyleSheet.create({
     title: { fontSize: 22, fontWeight: '700' },
     body: { fontSize: 17 },
     label: { fontSize: 15 },
-    caption: { fontSize: 13 }
+    caption: { fontSize: 13 },
+    note: { fontSize: 11 }
 });
 
 const styles = StyleSheet.create({

@@ -9,6 +9,8 @@ import { Tap } from './Tap';
 export interface Option<Value> {
     value: Value;
     title: string;
+    /** Under the title, in small type. */
+    detail?: string;
     spoken?: string;
     disabled?: boolean;
     /** Stands for the value in the test id. */
@@ -33,7 +35,7 @@ interface SegmentProps<Value> extends Option<Value>, Pick<Props<Value>, 'idPrefi
 }
 
 function Segment<Value extends string | number>(props: SegmentProps<Value>): ReactElement {
-    const { value, title, spoken, disabled, id = value, idPrefix, onChange, kind, isOn, style } = props;
+    const { value, title, detail, spoken, disabled, id = value, idPrefix, onChange, kind, isOn, style } = props;
     const styles = useStyles();
     const restingTone = disabled ? 'disabled' : 'text';
     return (
@@ -48,6 +50,11 @@ function Segment<Value extends string | number>(props: SegmentProps<Value>): Rea
             <AppText variant="label" tone={isOn ? 'onFill' : restingTone} bold={isOn} fitted>
                 {title}
             </AppText>
+            {detail && (
+                <AppText variant="note" tone={isOn ? 'onFill' : 'secondary'} fitted>
+                    {detail}
+                </AppText>
+            )}
         </Tap>
     );
 }

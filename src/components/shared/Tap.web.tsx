@@ -43,8 +43,8 @@ function keyHandlers(props: TapProps): DOMAttributes<HTMLButtonElement> {
         onContextMenu: preventDefault,
         onMouseDown: preventDefault,
         onTouchEnd(event) {
-            if (!event.cancelable) return;
-            event.preventDefault();
+            // After a slide it cannot be cancelled, and no click follows.
+            if (event.cancelable) event.preventDefault();
             const { clientX: x = 0, clientY: y = 0 } = event.changedTouches[0] ?? {};
             const { left, right, top, bottom } = event.currentTarget.getBoundingClientRect();
             const hasSlidOff = Math.max(left - x, x - right, top - y, y - bottom) > FINGERTIP;

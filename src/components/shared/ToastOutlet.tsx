@@ -6,7 +6,7 @@ import Toast from 'react-native-toast-message';
 import { useSize } from '../../hooks/useSize';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { noticeWithdrawn } from '../../store/notices';
-import { radius, space, themedStyles } from '../../theme';
+import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -51,12 +51,14 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
                 <View
                     key={notice.serial}
                     testID="toast"
-                    style={[styles.bubble, floatsIn ? styles.floating : styles.row]}>
+                    style={[styles.bubble, !floatsIn && (isSmall ? styles.smallRow : styles.row)]}>
                     <Icon name={ICONS[notice.tone]} size={isSmall ? 15 : 22} tone="onInverse" />
                     <AppText variant={isSmall ? 'caption' : 'label'} tone="onInverse" bold capped style={styles.text}>
                         {notice.text}
                     </AppText>
-                    {notice.undo && <Button title="Undo" onPress={undo} testID="undo" />}
+                    {notice.undo && (
+                        <Button title="Undo" onPress={undo} testID="undo" style={isSmall && styles.smallUndo} />
+                    )}
                 </View>
             )}
         </LiveRegion>
@@ -86,10 +88,12 @@ const useStyles = themedStyles((colors) => ({
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.sm,
+        paddingHorizontal: space.sm,
         borderRadius: radius.control,
         backgroundColor: colors.inverse
     },
-    row: { margin: space.sm, padding: space.sm },
-    floating: { paddingHorizontal: space.sm, paddingVertical: space.xs },
-    text: { flexGrow: 1, flexShrink: 1, minWidth: 0 }
+    row: { margin: space.sm, paddingVertical: space.xs },
+    smallRow: { minHeight: MIN_TARGET, margin: space.xs },
+    smallUndo: { marginRight: -space.sm, borderWidth: 3, borderColor: colors.inverse },
+    text: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: space.xs }
 }));

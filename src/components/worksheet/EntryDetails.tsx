@@ -23,7 +23,7 @@ export function EntryDetails({ entry, isUnsaved }: { entry: WaitingEntry; isUnsa
     const tone = isUnsaved ? 'secondary' : 'text';
     // Without a name, the event leads and the rest moves up.
     const [first, second, third] = [note, dotted(eventName(entry), entry.pool), groupName(entry)].filter(Boolean);
-    const caveat = isCurrent && caveatOf(baseTimeOf(entry));
+    const caveat = isCurrent && caveatOf(baseTimeOf(entry))?.word;
 
     return (
         <View style={styles.details}>

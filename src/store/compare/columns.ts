@@ -11,6 +11,8 @@ import {
     groupKey,
     inPool,
     isSameGroup,
+    type Letter,
+    letterIn,
     type Level,
     pointsIn,
     pointsOf,
@@ -35,9 +37,11 @@ export interface GridColumn {
     race: Race;
 }
 
+/** One figure of the grid or of the curve. All its parts describe one swim. */
 export interface Cell extends Equivalent {
-    /** Only in the columns of points, which show these in place of the time. */
+    /** Where there are any, they show in place of the time. */
     points: number | null;
+    letter: Letter | null;
 }
 
 export const selectComparePool = (state: RootState): Pool => state.selection.compare.pool;
@@ -80,11 +84,16 @@ export function holdsEqualTimes({ kind }: GridColumn): boolean {
     return kind === 'own' || kind === 'age';
 }
 
+export function equalCell(level: Level | null, race: Race): Cell {
+    const equal = equivalentIn(level, race);
+    return { ...equal, points: null, letter: letterIn(race, equal.hundredths) };
+}
+
 export function cellOf(level: Level | null, column: GridColumn, event: SwimEvent): Cell {
     const race = { ...column.race, ...event };
-    if (holdsEqualTimes(column)) return { ...equivalentIn(level, race), points: null };
+    if (holdsEqualTimes(column)) return equalCell(level, race);
 
-    const empty = { race, base: baseTimeOf(race), hundredths: null, points: null };
+    const empty = { race, base: baseTimeOf(race), hundredths: null, points: null, letter: null };
     if (!level || !empty.base) return empty;
     if (column.kind === 'samePoints') return { ...empty, points: pointsOf(level) };
     if (!('hundredths' in level)) return empty;

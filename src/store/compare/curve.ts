@@ -1,25 +1,32 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { AGES, atAge, type Equivalent, equivalentIn, isOnScale, letterOf, pointsIn, standardsOf } from '../../scoring';
+import { AGES, atAge, baseTimeOf, letterIn, pointsIn, type Race } from '../../scoring';
 import { selectConversion, selectRace } from '../selection/selectors';
+import type { RootState } from '../store';
 
-import { selectCompareGender, selectViewedRace } from './columns';
+import { type Cell, equalCell, selectCompareGender, selectViewedRace } from './columns';
 
-export interface CurveStop extends Equivalent {
-    /** What the swimmer's own time would score at this age, in the pool where it was swum. */
-    points: number | null;
-    /** Its letter there, if the age has standards. */
-    letter: string | null;
+export const selectIsSameTime = (state: RootState): boolean => state.selection.compare.curve === 'time';
+
+/** The same time is scored in the pool where it was swum, whichever is on view. */
+export function selectCurveRace(state: RootState): Race {
+    return selectIsSameTime(state) ? selectRace(state) : selectViewedRace(state);
 }
 
+/** At every age, either the equal time or what the swimmer's time would score. */
 export const selectCurve = createSelector(
-    [selectRace, selectViewedRace, selectConversion, selectCompareGender],
-    (own, viewed, { level, hundredths }, gender): CurveStop[] =>
+    [selectCurveRace, selectIsSameTime, selectConversion, selectCompareGender],
+    (own, isSameTime, { level, hundredths }, gender): Cell[] =>
         AGES.map((ageKey) => {
-            const aged = atAge(own, { gender, ageKey });
-            const points = hundredths && pointsIn(aged, hundredths);
-            const standards = isOnScale(points) && standardsOf(aged);
-            const letter = standards && hundredths ? (letterOf(standards.times, hundredths) ?? 'below B') : null;
-            return { ...equivalentIn(level, atAge(viewed, { gender, ageKey })), points, letter };
+            const race = atAge(own, { gender, ageKey });
+            if (!isSameTime) return equalCell(level, race);
+            const points = hundredths && pointsIn(race, hundredths);
+            return {
+                race,
+                base: baseTimeOf(race),
+                hundredths: points === null ? null : hundredths,
+                points,
+                letter: letterIn(race, hundredths)
+            };
         })
 );

@@ -20,6 +20,7 @@ import { openCell } from './openCell';
 
 jest.useFakeTimers();
 
+const SAME_TIME = compareChanged({ curve: 'time' });
 const columns = (...groups) => groups.map((group) => columnToggled({ gender: group[0], ageKey: group.slice(2) }));
 const keysOf = ({ state }) => selectGridColumns(state).map(({ key }) => key);
 
@@ -71,13 +72,13 @@ describe('Events', () => {
         expect([race.ageKey, fields, notice]).toEqual(['12', ['1:05.00', '479'], '1000 Free is not scored for M 10.']);
     });
 
-    test('under each age stands what the same time would score, in the pool where it was swum', () => {
-        const at13 = (...steps) => selectCurve(after(GIRL, '10500', steps).state)[AGES.indexOf('13')].points;
+    test('Same time gives what the swim would score, in the pool where it was swum', () => {
+        const at13 = (...steps) => selectCurve(after(GIRL, '10500', SAME_TIME, steps).state)[AGES.indexOf('13')].points;
         expect([at13(), at13(compareChanged({ pool: 'LCM' }))]).toEqual([436, 436]);
     });
 
     test('a child’s age also has the letter that the same time earns there', () => {
-        const letters = selectCurve(after(GIRL, '10350').state).map(({ letter }) => letter);
+        const letters = selectCurve(after(GIRL, '10350', SAME_TIME).state).map(({ letter }) => letter);
         expect(['12', '13', 'open'].map((ageKey) => letters[AGES.indexOf(ageKey)])).toEqual(['A', 'BB', null]);
     });
 
@@ -135,7 +136,7 @@ describe('notes', () => {
         expect(notesOf(girl, ['12', '13'])).toEqual([SAME_TIME_NOTE]);
         expect(notesOf(girl, ['8', 'open'])).toEqual([
             expect.stringMatching(/^†\sAges 8 and 9/),
-            expect.stringMatching(/^\*\s.* age 18/),
+            expect.stringMatching(/^\*\s.* of any age/),
             SAME_TIME_NOTE
         ]);
     });

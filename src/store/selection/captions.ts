@@ -73,5 +73,7 @@ function selectOtherScores(state: RootState, isInFull: boolean): string {
 export function selectCaption(state: RootState, field: Field, isInFull: boolean): string {
     if (field === 'points') return selectOtherScores(state, isInFull);
     const { base } = selectConversion(state);
-    return base ? dotted(`1000 points = ${formatTime(base.hundredths, selectSeparator(state))}`, caveatOf(base)) : '';
+    return base
+        ? dotted(`1000 points = ${formatTime(base.hundredths, selectSeparator(state))}`, caveatOf(base)?.phrase)
+        : '';
 }

@@ -8,6 +8,8 @@ import {
     equivalentIn,
     inPool,
     isSameGroup,
+    letterIn,
+    type Level,
     offersPool,
     POOLS,
     type Race
@@ -50,8 +52,11 @@ export const selectPoolsAndNextAge = createSelector([selectOtherPools, selectOth
 ]);
 
 // Every action asks for each figure again, and few change the level.
-const equivalentOnce = weakMapMemoize(equivalentIn);
+const figureOnce = weakMapMemoize((level: Level | null, race: Race) => {
+    const { hundredths } = equivalentIn(level, race);
+    return { hundredths, letter: letterIn(race, hundredths) };
+});
 
-export function selectEqualTime(state: RootState, race: Race): number | null {
-    return equivalentOnce(selectLevel(state), race).hundredths;
+export function selectEqualTime(state: RootState, race: Race): ReturnType<typeof figureOnce> {
+    return figureOnce(selectLevel(state), race);
 }

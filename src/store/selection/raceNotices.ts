@@ -1,7 +1,8 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
-import { categoryOf, COMMON_GROUND, formatPoints, type Race } from '../../scoring';
+import { categoryOf, COMMON_GROUND, formatPoints } from '../../scoring';
 import { SOURCE_NAMES, SPOKEN_POOLS } from '../../wording/names';
+import { lacksCategory } from '../../wording/provenance';
 import { type Notice, noticeRaised, noticeWithdrawn } from '../notices';
 import type { Listen, RootState } from '../store';
 import { entryOpened } from '../worksheets/slice';
@@ -21,10 +22,6 @@ import {
 const isTyping = isAnyOf(keyTyped, textEdited, textReplaced);
 const showsSwim = isAnyOf(entryOpened, swimRecalled);
 const choosesAge = isAnyOf(categoryChosen, levelLoaded);
-
-function lacks({ source }: Race, { ageKey }: Race): string {
-    return `${SOURCE_NAMES[source]} has no ${categoryOf(ageKey)} table`;
-}
 
 /** What a change of source did to the field that is not locked. */
 function effectOnLevel(before: RootState, after: RootState): string {
@@ -46,9 +43,9 @@ function noticeOfChange(action: UnknownAction, before: RootState, after: RootSta
         return { text: switched + effectOnLevel(before, after), undo: compareSourceChosen(was.source) };
     }
     if (showsSwim(action)) return { text: `${switched} for this swim` };
-    if (choosesAge(action)) return { text: `${switched}: ${lacks(was, is)}` };
+    if (choosesAge(action)) return { text: `${switched}: ${lacksCategory(was, is)}` };
     const losesYouth = sourceChosen.match(action) && categoryOf(was.ageKey) === 'Youth';
-    return losesYouth ? { text: `Switched to ${COMMON_GROUND.category}: ${lacks(is, was)}` } : null;
+    return losesYouth ? { text: `Switched to ${COMMON_GROUND.category}: ${lacksCategory(is, was)}` } : null;
 }
 
 /** Tells of a change of race that the user did not ask for in so many words, until the race changes again. */

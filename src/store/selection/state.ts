@@ -5,6 +5,8 @@ import type { TypedKey } from './pieces';
 export const FIELDS = ['time', 'points'] as const;
 export const TABS = ['converter', 'compare', 'worksheet'] as const;
 export const COMPARE_VIEWS = ['events', 'saved'] as const;
+/** What the curve holds the same at every age. */
+export const CURVES = ['points', 'time'] as const;
 export const SWIM_ORDERS = ['points', 'event'] as const;
 
 /** The scope of Saved swims that takes in every worksheet. */
@@ -41,6 +43,7 @@ export interface Input {
 
 export interface CompareState {
     view: (typeof COMPARE_VIEWS)[number];
+    curve: (typeof CURVES)[number];
     pool: Pool;
     gender: Gender;
     /** In the order that they were chosen. */
@@ -86,6 +89,7 @@ export const INITIAL_SELECTION: SelectionState = {
     },
     compare: {
         view: 'events',
+        curve: 'points',
         pool: 'LCM',
         gender: 'M',
         columns: [],

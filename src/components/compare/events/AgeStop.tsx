@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { type AgeKey, categoryOf, formatPoints, type Gender, MAX_POINTS } from '../../../scoring';
-import type { CurveStop } from '../../../store/compare/curve';
+import { type AgeKey, categoryOf, type Gender } from '../../../scoring';
 import { useAppDispatch } from '../../../store/hooks';
 import { columnToggled } from '../../../store/selection/slice';
 import { explain } from '../../../store/selection/thunks';
-import { radius, themedStyles } from '../../../theme';
-import { ageName, DASH, dotted, groupName, spokenGroup } from '../../../wording/names';
+import { radius, space, themedStyles } from '../../../theme';
+import { ageName, groupName, spokenGroup } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import { snapping } from '../../shared/snapping';
 import { Tap } from '../../shared/Tap';
 
 import type { Described } from './describe';
 
-/** Three lines: the age, its points and its letter. */
-export const CHIP_HEIGHT = 54;
+export const CHIP_HEIGHT = 28;
 
-interface Props extends Described, Pick<CurveStop, 'points' | 'letter'> {
+interface Props extends Described {
     gender: Gender;
     ageKey: AgeKey;
     isOwn: boolean;
@@ -25,18 +23,17 @@ interface Props extends Described, Pick<CurveStop, 'points' | 'letter'> {
     width: number;
     /** How far large text may grow here. */
     fontScale: number;
-    /** How far above the chip the time stands. */
+    /** How far above the chip the figure stands. */
     rise: number;
 }
 
-/** One age: its time on the curve and its chip on the strip, as a single target. */
+/** One age: its figure on the curve and its chip on the strip, as a single target. */
 export function AgeStop(props: Props): ReactElement {
-    const { gender, ageKey, text, spoken, sign, points, letter, isOwn, width, fontScale, rise } = props;
+    const { gender, ageKey, text, spoken, sign, letter, isOwn, width, fontScale, rise } = props;
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const group = { gender, ageKey };
     const isChosen = props.isChosen && !isOwn;
-    const score = points === null ? null : formatPoints(points, MAX_POINTS);
     const fitted = { fitted: true, maxFontSizeMultiplier: fontScale };
     const restingTone = isOwn ? 'link' : 'text';
 
@@ -50,18 +47,28 @@ export function AgeStop(props: Props): ReactElement {
             <Tap
                 role={isOwn ? 'button' : 'checkbox'}
                 isOn={isOwn ? undefined : isChosen}
-                label={`${spokenGroup(group)}${isOwn ? ', this swimmer' : ''}: ${spoken}${score ? `; the same time scores ${dotted(score, letter)}` : ''}`}
+                label={`${spokenGroup(group)}${isOwn ? ', this swimmer' : ''}: ${spoken}`}
+                repeats={false}
                 onPress={press}
                 testID={`compare-age-${ageKey}`}
                 style={styles.stop}>
-                <AppText
-                    variant="caption"
-                    bold={isOwn || isChosen}
-                    {...fitted}
-                    testID={`curve-time-${ageKey}`}
-                    style={[styles.time, { marginBottom: rise }]}>
-                    {text + sign}
-                </AppText>
+                <View testID={`curve-stop-${ageKey}`} style={[styles.figure, { marginBottom: rise }]}>
+                    <AppText variant="caption" bold={isOwn || isChosen} {...fitted} testID={`curve-time-${ageKey}`}>
+                        {text + sign}
+                    </AppText>
+                    {letter && (
+                        <View style={styles.letter}>
+                            <AppText
+                                variant="note"
+                                tone="Youth"
+                                bold={isOwn}
+                                {...fitted}
+                                testID={`compare-letter-${ageKey}`}>
+                                {letter}
+                            </AppText>
+                        </View>
+                    )}
+                </View>
                 <View
                     style={[
                         styles.chip,
@@ -76,22 +83,6 @@ export function AgeStop(props: Props): ReactElement {
                         {...fitted}>
                         {ageName(ageKey)}
                     </AppText>
-                    <AppText
-                        variant="caption"
-                        tone={isChosen ? 'onInverse' : 'secondary'}
-                        {...fitted}
-                        testID={`compare-age-points-${ageKey}`}>
-                        {score ?? DASH}
-                    </AppText>
-                    {letter && (
-                        <AppText
-                            variant="caption"
-                            tone={isChosen ? 'onInverse' : 'text'}
-                            {...fitted}
-                            testID={`compare-letter-${ageKey}`}>
-                            {letter}
-                        </AppText>
-                    )}
                 </View>
             </Tap>
         </View>
@@ -100,7 +91,19 @@ export function AgeStop(props: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
     stop: { flex: 1, justifyContent: 'flex-end' },
-    time: { textAlign: 'center' },
+    figure: { alignItems: 'center' },
+    // It takes the dot's place on the curve.
+    letter: {
+        position: 'absolute',
+        top: '100%',
+        minWidth: 20,
+        alignItems: 'center',
+        paddingHorizontal: space.xs,
+        borderWidth: 1,
+        borderColor: colors.Youth,
+        borderRadius: radius.control,
+        backgroundColor: colors.YouthBand
+    },
     chip: {
         marginHorizontal: 2,
         alignItems: 'center',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { AGES, isSameGroup } from '../../../scoring';
+import { AGES, isSameGroup, MAX_POINTS } from '../../../scoring';
 import { selectCurve } from '../../../store/compare/curve';
 import { useAppSelector } from '../../../store/hooks';
 import { selectColumns, selectRace } from '../../../store/selection/selectors';
@@ -16,7 +16,7 @@ import { useIsFirstFrame } from '../useIsFirstFrame';
 import { AgeStop, CHIP_HEIGHT } from './AgeStop';
 import { CurveDrawing } from './CurveDrawing';
 import { depthsOf } from './curveGeometry';
-import { describeTime } from './describe';
+import { describeCell } from './describe';
 
 /** Wide enough for `59:59.99*` and `100-104`. */
 const LEAST_STOP_WIDTH = 64;
@@ -33,7 +33,7 @@ function Curve({ first, end, itemWidth, height, fontScale }: RowView & { fontSca
     const drawingHeight = height - CHIP_HEIGHT * fontScale - space.xs;
     const [top, bottom] = [TIME_HEIGHT * fontScale + DOT_CLEARANCE + 2, drawingHeight - DOT_CLEARANCE];
     const ys = depthsOf(
-        curve.map(({ hundredths }) => hundredths),
+        curve.map(({ hundredths, points }) => (points === null ? hundredths : -Math.min(points, MAX_POINTS))),
         { first, end }
     ).map((depth) => (depth === null ? null : Math.round(top + depth * Math.max(0, bottom - top))));
 
@@ -50,7 +50,7 @@ function Curve({ first, end, itemWidth, height, fontScale }: RowView & { fontSca
             />
             <View
                 role="list"
-                aria-label="The same level by age"
+                aria-label="The curve by age"
                 style={[
                     styles.stops,
                     { height, width: curve.length * itemWidth, paddingLeft: isFirstFrame ? first * itemWidth : 0 }
@@ -59,9 +59,7 @@ function Curve({ first, end, itemWidth, height, fontScale }: RowView & { fontSca
                     isFirstFrame && (index < first || index >= end) ? null : (
                         <AgeStop
                             key={stop.race.ageKey}
-                            {...describeTime(stop, separator)}
-                            points={stop.points}
-                            letter={stop.letter}
+                            {...describeCell(stop, separator)}
                             gender={stop.race.gender}
                             ageKey={stop.race.ageKey}
                             isOwn={isSameGroup(stop.race, own)}
@@ -77,13 +75,13 @@ function Curve({ first, end, itemWidth, height, fontScale }: RowView & { fontSca
     );
 }
 
-/** Every age as a chip, under a curve of the current event's equal time. */
+/** Every age as a chip, under a curve for the current event. */
 export function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactElement {
     const window = useWindow();
     const ownIndex = useAppSelector((state) => AGES.indexOf(selectRace(state).ageKey));
     // In a low window, larger text here would leave the grid no rows.
     const fontScale = window.isLow ? 1 : window.fontScale;
-    const curveHeight = window.isLow ? 42 : Math.min(200, Math.round(window.height * (window.isCompact ? 0.11 : 0.16)));
+    const curveHeight = window.isLow ? 52 : Math.min(200, Math.round(window.height * (window.isCompact ? 0.11 : 0.16)));
     return (
         <ScrollRow
             label="ages"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindow } from '../../../hooks/useWindow';
 import { categoryOf } from '../../../scoring';
 import type { GridColumn } from '../../../store/compare/columns';
 import { useAppDispatch } from '../../../store/hooks';
@@ -10,6 +11,8 @@ import { dotted, groupName, SOURCE_NAMES, spokenGroup } from '../../../wording/n
 import { AppText, type Tone } from '../../shared/AppText';
 import { Icon, type IconName } from '../../shared/Icon';
 import { Tap } from '../../shared/Tap';
+
+import { marginOf } from './gridMetrics';
 
 interface HeadingProps {
     title: string;
@@ -21,18 +24,18 @@ interface HeadingProps {
 }
 
 function Heading({ title, details, isCompact, tone, icon }: HeadingProps): ReactElement {
-    const mark = icon && <Icon name={icon} size={15} tone="secondary" />;
+    const glyph = icon && <Icon name={icon} size={15} tone="secondary" />;
     return (
         <>
             <View style={styles.line}>
-                {!isCompact && mark}
+                {!isCompact && glyph}
                 <AppText variant={isCompact ? 'caption' : 'label'} tone={tone} bold fitted style={styles.words}>
                     {title}
                 </AppText>
             </View>
             {(isCompact ? details : [dotted(...details)]).map((detail, index) => (
                 <View key={index} style={styles.line}>
-                    {isCompact && index === 0 && mark}
+                    {isCompact && index === 0 && glyph}
                     <AppText variant="caption" tone="secondary" fitted style={styles.words}>
                         {detail}
                     </AppText>
@@ -61,23 +64,24 @@ interface Props {
 export function ColumnHeader({ column, width, isCompact, isTimeLocked }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const { kind, race, key } = column;
+    const header = [styles.header, { paddingRight: marginOf(column, useWindow()) }];
     const table = [groupName(race), race.source];
     const headings: Record<GridColumn['kind'], Omit<HeadingProps, 'isCompact'>> = {
         own: { title: isTimeLocked ? 'Equal time' : 'Time', details: table },
         age: { title: groupName(race), details: [race.source], tone: categoryOf(race.ageKey), icon: 'close-circle' },
         sameTime: { title: 'Same time', details: ['locked'], tone: 'secondary', icon: 'lock-closed' },
-        itsPoints: { title: 'Its points', details: table, tone: 'secondary' },
+        itsPoints: { title: isCompact ? 'Scores' : 'Would score', details: table, tone: 'secondary' },
         samePoints: { title: 'Points', details: ['locked'], tone: 'secondary', icon: 'lock-closed' }
     };
     const heading = <Heading {...headings[kind]} isCompact={isCompact} />;
     return (
-        <View role="columnheader" style={[{ width }, kind !== 'age' && styles.header]}>
+        <View role="columnheader" style={[{ width }, kind !== 'age' && header]}>
             {kind === 'age' ? (
                 <Tap
                     label={`${spokenGroup(race)}, ${SOURCE_NAMES[race.source]}: remove column`}
                     onPress={() => dispatch(columnToggled(race))}
                     testID={`compare-remove-${key}`}
-                    style={[styles.header, styles.button]}>
+                    style={[header, styles.button]}>
                     {heading}
                 </Tap>
             ) : (
@@ -93,10 +97,9 @@ const styles = StyleSheet.create({
         minHeight: 52,
         alignItems: 'flex-end',
         justifyContent: 'center',
-        paddingRight: space.md,
         paddingVertical: 2
     },
-    event: { alignItems: 'flex-start', paddingLeft: space.md, paddingRight: 0 },
+    event: { alignItems: 'flex-start', paddingLeft: space.md },
     line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
     words: { flexShrink: 1 }
 });

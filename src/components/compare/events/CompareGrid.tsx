@@ -24,7 +24,7 @@ import { ColumnHeader, EventHeader } from './ColumnHeader';
 import { describeCell } from './describe';
 import { GridCell } from './GridCell';
 import { GridFooter } from './GridFooter';
-import { measureGrid, rowsAround } from './gridMetrics';
+import { marginOf, measureGrid, rowsAround } from './gridMetrics';
 import { PinnedGrid } from './PinnedGrid';
 import type { PinnedRow } from './pinnedGridProps';
 import { useGridScrolling } from './useGridScrolling';
@@ -71,7 +71,7 @@ export function CompareGrid({ width, ages }: { width: number; ages: Span }): Rea
         function drawCell(column: GridColumn): ReactElement {
             const { kind, race } = column;
             const cell = cellOf(level, column, event);
-            const described = describeCell(cell, kind, separator);
+            const described = describeCell(cell, separator, !holdsEqualTimes(column));
             const isEqualTime = holdsEqualTimes(column) && cell.hundredths !== null;
             const part = kind === 'own' && !isTimeLocked ? 'time' : ID_PARTS[kind];
             return (
@@ -82,6 +82,8 @@ export function CompareGrid({ width, ages }: { width: number; ages: Span }): Rea
                     width={columnWidth}
                     text={described.text}
                     sign={described.sign}
+                    letter={described.letter}
+                    margin={marginOf(column, window)}
                     label={`${spoken}, ${kind === 'sameTime' ? 'the same time' : spokenGroup(race)}: ${described.spoken}`}
                     isBold={isEqualTime && kind === 'own'}
                     isMuted={!isEqualTime}

@@ -2,9 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { selectCompareGender, selectComparePool } from '../../../store/compare/columns';
+import { selectCompareGender, selectComparePool, selectGridColumns } from '../../../store/compare/columns';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectColumns } from '../../../store/selection/selectors';
 import { compareChanged } from '../../../store/selection/slice';
 import { space } from '../../../theme';
 import { AppText } from '../../shared/AppText';
@@ -23,7 +22,7 @@ export function EventsView(): ReactElement {
     const { tableWidth } = layOutFrame(window);
     const gender = useAppSelector(selectCompareGender);
     const pool = useAppSelector(selectComparePool);
-    const hasColumns = useAppSelector((state) => selectColumns(state).length > 0);
+    const hasColumns = useAppSelector((state) => selectGridColumns(state).some(({ kind }) => kind === 'age'));
     const [ages, setAges] = useState({ first: 0, end: 0 });
 
     return (

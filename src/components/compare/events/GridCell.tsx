@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SwimEvent } from '../../../scoring';
+import type { Letter, SwimEvent } from '../../../scoring';
 import type { GridColumn } from '../../../store/compare/columns';
 import { openCell } from '../../../store/compare/openCell';
 import { useAppDispatch } from '../../../store/hooks';
@@ -19,18 +19,21 @@ interface Props extends SwimEvent {
     isBold?: boolean;
     isMuted?: boolean;
     sign?: string;
+    letter?: Letter | null;
+    margin?: number;
     column: GridColumn;
 }
 
 export function GridCell(props: Props): ReactElement {
     const { text, label, testID, width, isCompact, isEvent, isBold, isMuted, sign, column, stroke, distance } = props;
+    const { letter, margin = 0 } = props;
     const dispatch = useAppDispatch();
     return (
         <View role={isEvent ? 'rowheader' : 'cell'} style={{ width }}>
             <Tap
                 label={label}
                 onPress={() => dispatch(openCell(column, { stroke, distance }))}
-                style={[styles.cell, isEvent && styles.event]}>
+                style={[styles.cell, { paddingRight: margin }, isEvent && styles.event]}>
                 <AppText
                     style={isCompact && styles.compact}
                     tone={isMuted ? 'secondary' : 'text'}
@@ -40,19 +43,33 @@ export function GridCell(props: Props): ReactElement {
                     {text}
                 </AppText>
                 {sign ? (
-                    <AppText variant="caption" tone="secondary" fitted style={styles.sign}>
+                    <AppText
+                        variant="caption"
+                        tone="secondary"
+                        fitted
+                        style={[styles.sign, { left: width - margin + 2 }]}>
                         {sign}
                     </AppText>
                 ) : null}
+                {letter && (
+                    <AppText
+                        variant="note"
+                        tone="secondary"
+                        fitted
+                        style={!isCompact && [styles.letter, { left: width - margin + 10 }]}>
+                        {letter}
+                    </AppText>
+                )}
             </Tap>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    cell: { height: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.md },
+    cell: { height: MIN_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
     compact: { fontSize: 14 },
-    event: { alignItems: 'flex-start', paddingLeft: space.md, paddingRight: 0 },
+    event: { alignItems: 'flex-start', paddingLeft: space.md },
     // In the cell's margin, so that the figures stay in line.
-    sign: { position: 'absolute', top: 10, right: 3 }
+    sign: { position: 'absolute', top: 6 },
+    letter: { position: 'absolute', marginTop: 3 }
 });

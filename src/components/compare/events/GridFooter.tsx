@@ -76,9 +76,13 @@ function Pager({ span: { first, end }, count, onShowFrom }: Props): ReactElement
 }
 
 /** Says what stands in the way of comparing, or else why the figures in view may surprise. */
-export function GridFooter(props: Props): ReactElement {
+export function GridFooter(props: Props): ReactElement | null {
+    const { isLow } = useWindow();
+    // Or the two together would leave the grid a single row.
+    const givesWayToToast = useAppSelector((state) => isLow && state.notice !== null);
     const obstacle = useAppSelector(selectObstacle);
     if (obstacle) return <Obstacle {...obstacle} />;
+    if (givesWayToToast) return null;
     return (
         <TableFooter>
             <Footnotes {...props} />

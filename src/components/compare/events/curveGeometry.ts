@@ -1,12 +1,12 @@
 import type { Span } from '../../shared/span';
 
-/** Places each time between 0 (the fastest in view, at the top) and 1 (the slowest). The others stop at the edge. */
-export function depthsOf(times: (number | null)[], { first, end }: Span): (number | null)[] {
-    const inView = times.slice(first, end).filter((time) => time !== null);
-    const [fastest, slowest] = [Math.min(...inView), Math.max(...inView)];
-    return times.map((time) => {
-        if (time === null) return null;
-        return slowest > fastest ? Math.min(1, Math.max(0, (time - fastest) / (slowest - fastest))) : 0.5;
+/** Places each figure between 0 (the lowest in view, at the top) and 1 (the highest). The others stop at the edge. */
+export function depthsOf(figures: (number | null)[], { first, end }: Span): (number | null)[] {
+    const inView = figures.slice(first, end).filter((figure) => figure !== null);
+    const [lowest, highest] = [Math.min(...inView), Math.max(...inView)];
+    return figures.map((figure) => {
+        if (figure === null) return null;
+        return highest > lowest ? Math.min(1, Math.max(0, (figure - lowest) / (highest - lowest))) : 0.5;
     });
 }
 

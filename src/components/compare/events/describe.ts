@@ -1,26 +1,29 @@
-import { type DecimalSeparator, type Equivalent, formatPoints, formatTime, MAX_POINTS } from '../../../scoring';
-import type { Cell, ColumnKind } from '../../../store/compare/columns';
-import { DASH } from '../../../wording/names';
-import { CAVEAT_SIGNS, caveatOf } from '../../../wording/provenance';
+import { type DecimalSeparator, formatPoints, type Letter, MAX_POINTS } from '../../../scoring';
+import type { Cell } from '../../../store/compare/columns';
+import { DASH, inPhrases, timeOrDash } from '../../../wording/names';
+import { caveatOf } from '../../../wording/provenance';
 
 export interface Described {
     text: string;
     spoken: string;
-    /** Marks a derived or estimated base time. */
+    /** Stands for a caveat about the base time. */
     sign: string;
+    letter: Letter | null;
 }
 
-/** An equal time as Compare shows and speaks it. */
-export function describeTime({ base, hundredths }: Equivalent, separator: DecimalSeparator): Described {
-    if (hundredths === null) return { text: DASH, spoken: base ? 'no time' : 'no table', sign: '' };
-    const text = formatTime(hundredths, separator);
-    const caveat = caveatOf(base);
-    return { text, spoken: caveat ? `${text}, ${caveat}` : text, sign: caveat ? CAVEAT_SIGNS[caveat] : '' };
-}
-
-export function describeCell(cell: Cell, kind: ColumnKind, separator: DecimalSeparator): Described {
-    if (cell.points === null)
-        return describeTime(kind === 'sameTime' && cell.hundredths ? { ...cell, base: null } : cell, separator);
-    const text = formatPoints(cell.points, MAX_POINTS);
-    return { text, spoken: `${text} points`, sign: '' };
+/** A figure as Compare shows and speaks it. One that was given, and not worked out, has no caveat. */
+export function describeCell(
+    { base, hundredths, points, letter }: Cell,
+    separator: DecimalSeparator,
+    isGiven = false
+): Described {
+    const text = points === null ? timeOrDash(hundredths, separator) : formatPoints(points, MAX_POINTS);
+    if (text === DASH) return { text, spoken: base ? 'no time' : 'no table', sign: '', letter };
+    const caveat = isGiven ? null : caveatOf(base);
+    return {
+        text,
+        spoken: inPhrases(points === null ? text : `${text} points`, letter, caveat?.phrase),
+        sign: caveat?.sign ?? '',
+        letter
+    };
 }

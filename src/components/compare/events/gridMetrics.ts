@@ -1,5 +1,7 @@
 import type { Window } from '../../../hooks/useWindow';
-import { MIN_TARGET } from '../../../theme';
+import { categoryOf } from '../../../scoring';
+import { type GridColumn, holdsEqualTimes } from '../../../store/compare/columns';
+import { MIN_TARGET, space } from '../../../theme';
 import { type Span, spanFrom } from '../../shared/span';
 
 export const ROW_HEIGHT = MIN_TARGET + 1;
@@ -19,7 +21,7 @@ export interface GridMetrics {
  * as 1:01.87. `count` leaves out the swimmer's own column, which is pinned with the events.
  */
 export function measureGrid(width: number, count: number, { isCompact, fontScale }: Window): GridMetrics {
-    const [event, narrowest] = isCompact ? [92, 80] : [124, 124];
+    const [event, narrowest] = isCompact ? [92, 80] : [124, 128];
     const room = width - event * Math.min(fontScale, 1.2);
     const shown = Math.max(1, Math.min(count, Math.floor(room / (narrowest * fontScale)) - 1));
     const columnWidth = Math.floor(room / (shown + 1));
@@ -30,4 +32,10 @@ export function measureGrid(width: number, count: number, { isCompact, fontScale
 export function rowsAround(currentRow: number, height: number, count: number): Span {
     const shown = Math.floor(height / ROW_HEIGHT);
     return spanFrom(currentRow < shown ? 0 : currentRow - Math.floor((shown - 1) / 2), shown, count);
+}
+
+/** The room after a column's figures. On a tablet a child's letters stand there, so that the times stay in line. */
+export function marginOf(column: GridColumn, { isCompact, fontScale }: Window): number {
+    const hasLetters = !isCompact && holdsEqualTimes(column) && categoryOf(column.race.ageKey) === 'Youth';
+    return space.md + (hasLetters ? Math.ceil(34 * fontScale) : 0);
 }

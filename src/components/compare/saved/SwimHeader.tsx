@@ -7,7 +7,7 @@ import { selectScale } from '../../../store/compare/savedSwims';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import { MIN_TARGET, space, themedStyles } from '../../../theme';
-import { dotted, eventName, groupName, SOURCE_NAMES } from '../../../wording/names';
+import { dotted, eventName, groupName, SCALE_NAMES, SOURCE_NAMES } from '../../../wording/names';
 import { whyNoTable } from '../../../wording/provenance';
 import { AppText } from '../../shared/AppText';
 import { Icon } from '../../shared/Icon';
@@ -59,7 +59,7 @@ export function SwimHeader({ yardstick, separator }: RowContext): ReactElement {
                     <>
                         {heading(columns.swim, 'Swim')}
                         {heading(columns.time, 'Time')}
-                        {heading(columns.points, 'Points', `${SOURCE_NAMES[source]}, at each one’s age`)}
+                        {heading(columns.points, 'Points', SCALE_NAMES[source])}
                     </>
                 )}
                 {yardstick ? (

@@ -3,7 +3,7 @@ import { type Bests, measureAgainst, type ScoredSwim } from '../../../store/comp
 import { dateName } from '../../../wording/dates';
 import { letterWithGroup, nextMarkLine } from '../../../wording/marks';
 import { counted, DASH, dotted, eventName, groupName, spokenRace, timeOrDash } from '../../../wording/names';
-import { CAVEAT_SIGNS, caveatOf } from '../../../wording/provenance';
+import { caveatOf } from '../../../wording/provenance';
 
 /** What a row is measured against, and how it is written. */
 export interface RowContext {
@@ -62,7 +62,7 @@ export function describeSwim(
         event: `${eventName(race)} ${race.pool}`,
         details: dotted(groupName(race), dateName(entry.createdAt), worksheet),
         time: formatTime(hundredths, separator),
-        points: points === null ? DASH : formatPoints(points) + (caveat ? CAVEAT_SIGNS[caveat] : ''),
+        points: points === null ? DASH : formatPoints(points) + (caveat?.sign ?? ''),
         letter: letterWithGroup(marks) ?? '',
         remark: remarkOn(swim),
         progress: best ? progressLine(hundredths - best.fastest, best.next && best.next - hundredths, separator) : '',
@@ -78,7 +78,7 @@ export function describeSwim(
         worksheet,
         row.time,
         points !== null && counted(points, 'point'),
-        caveat,
+        caveat?.phrase,
         row.letter,
         row.remark,
         ...(yardstick ? [measured && `equal to ${row.equalTime}`, row.against] : [row.progress, row.nextMark])

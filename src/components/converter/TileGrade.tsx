@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** Beside a small tile's numerals there is room for little more. */
-const SMALL_TILE_FONT_SCALE = 1.15;
+const FONT_SCALES = { large: MAX_CONTROL_FONT_SCALE, small: 1.15, tight: 1, brief: 1 };
 
 function selectGroup(state: RootState): string | null {
     const { standards, place } = selectGrade(state);
@@ -26,12 +26,12 @@ function selectGroup(state: RootState): string | null {
 }
 
 /** How good the swim is: its letter, and what the next mark needs. It is out of the flow, so nothing shifts for it. */
-export function NextMark({ form, left }: Props): ReactElement | null {
+export function TileGrade({ form, left }: Props): ReactElement | null {
     const isLarge = form === 'large';
     const letter = useAppSelector((state) => selectGrade(state).letter);
     const group = useAppSelector(selectGroup);
-    const nextAge = useAppSelector((state) => nextAgeLine(selectGrade(state)));
-    const line = useAppSelector((state) => nextMarkLine(selectGrade(state), selectSeparator(state), form === 'tight'));
+    const nextAge = useAppSelector((state) => nextAgeLine(selectGrade(state), selectSeparator(state), !isLarge));
+    const line = useAppSelector((state) => nextMarkLine(selectGrade(state), selectSeparator(state), !isLarge));
     const awaitsTime = useAppSelector(
         (state) => selectAnchor(state) === 'time' && selectConversion(state).reading === 'empty'
     );
@@ -46,30 +46,26 @@ export function NextMark({ form, left }: Props): ReactElement | null {
     const words = {
         variant: isLarge ? 'label' : 'caption',
         tone: 'onFill',
-        maxFontSizeMultiplier: isLarge ? MAX_CONTROL_FONT_SCALE : SMALL_TILE_FONT_SCALE
+        maxFontSizeMultiplier: FONT_SCALES[form]
     } as const;
     return (
         <View style={[styles.marks, { left }]}>
             {group && (
-                <View style={styles.letters}>
-                    <AppText {...words} testID="standard">
-                        <AppText
-                            {...words}
-                            style={[styles.bold, letter && (isLarge ? styles.largeLetter : styles.letter)]}>
-                            {letterName(letter)}
-                        </AppText>
-                        {` ${group}`}
+                <AppText {...words} testID="standard">
+                    <AppText {...words} style={[styles.bold, letter && (isLarge ? styles.largeLetter : styles.letter)]}>
+                        {letterName(letter)}
                     </AppText>
-                    {nextAge && (
-                        <AppText {...words} tone="onFillMuted" testID="standard-next-age">
-                            {nextAge}
-                        </AppText>
-                    )}
-                </View>
+                    {` ${group}`}
+                </AppText>
             )}
             {line && (
                 <AppText {...words} variant={isLarge ? 'title' : 'caption'} testID="next-mark" style={styles.plain}>
                     {line}
+                </AppText>
+            )}
+            {nextAge && (
+                <AppText {...words} tone="onFillMuted" testID="standard-next-age">
+                    {nextAge}
                 </AppText>
             )}
         </View>
@@ -88,7 +84,6 @@ const styles = StyleSheet.create({
         paddingLeft: space.xs,
         pointerEvents: 'none'
     },
-    letters: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
     letter: { fontSize: 17 },
     largeLetter: { fontSize: 34 }
 });
