@@ -41,7 +41,10 @@ module.exports = defineConfig([
         rules: {
             'no-restricted-imports': [
                 'error',
-                { name: '@react-native-async-storage/async-storage', message: 'Only src/storage uses AsyncStorage.' }
+                ...['@react-native-async-storage/async-storage', 'idb'].map((name) => ({
+                    name,
+                    message: 'Only src/storage stores.'
+                }))
             ]
         }
     },

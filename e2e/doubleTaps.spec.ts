@@ -2,7 +2,7 @@ import { storedWorksheets } from '../test/storedWorksheets';
 
 import { expect, test } from './app';
 
-const stored = (page, key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key);
+const selectionOf = async (app) => JSON.parse((await app.stored()).selection);
 
 test('Save keeps one swim, and opens no note @phone', async ({ app, page }) => {
     await app.type('5000');
@@ -18,11 +18,11 @@ test('a digit is typed twice', async ({ app }) => {
     await expect(app.time).toHaveValue('50.00');
 });
 
-test('the keypad’s Compare opens Compare as it was @phone', async ({ app, page }) => {
+test('the keypad’s Compare opens Compare as it was @phone', async ({ app }) => {
     await app.type('5000');
     await app.doubleTap(app.id('key-compare'));
     await expect(app.id('compare-title')).toBeVisible();
-    expect(await stored(page, 'selection')).toMatchObject({
+    expect(await selectionOf(app)).toMatchObject({
         columns: [],
         comparePool: 'LCM',
         compareView: 'events',
@@ -31,13 +31,13 @@ test('the keypad’s Compare opens Compare as it was @phone', async ({ app, page
 });
 
 for (const cell of ['compare-equal-FR-200', 'compare-points-FR-400']) {
-    test(`${cell} loads its race, and changes nothing on the Converter @phone`, async ({ app, page }) => {
+    test(`${cell} loads its race, and changes nothing on the Converter @phone`, async ({ app }) => {
         await app.type('15000');
         await app.tap('key-compare');
         await app.doubleTap(app.id(cell));
         await expect(app.id('race-heading')).toHaveText(`${cell.slice(-3)} Free · LCM · M Open`);
         await expect(app.time).toBeFocused();
-        expect(await stored(page, 'selection')).toMatchObject({
+        expect(await selectionOf(app)).toMatchObject({
             source: 'WA',
             anchor: cell.includes('equal') ? 'points' : 'time'
         });

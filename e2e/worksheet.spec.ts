@@ -63,7 +63,7 @@ test('check 11: a swiped entry and a deleted worksheet stay gone', async ({ app,
     await expect(page.getByText(EMPTY)).toBeVisible();
     await page.reload();
     await expect(page.getByText(EMPTY)).toBeVisible();
-    expect(await page.evaluate(() => Object.keys(localStorage).sort())).toEqual(['selection', 'worksheets']);
+    expect(Object.keys(await app.stored())).toEqual(['selection', 'worksheets']);
 });
 
 test('a finger scrolls the list, and swipes one row aside at a time', async ({ closedApp: app, page, context }) => {
@@ -135,14 +135,9 @@ test('a full worksheet refuses a swim, draws only the rows in view, and sums the
 });
 
 test('a full browser shows the storage toast, and the swim is saved once there is room', async ({ app, page }) => {
+    const mend = await app.breakStorage('put');
+    await app.open();
     await app.type('5000');
-    await page.evaluate(() => {
-        for (let size = 2 ** 22; size >= 1; size /= 2) {
-            try {
-                localStorage.setItem('filler', (localStorage.getItem('filler') ?? '') + 'x'.repeat(size));
-            } catch {}
-        }
-    });
     await app.tap('save');
     await expect(app.toast).toContainText("Couldn't save — storage full or unavailable");
     await expect(app.points).toHaveValue(sumOf('50.00'));
@@ -155,7 +150,7 @@ test('a full browser shows the storage toast, and the swim is saved once there i
     await app.tap('close-settings');
     await expect(app.id('unsaved-changes')).toBeInViewport();
 
-    await page.evaluate(() => localStorage.removeItem('filler'));
+    await mend();
     await expect(app.id('entry-unsaved')).toHaveCount(0);
     await expect(app.id('unsaved-changes')).toHaveCount(0);
     await page.reload();
@@ -237,19 +232,13 @@ test('a swim that waits for an unreadable worksheet does not hide that the rest 
     app,
     page
 }) => {
-    await page.addInitScript(() => {
-        const { getItem } = Storage.prototype;
-        Storage.prototype.getItem = function (key) {
-            if (key.startsWith('worksheets/') && !window.isMended) throw new Error('refused');
-            return getItem.call(this, key);
-        };
-    });
+    const mend = await app.breakStorage('get', 'worksheets/');
     await app.open(storedWorksheets([2]));
     await app.type('5800');
     await app.tap('save', ...OPEN_SHEET);
     await expect(page.getByText('Your saved swims could not be read')).toBeVisible();
     await expect(app.id('entry-unsaved').filter({ visible: true })).toHaveCount(1);
-    await page.evaluate(() => (window.isMended = true));
+    await mend();
     await expect(app.id('entry-time')).toHaveText(['58.00', '50.00', '50.00']);
 });
 

@@ -1,5 +1,5 @@
 import { type AttachedStorage, attachStorage } from './storage/attachStorage';
-import type { KeyValueStore } from './storage/StoredDocument';
+import type { KeyValueStore } from './storage/KeyValueStore';
 import { forgetWhatLeavesTheView } from './store/compare/scope';
 import { tellOfRaceChanges } from './store/selection/raceNotices';
 import { timeTypingPauses } from './store/selection/typingPauses';

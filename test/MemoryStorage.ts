@@ -1,4 +1,4 @@
-/** A stand-in for AsyncStorage that can be set to throw, to stall, to fill up, or to die after a number of writes. */
+/** A stand-in for storage that can be set to throw, to stall, to fill up, or to die after a number of writes. */
 export class MemoryStorage {
     writes = [];
     quota = Infinity;
@@ -50,8 +50,9 @@ export class MemoryStorage {
         try {
             const growth = this.map.has(key) ? value?.length - this.map.get(key).length : key.length + value?.length;
             if (this.used + growth > this.quota) throw new Error('full');
-            await this.attempt(operation, key, act);
-            this.refused.delete(key);
+            const isChanged = (await this.attempt(operation, key, act)) !== false;
+            if (isChanged) this.refused.delete(key);
+            return isChanged;
         } catch (error) {
             this.refused.set(key, value);
             throw error;
@@ -63,6 +64,10 @@ export class MemoryStorage {
         this.attempt('read', '*', () =>
             [...this.map.keys()].filter((key) => this.blanks.has(key) || this.peek(key) !== null)
         );
-    setItem = (key, value) => this.change('write', key, value, () => this.map.set(key, value));
+    setItem = async (key, value, expected) => {
+        if (expected !== undefined && (await this.getItem(key)) !== expected) return false;
+        const isUnchanged = () => expected === undefined || this.peek(key) === expected;
+        return this.change('write', key, value, () => isUnchanged() && this.map.set(key, value));
+    };
     multiRemove = (keys) => this.change('remove', keys[0], null, () => keys.forEach((key) => this.map.delete(key)));
 }

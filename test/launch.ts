@@ -1,4 +1,5 @@
 import { openSession } from '../src/session';
+import { selectNotice } from '../src/store/notices';
 import { textReplaced } from '../src/store/selection/slice';
 import { worksheetsWanted } from '../src/store/worksheets/requests';
 import { saveSwim } from '../src/store/worksheets/saving';
@@ -15,7 +16,7 @@ export async function launch(storage = new MemoryStorage()) {
     const notices = [];
     let shown = null;
     subscribe(() => {
-        const { notice } = getState();
+        const notice = selectNotice(getState());
         if (notice && notice !== shown) notices.push(notice.text);
         shown = notice;
     });

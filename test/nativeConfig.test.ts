@@ -1,4 +1,5 @@
 import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 function introspect(variant) {
     const env = { ...process.env, EXPO_OFFLINE: '1', APP_VARIANT: variant };
@@ -54,4 +55,23 @@ describe('a release', () => {
 
 test('a development build may reach Metro, and nothing more', () => {
     expect(permissionsOf(introspect('development'))).toEqual(['android.permission.INTERNET']);
+});
+
+describe('AsyncStorage, as installed', () => {
+    const PACKAGE = '@react-native-async-storage/async-storage';
+    const partOf = (file, pattern) => pattern.exec(readFileSync(`node_modules/${PACKAGE}/${file}`, 'utf8'))[0];
+
+    test('does not forget a key on iOS when its file cannot be read', () => {
+        expect(partOf('ios/RNCAsyncStorage.mm', /\)_getValueForKey:.*?\n}/s)).not.toMatch('removeObjectForKey');
+    });
+
+    test('does not delete Android’s database when it fails to open', () => {
+        const file = 'android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java';
+        expect(partOf(file, /boolean ensureDatabase.*?\n {2}}/s)).not.toMatch('deleteDatabase');
+    });
+
+    test('is built from that source on iOS, where Expo could otherwise link a ready-made copy', () => {
+        const { configuration } = JSON.parse(execSync('npx expo-modules-autolinking resolve --platform apple --json'));
+        expect(configuration.buildFromSource).toContain(PACKAGE);
+    });
 });

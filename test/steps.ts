@@ -1,4 +1,5 @@
 import { openSession } from '../src/session';
+import { selectNotice } from '../src/store/notices';
 import { selectFieldText } from '../src/store/selection/selectors';
 import { categoryChosen, focusSwapped, keyDeleted, keyTyped, raceChosen } from '../src/store/selection/slice';
 
@@ -19,7 +20,13 @@ export function run(store, ...steps) {
         else store.dispatch(step);
     }
     const state = store.getState();
-    return { state, fields: fieldsOf(state), ...state.selection, ...state.selection.input, notice: state.notice?.text };
+    return {
+        state,
+        fields: fieldsOf(state),
+        ...state.selection,
+        ...state.selection.input,
+        notice: selectNotice(state)?.text
+    };
 }
 
 /** What the steps leave on a fresh store. */

@@ -13,7 +13,7 @@ const LATE_MS = 1000;
 /** Storage's one queue. It writes whatever differs from what is stored, and tries again until all of that has landed. */
 export class Saver {
     private queue: Promise<unknown> = Promise.resolve();
-    private refused: Savable[] = [];
+    private wasRefused = false;
     private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     /** A refusal of one of the `minor` documents is told once, and raises no standing sign. */
@@ -42,6 +42,10 @@ export class Saver {
         return [...this.shelf.documents, this.settings];
     }
 
+    private get documents(): Savable[] {
+        return [...this.major, ...this.minor];
+    }
+
     private get hasUnsavedChanges(): boolean {
         return this.major.some(({ isUnsaved }) => isUnsaved) || this.store.getState().worksheets.waiting.length > 0;
     }
@@ -54,17 +58,21 @@ export class Saver {
 
     private async writeAll(isAsked: boolean): Promise<void> {
         const refused = await this.shelf.prepare();
-        for (const document of [...this.major, ...this.minor]) {
-            if (document.isUnsaved && !(await document.save())) refused.push(document);
+        const tried = new Set<Savable>();
+        // One write can show that another is needed.
+        const isDue = (document: Savable): boolean => !tried.has(document) && document.isUnsaved;
+        for (let next; (next = this.documents.find(isDue)); tried.add(next)) {
+            // A worksheet that turned out to be deleted was not refused.
+            if (!(await next.save()) && this.documents.includes(next)) refused.push(next);
         }
 
         const isMajor = refused.some((document) => !this.minor.includes(document));
         this.showSign(isMajor || (this.store.getState().worksheets.hasUnsavedChanges && this.hasUnsavedChanges));
-        if ((isAsked && isMajor) || (refused.length > 0 && this.refused.length === 0)) {
+        if ((isAsked && isMajor) || (refused.length > 0 && !this.wasRefused)) {
             this.store.dispatch(problemRaised(refused[0]?.status === 'newer' ? NEWER_FORMAT : SAVE_FAILED, 'storage'));
         }
-        this.refused = refused;
+        this.wasRefused = refused.length > 0;
         clearTimeout(this.retryTimer);
-        if (refused.length > 0) this.retryTimer = setTimeout(() => this.flush(), RETRY_MS);
+        if (this.wasRefused || !this.shelf.isReconciled) this.retryTimer = setTimeout(() => this.flush(), RETRY_MS);
     }
 }

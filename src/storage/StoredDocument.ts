@@ -5,15 +5,9 @@ import { newId } from '../store/newId';
 import type { ReadStatus } from '../store/worksheets/slice';
 
 import { decode, encode, type Format } from './codec';
+import { copyPrefixOf } from './keys';
+import type { KeyValueStore } from './KeyValueStore';
 import type { Merge } from './merge';
-
-/** The part of AsyncStorage that the app uses. */
-export interface KeyValueStore {
-    getItem: (key: string) => Promise<string | null>;
-    setItem: (key: string, value: string) => Promise<void>;
-    multiRemove: (keys: string[]) => Promise<void>;
-    getAllKeys: () => Promise<readonly string[]>;
-}
 
 /** Ties one key to the part of the Redux store that it holds. */
 export interface Binding<Value> {
@@ -23,8 +17,10 @@ export interface Binding<Value> {
     adopt: (value: Value) => void;
     merge: Merge<Value>;
     onDamage: (text: string, salvaged: Value) => void;
-    /** Each window keeps its own value once it has read one. */
+    /** Each window keeps its own value once it has read one, and writes it unchecked, as a closing page must. */
     perWindow?: boolean;
+    /** Asked when the key turns out to be missing. If it has been deleted, it must not be written again. */
+    isDeleted?: () => Promise<boolean>;
     onStatus?: (status: ReadStatus) => void;
     onStored?: (value: Value) => void;
 }
@@ -35,8 +31,8 @@ export type Savable = Pick<StoredDocument<object>, 'key' | 'isUnsaved' | 'status
 const failed = (): boolean => false;
 
 /**
- * One key, kept in step with the store. Every write first reads the key and merges what it finds, so nothing unread
- * is overwritten. Each step resolves to whether it succeeded, and `Saver` runs them one at a time.
+ * One key, kept in step with the store. A write lands only on the text that was last read, so nothing unread is
+ * overwritten. Each step resolves to whether it succeeded, and `Saver` runs them one at a time.
  */
 export class StoredDocument<Value extends object> {
     readonly key: string;
@@ -49,8 +45,8 @@ export class StoredDocument<Value extends object> {
     /** Damaged text is `found`, then `setAside` under a key of its own, and only then overwritten. */
     private damage: 'found' | 'setAside' | null = null;
     private storedText: string | null | undefined;
-    /** What a refused write or removal would have left. iOS reads that back as if it had been stored. */
-    private refusedText: string | null | undefined;
+    /** What each write or removal since the last success would have left. iOS reads those back as if they were stored. */
+    private readonly unconfirmed = new Set<string | null>();
     private readonly empty: Value;
 
     constructor(
@@ -68,7 +64,7 @@ export class StoredDocument<Value extends object> {
 
     /** After a refusal the key may hold anything, so only a write that succeeds counts. */
     get isUnsaved(): boolean {
-        return this.refusedText !== undefined || !isEqual(this.binding.current(), this.stored);
+        return this.unconfirmed.size > 0 || !isEqual(this.binding.current(), this.stored);
     }
 
     /** A repair that fails does not fail the load. */
@@ -78,21 +74,27 @@ export class StoredDocument<Value extends object> {
         return isRead;
     }
 
+    /** Where another window has written first, it merges that and tries again. */
     async save(): Promise<boolean> {
-        return (await this.read()) && this.write().catch(failed);
+        const isRead = this.status === 'ready' || (await this.read());
+        return (
+            isRead && this.write().then(async (isWritten) => isWritten || ((await this.read()) && this.save()), failed)
+        );
     }
 
-    /** Takes the key and its set-aside copies in one step, which needs no room. Nothing unread is removed. */
+    /** Takes the key and its set-aside copies in one step, which needs no room and no readable content. */
     async remove(): Promise<boolean> {
-        const keys = (await this.read()) && (await this.storage.getAllKeys().catch(() => null));
+        const keys = await this.storage.getAllKeys().catch(() => null);
         if (!keys) return false;
-        this.refusedText = null;
-        const copies = keys.filter((key) => key.startsWith(this.copyPrefix));
+        if (this.status === 'ready') this.unconfirmed.add(null);
+        const copies = keys.filter((key) => key.startsWith(copyPrefixOf(this.key)));
         return this.storage.multiRemove([this.key, ...copies]).then(() => true, failed);
     }
 
-    private get copyPrefix(): string {
-        return `damaged/${this.key}/`;
+    /** Storage has been emptied under the app, so all that is in memory is to be written again. */
+    forget(): void {
+        this.stored = this.empty;
+        this.storedText = null;
     }
 
     private setStatus(status: ReadStatus): boolean {
@@ -108,12 +110,13 @@ export class StoredDocument<Value extends object> {
     }
 
     private async read(): Promise<boolean> {
-        const { key, format, current, adopt, merge, perWindow, onDamage } = this.binding;
+        const { key, format, current, adopt, merge, perWindow, isDeleted, onDamage } = this.binding;
         const text = await this.fetch(key).catch(() => undefined);
+        const isGone = text === null && !this.isMissing && !this.unconfirmed.has(null) && (await isDeleted?.());
         // What has been read once is still there to show.
-        if (text === undefined) return this.status !== 'ready' && this.setStatus('failed');
+        if (text === undefined || isGone) return this.status !== 'ready' && this.setStatus('failed');
 
-        if (text !== this.storedText && text !== this.refusedText) {
+        if (text !== this.storedText && !this.unconfirmed.has(text)) {
             const decoded = text === null ? { value: this.empty, isDamaged: false } : decode(format, text);
             if (decoded === 'newer') return this.setStatus('newer');
             this.wasIncomplete = text === null || decoded.isDamaged;
@@ -131,17 +134,18 @@ export class StoredDocument<Value extends object> {
     }
 
     private async write(): Promise<boolean> {
-        const { key, format, current, onStored } = this.binding;
+        const { key, format, current, perWindow, onStored } = this.binding;
         if (this.damage === 'found') {
-            await this.storage.setItem(this.copyPrefix + newId(), this.storedText ?? '');
+            await this.storage.setItem(copyPrefixOf(key) + newId(), this.storedText ?? '');
             this.damage = 'setAside';
         }
         const value = current();
-        const text = (this.refusedText = encode(format, value));
-        await this.storage.setItem(key, text);
+        const text = encode(format, value);
+        this.unconfirmed.add(text);
+        if (!(await this.storage.setItem(key, text, perWindow ? undefined : this.storedText))) return false;
         this.stored = value;
         this.storedText = text;
-        this.refusedText = undefined;
+        this.unconfirmed.clear();
         this.damage = null;
         onStored?.(value);
         return true;

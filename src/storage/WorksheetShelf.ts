@@ -1,16 +1,19 @@
 import * as v from 'valibot';
 
 import { id as idSchema } from '../store/fields';
-import { problemRaised } from '../store/notices';
+import { lossRaised } from '../store/notices';
 import type { AppStore } from '../store/store';
 import { fileWaitingSwims } from '../store/worksheets/saving';
-import { selectActiveId, selectIsUnsaved, selectWorksheet } from '../store/worksheets/selectors';
-import { worksheetDeleted, worksheetRecovered } from '../store/worksheets/slice';
+import { selectActiveId, selectIsUnsaved, selectWorksheet, selectWorksheetIds } from '../store/worksheets/selectors';
+import { worksheetDeleted, worksheetRecovered, worksheetVanished } from '../store/worksheets/slice';
 import { activateLastChanged } from '../store/worksheets/thunks';
+import { worksheetGone } from '../wording/storage';
 
 import type { StoredList, StoredWorksheet } from './formats';
-import { type KeyValueStore, type Savable, StoredDocument } from './StoredDocument';
-import { bindList, bindWorksheet, WORKSHEET_PREFIX } from './worksheetBindings';
+import { WORKSHEET_PREFIX } from './keys';
+import type { KeyValueStore } from './KeyValueStore';
+import { type Savable, StoredDocument } from './StoredDocument';
+import { bindList, bindWorksheet } from './worksheetBindings';
 
 /** Between two worksheets, so that reading many never holds up a tap. */
 export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
@@ -18,6 +21,8 @@ export const nextTask = (): Promise<void> => new Promise((resolve) => setTimeout
 /** The list and the worksheets' own keys. A worksheet exists while its key does, and the list follows. */
 export class WorksheetShelf {
     readonly list: StoredDocument<StoredList>;
+    /** Every worksheet that has a key is known to be listed. */
+    isReconciled = false;
     private readonly worksheets = new Map<string, StoredDocument<StoredWorksheet>>();
 
     constructor(
@@ -34,29 +39,24 @@ export class WorksheetShelf {
     }
 
     async loadList(): Promise<void> {
-        const isFirst = this.list.status !== 'ready';
-        if ((await this.list.load()) && isFirst) await this.reconcile();
+        if ((await this.readList()) && !this.isReconciled) await this.reconcile();
     }
 
     async load(id: string): Promise<void> {
-        const document = this.documentOf(id);
-        if (!(await document.load()) || !document.isMissing) return;
-        const worksheet = selectWorksheet(this.store.getState(), id);
-        if (!worksheet || selectIsUnsaved(this.store.getState(), id)) return;
-        this.store.dispatch(worksheetDeleted(id));
-        const text = `“${worksheet.name}” is no longer in storage, so it has been taken off the list.`;
-        this.store.dispatch(problemRaised(text));
+        await this.documentOf(id).load();
     }
 
     /**
-     * Comes before any write. It reads the list, so that a worksheet which another window has deleted is not written
-     * back, and files the waiting swims. Resolves to the document that keeps them waiting, if one does.
+     * Comes before any write. It files the waiting swims, after reading the list, which another window may have changed.
+     * Resolves to the document that keeps them waiting, if one does.
      */
     async prepare(): Promise<Savable[]> {
         const isWaiting = this.store.getState().worksheets.waiting.length > 0;
-        if (isWaiting || this.documents.some(({ isUnsaved }) => isUnsaved)) await this.loadList();
+        if (isWaiting || !this.isReconciled) await this.loadList();
         if (!isWaiting) return [];
-        if (this.list.status !== 'ready') return [this.list];
+        // A first worksheet is made only once it is known that there are none.
+        const mayHideAll = !this.isReconciled && selectWorksheetIds(this.store.getState()).length === 0;
+        if (this.list.status !== 'ready' || mayHideAll) return [this.list];
         const id = await this.findActive();
         return this.store.dispatch(fileWaitingSwims()) || !id ? [] : [this.documentOf(id)];
     }
@@ -70,9 +70,36 @@ export class WorksheetShelf {
     }
 
     private documentOf(id: string): StoredDocument<StoredWorksheet> {
-        const document = this.worksheets.get(id) ?? new StoredDocument(this.storage, bindWorksheet(this.store, id));
+        const document =
+            this.worksheets.get(id) ??
+            new StoredDocument(this.storage, {
+                ...bindWorksheet(this.store, id),
+                isDeleted: () => this.dropIfDeleted(id)
+            });
         this.worksheets.set(id, document);
         return document;
+    }
+
+    /** No window removes the list. If it has gone, so has everything, and memory holds the only copy. */
+    private async readList(): Promise<boolean> {
+        const wasThere = this.list.status === 'ready' && !this.list.isMissing;
+        const isRead = await this.list.load();
+        if (wasThere && this.list.isMissing) {
+            for (const document of this.worksheets.values()) if (document.status === 'ready') document.forget();
+        }
+        return isRead;
+    }
+
+    /** A key that has gone by itself was deleted in another window, which may not have changed the list yet. */
+    private async dropIfDeleted(id: string): Promise<boolean> {
+        const { dispatch, getState } = this.store;
+        if (selectIsUnsaved(getState(), id)) return false;
+        if (!(await this.readList())) return true;
+        if (this.documentOf(id).isMissing) return false;
+        const worksheet = selectWorksheet(getState(), id);
+        dispatch(worksheetVanished(id));
+        if (worksheet) dispatch(lossRaised(worksheetGone(worksheet.name)));
+        return true;
     }
 
     /** Reads the active worksheet. With none, it reads them all, and the one last changed takes over. */
@@ -104,5 +131,6 @@ export class WorksheetShelf {
             .map(({ id, document: { stored } }) => ({ id, name: stored.name, createdAt: stored.createdAt }))
             .sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
         for (const worksheet of recovered) this.store.dispatch(worksheetRecovered(worksheet));
+        this.isReconciled = unlisted.every((id) => this.documentOf(id).status !== 'failed');
     }
 }

@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { crashesRead, recordCrash } from '../store/crashes';
-import { problemRaised } from '../store/notices';
+import { lossRaised, problemRaised } from '../store/notices';
 import { defaultsApplied, selectionRead } from '../store/selection/slice';
 import { INITIAL_SELECTION } from '../store/selection/state';
 import { settingsRead } from '../store/settings';
@@ -9,11 +9,12 @@ import type { AppStore, Listen, RootState } from '../store/store';
 import { deletionAsked, saveAskedAgain, worksheetsWanted } from '../store/worksheets/requests';
 import { selectActiveId, selectReadStatus, selectWorksheet } from '../store/worksheets/selectors';
 import { contentsRead, listRead, swimsFiled } from '../store/worksheets/slice';
-import { READ_FAILED, SAVE_FAILED } from '../wording/storage';
+import { READ_FAILED, SAVE_FAILED, STORAGE_LOST } from '../wording/storage';
 
 import { bindCrashes, bindSelection, bindSettings } from './bindings';
+import type { KeyValueStore } from './KeyValueStore';
 import { Saver } from './Saver';
-import { type KeyValueStore, StoredDocument } from './StoredDocument';
+import { StoredDocument } from './StoredDocument';
 import { nextTask, WorksheetShelf } from './WorksheetShelf';
 
 const ONE_FRAME_MS = 16;
@@ -36,8 +37,6 @@ export interface AttachedStorage {
     /** Resolves when the first screen can show. Worksheets load afterwards. */
     restored: Promise<unknown>;
     flush: () => Promise<void>;
-    /** Takes in what another window has written under a key. */
-    refresh: (key: string) => Promise<unknown>;
 }
 
 /** Fills the store from storage, and from then on writes what changes and does what the store requests. */
@@ -68,7 +67,9 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
 
     let frame: ReturnType<typeof setTimeout> | undefined;
     listen({
-        predicate: (action) => !comesFromStorage(action),
+        // A read can also hand back the swims of a worksheet that another window has deleted.
+        predicate: (action, after, before) =>
+            !comesFromStorage(action) || after.worksheets.waiting.length > before.worksheets.waiting.length,
         effect(action, { getOriginalState }) {
             const [before, after] = [getOriginalState(), getState()];
             const was = keptParts(before);
@@ -84,9 +85,14 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
         }
     });
 
+    storage.watch?.({
+        change: (key) =>
+            saver.run(async () => [settings, crashes, ...shelf.documents].find((each) => each.key === key)?.load()),
+        loss: () => dispatch(lossRaised(STORAGE_LOST))
+    });
+
     const screen = saver.run(async () => {
-        await settings.load();
-        await selection.load();
+        await Promise.all([settings.load(), selection.load()]);
         const isUntouched = getState().selection === INITIAL_SELECTION;
         if (isUntouched && selection.wasIncomplete) dispatch(defaultsApplied({ defaults: getState().settings }));
     });
@@ -97,13 +103,16 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
         if ([selection, settings, shelf.list].some(({ status }) => status !== 'ready')) {
             dispatch(problemRaised(READ_FAILED, 'storage'));
         }
+        if (!shelf.isReconciled) await saver.flush();
     });
 
     return {
         restored,
-        flush: () => saver.flush(),
-        refresh: (key) =>
-            saver.run(async () => [settings, crashes, ...shelf.documents].find((each) => each.key === key)?.load()),
+        flush() {
+            // Outside the queue, since a closing page does not wait for that.
+            if (selection.status === 'ready' && selection.isUnsaved) selection.save();
+            return saver.flush();
+        },
         crashSink: {
             async record(error) {
                 // Until the settings are read, the user may have opted out.

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { isSameGroup, raceOf } from '../scoring';
 import { crashesRead } from '../store/crashes';
-import { problemRaised } from '../store/notices';
+import { lossRaised } from '../store/notices';
 import { validRace } from '../store/selection/raceRules';
 import { selectionRead } from '../store/selection/slice';
 import type { SelectionState } from '../store/selection/state';
@@ -82,7 +82,7 @@ export function bindSelection({ getState, dispatch }: AppStore): Binding<StoredS
             const added = mine.columns.filter((my) => !theirs.columns.some((their) => isSameGroup(my, their)));
             return { ...mine, columns: [...theirs.columns, ...added] };
         },
-        onDamage: () => dispatch(problemRaised(DAMAGE_NOTICE))
+        onDamage: () => dispatch(lossRaised(DAMAGE_NOTICE))
     };
 }
 
@@ -93,7 +93,7 @@ export function bindSettings({ getState, dispatch }: AppStore): Binding<Settings
         current: () => getState().settings,
         adopt: (settings) => dispatch(settingsRead(settings)),
         merge: mergeFields,
-        onDamage: () => dispatch(problemRaised(DAMAGE_NOTICE))
+        onDamage: () => dispatch(lossRaised(DAMAGE_NOTICE))
     };
 }
 
@@ -104,6 +104,6 @@ export function bindCrashes({ getState, dispatch }: AppStore): Binding<StoredCra
         current: () => ({ reports: getState().crashes }),
         adopt: ({ reports }) => dispatch(crashesRead(reports)),
         merge: (base, mine, theirs) => ({ reports: mergeItems(base.reports, mine.reports, theirs.reports) }),
-        onDamage: () => dispatch(problemRaised(DAMAGE_NOTICE))
+        onDamage: () => dispatch(lossRaised(DAMAGE_NOTICE))
     };
 }

@@ -2,6 +2,7 @@ import { launch, settle } from '../../test/launch';
 import { MemoryStorage } from '../../test/MemoryStorage';
 import { storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
 import { crashesCleared, MAX_CRASH_REPORTS } from '../store/crashes';
+import { noticeWithdrawn, selectNotice } from '../store/notices';
 import { columnToggled, fieldLocked, keyTyped, raceChosen, sourceChosen, textReplaced } from '../store/selection/slice';
 import { changeSettings } from '../store/selection/thunks';
 import { settingsChanged } from '../store/settings';
@@ -150,7 +151,7 @@ describe('a worksheet', () => {
         const app = await launch(new MemoryStorage(storedWorksheets([1])));
         await app.save('5100');
         await app.act(deletionAsked(FIRST));
-        expect(app.getState().notice).toBeNull();
+        expect(selectNotice(app.getState())).toBeNull();
     });
 
     test('keeps its date when a note or its name is saved unchanged', async () => {
@@ -318,6 +319,7 @@ describe('at the limits', () => {
         await app.save('5100');
         await app.save('5200');
         await app.act(createWorksheet('One more'));
+        await app.act(noticeWithdrawn());
         expect(app.notices).toEqual([
             'Saved to Meet 0',
             expect.stringContaining('limit of 500 swims'),
@@ -375,15 +377,24 @@ describe('two windows that do not hear each other', () => {
         expect(other.getState().selection.compare.columns).toEqual([]);
     });
 
-    test('leave a worksheet deleted, though the other still had a refused swim for it', async () => {
+    test('leave a worksheet deleted, and put a swim that it had refused in the next', async () => {
         const [one, other] = await twoWindows(storedWorksheets([1, 1]));
         one.storage.fault = (operation) => operation === 'write';
         await one.save('5100');
         one.storage.fault = () => false;
         await other.act(deletionAsked(FIRST));
         await one.act(keyTyped('1'));
-        expect(await one.times()).toEqual({ 'Meet 1': [5000] });
-        expect(await (await one.relaunch()).times()).toEqual({ 'Meet 1': [5000] });
+        expect(await (await one.relaunch()).times()).toEqual({ 'Meet 1': [5000, 5100] });
+    });
+
+    test('leave it deleted when a write falls between its removal and the list’s change', async () => {
+        const [one] = await twoWindows(storedWorksheets([1, 1]));
+        one.storage.map.delete(`worksheets/${FIRST}`);
+        await one.save('5100');
+        expect([await (await one.relaunch()).times(), one.getState().worksheets.hasUnsavedChanges]).toEqual([
+            { 'Meet 1': [5000, 5100] },
+            false
+        ]);
     });
 
     test('keep a swim saved after the other has deleted its worksheet', async () => {

@@ -1,11 +1,12 @@
 import { UNKNOWN_DATE } from '../store/fields';
-import { problemRaised } from '../store/notices';
+import { lossRaised } from '../store/notices';
 import type { AppStore } from '../store/store';
 import { confirmWrite } from '../store/worksheets/saving';
 import {
     selectActiveId,
     selectEntries,
     selectIsUnsaved,
+    selectStoredActiveId,
     selectWorksheet,
     selectWorksheets
 } from '../store/worksheets/selectors';
@@ -13,10 +14,9 @@ import { contentsRead, listRead, readFinished } from '../store/worksheets/slice'
 import { DAMAGE_NOTICE, worksheetDamage } from '../wording/storage';
 
 import { LIST_FORMAT, RECOVERED_NAME, type StoredList, type StoredWorksheet, WORKSHEET_FORMAT } from './formats';
+import { WORKSHEET_PREFIX } from './keys';
 import { mergeFields, mergeItems } from './merge';
 import type { Binding } from './StoredDocument';
-
-export const WORKSHEET_PREFIX = 'worksheets/';
 
 /** A worksheet joins the stored list only once its own key is written, so a listed one with no key is gone. */
 export function bindList({ getState, dispatch }: AppStore): Binding<StoredList> {
@@ -27,7 +27,7 @@ export function bindList({ getState, dispatch }: AppStore): Binding<StoredList> 
         current: () => ({
             worksheets: selectWorksheets(getState())
                 .filter((worksheet) => !isUnsaved(worksheet))
-                .map((worksheet) => ({ ...worksheet, activeFlag: worksheet.id === selectActiveId(getState()) }))
+                .map((worksheet) => ({ ...worksheet, activeFlag: worksheet.id === selectStoredActiveId(getState()) }))
         }),
         adopt({ worksheets }) {
             const unsaved = selectWorksheets(getState()).filter(isUnsaved);
@@ -40,7 +40,7 @@ export function bindList({ getState, dispatch }: AppStore): Binding<StoredList> 
         merge: (base, mine, theirs) => ({
             worksheets: mergeItems(base.worksheets, mine.worksheets, theirs.worksheets)
         }),
-        onDamage: () => dispatch(problemRaised(DAMAGE_NOTICE)),
+        onDamage: () => dispatch(lossRaised(DAMAGE_NOTICE)),
         onStatus: (status) => dispatch(readFinished({ status }))
     };
 }
@@ -68,7 +68,7 @@ export function bindWorksheet({ getState, dispatch }: AppStore, id: string): Bin
             updatedAt: mine.updatedAt > theirs.updatedAt ? mine.updatedAt : theirs.updatedAt,
             entries: mergeItems(base.entries, mine.entries, theirs.entries)
         }),
-        onDamage: (text, { name, entries }) => dispatch(problemRaised(worksheetDamage(text, name, entries.length))),
+        onDamage: (text, { name, entries }) => dispatch(lossRaised(worksheetDamage(text, name, entries.length))),
         onStatus: (status) => dispatch(readFinished({ id, status })),
         onStored: ({ entries }) => dispatch(confirmWrite(id, entries))
     };

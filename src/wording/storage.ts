@@ -4,6 +4,11 @@ export const SAVE_FAILED = "Couldn't save — storage full or unavailable";
 export const NEWER_FORMAT = "Couldn't save — this needs a newer version of the app";
 export const READ_FAILED = 'Some saved data could not be read. It has been left as it is.';
 
+export const STORAGE_LOST = 'This browser found its storage damaged and emptied it, so the swims saved here are lost.';
+
+export const worksheetGone = (name: string): string =>
+    `“${name}” is no longer in storage, so it has been taken off the list.`;
+
 const KEPT = 'The damaged original is kept aside.';
 
 export const DAMAGE_NOTICE = `Some saved data was damaged, and what could be read is restored. ${KEPT}`;

@@ -121,5 +121,5 @@ test('11: a swiped entry and a deleted worksheet stay gone', async () => {
 
     const app = await second.relaunch();
     expect(app.screen.getAllByText('No swims saved yet — tap Save on the Converter.')).toHaveLength(1);
-    expect(Object.keys(app.stored).sort()).toEqual(['selection', 'worksheets']);
+    expect(Object.keys(app.stored).sort()).toEqual(['selection', 'stamp', 'worksheets']);
 });

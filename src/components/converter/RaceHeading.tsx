@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { baseTimeOf } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
+import { selectNotice } from '../../store/notices';
 import { selectRace } from '../../store/selection/selectors';
 import { space } from '../../theme';
 import { raceName, SOURCE_NAMES, spokenRace, unitOf } from '../../wording/names';
@@ -12,7 +13,7 @@ import { AppText } from '../shared/AppText';
 export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
     const race = useAppSelector(selectRace);
     const base = baseTimeOf(race);
-    const isUnderToast = useAppSelector((state) => !isLarge && state.notice !== null);
+    const isUnderToast = useAppSelector((state) => !isLarge && selectNotice(state) !== null);
     return (
         <View style={[styles.heading, isLarge && styles.oneLine]}>
             <View style={styles.race}>

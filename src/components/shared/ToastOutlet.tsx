@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 
 import { useSize } from '../../hooks/useSize';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { noticeWithdrawn } from '../../store/notices';
+import { noticeWithdrawn, selectNotice } from '../../store/notices';
 import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 
 import { AppText } from './AppText';
@@ -13,8 +13,8 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { LiveRegion } from './LiveRegion';
 
-const ICONS = { info: 'information-circle', success: 'checkmark-circle', problem: 'warning' } as const;
-const SHOWN_FOR_MS = { success: 2000, info: 5000, problem: 8000 };
+const ICONS = { info: 'information-circle', success: 'checkmark-circle', problem: 'warning', loss: 'warning' } as const;
+const SHOWN_FOR_MS = { success: 2000, info: 5000, problem: 8000, loss: 8000 };
 // A slide would be drawn in the same frames as the next keys.
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
@@ -27,7 +27,7 @@ interface Props {
 function Outlet({ isSmall, floatsIn }: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const notice = useAppSelector((state) => state.notice);
+    const notice = useAppSelector((state) => selectNotice(state));
     const [size, measured] = useSize();
     useLayoutEffect(() => {
         if (!notice) return;

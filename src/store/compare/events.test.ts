@@ -1,6 +1,7 @@
 import { after, GIRL, SWAP } from '../../../test/steps';
 import { AGES, eventsOf } from '../../scoring';
 import { SAME_TIME_NOTE } from '../../wording/footnotes';
+import { selectNotice } from '../notices';
 import { selectConversion, selectLevel } from '../selection/selectors';
 import {
     categoryChosen,
@@ -90,7 +91,7 @@ describe('Events', () => {
             'SCY'
         ]);
         expect(after(steps, placeChanged({ tab: 'worksheet' })).notice).toBeUndefined();
-        expect(after(steps, state.notice.undo).fields).toEqual(['55.00', '600']);
+        expect(after(steps, selectNotice(state).undo).fields).toEqual(['55.00', '600']);
         expect(after(SWAP, '600', compareSourceChosen('USA')).notice).toMatch('600 points is 56.64 in LCM, not 55.01');
     });
 

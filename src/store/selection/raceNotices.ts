@@ -55,7 +55,7 @@ export function tellOfRaceChanges(listen: Listen): void {
         effect(action, { dispatch, getState, getOriginalState }) {
             const notice = noticeOfChange(action, getOriginalState(), getState());
             if (notice) dispatch(noticeRaised({ ...notice, tone: 'info', topic: 'race' }));
-            else if (getState().notice?.topic === 'race') dispatch(noticeWithdrawn('race'));
+            else if (getState().notices.queue.some(({ topic }) => topic === 'race')) dispatch(noticeWithdrawn('race'));
         }
     });
 }

@@ -42,12 +42,12 @@ export function fileWaitingSwims(): AppThunk<boolean> {
 /** Takes the marks off what has just been written. Only now is a swim called saved, however late that is. */
 export function confirmWrite(worksheetId: string, entries: Entry[]): AppThunk {
     return (dispatch, getState) => {
-        const { unsavedIds } = getState().worksheets;
+        const { unsavedIds, lastFiledId } = getState().worksheets;
         const swims = unsavedIds.length ? entries.filter(({ id }) => unsavedIds.includes(id)) : [];
         if (swims.length === 0 && !unsavedIds.includes(worksheetId)) return;
         dispatch(writeLanded([worksheetId, ...swims.map(({ id }) => id)]));
 
-        const newest = swims.at(-1);
+        const newest = swims.find(({ id }) => id === lastFiledId);
         if (!newest) return;
         const saved = `Saved to ${selectWorksheet(getState(), worksheetId)?.name}`;
         const isOdd = isOverScale(newest.points);

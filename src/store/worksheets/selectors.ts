@@ -17,6 +17,12 @@ export const selectActiveId = (state: RootState): string | null => state.workshe
 const selectUnsavedIds = (state: RootState): string[] => state.worksheets.unsavedIds;
 export const selectIsUnsaved = (state: RootState, id: string): boolean => selectUnsavedIds(state).includes(id);
 
+/** The stored list cannot name a worksheet that is not stored. */
+export function selectStoredActiveId(state: RootState): string | null {
+    const { activeId, formerActiveId } = state.worksheets;
+    return activeId && selectIsUnsaved(state, activeId) ? formerActiveId : activeId;
+}
+
 export function selectWorksheet(state: RootState, id: string): Worksheet | undefined {
     return state.worksheets.list.entities[id];
 }

@@ -18,11 +18,15 @@ export interface Contents {
 interface WorksheetsState {
     list: EntityState<Worksheet, string>;
     activeId: string | null;
+    /** The last stored worksheet that was active before that one. */
+    formerActiveId: string | null;
     /** By worksheet id, for those that have been read. */
     contents: Record<string, Contents>;
     listStatus: ReadStatus;
     statuses: Record<string, ReadStatus>;
     waiting: WaitingEntry[];
+    /** The swim that is to be called saved once it is written. */
+    lastFiledId: string | null;
     /** The new worksheets and entries that are in memory only. */
     unsavedIds: string[];
     /** Storage has refused some change to a worksheet or a setting, or is late with it. */
@@ -42,10 +46,12 @@ const entriesAdapter = createEntityAdapter<Entry>();
 const initialState: WorksheetsState = {
     list: listAdapter.getInitialState(),
     activeId: null,
+    formerActiveId: null,
     contents: {},
     listStatus: 'loading',
     statuses: {},
     waiting: [],
+    lastFiledId: null,
     unsavedIds: [],
     hasUnsavedChanges: false,
     openedId: null
@@ -53,6 +59,27 @@ const initialState: WorksheetsState = {
 
 function contentsOf(updatedAt: string, entries: Entry[] = [], deletedIds: string[] = []): Contents {
     return { updatedAt, entries: entriesAdapter.getInitialState(undefined, entries), deletedIds };
+}
+
+function activate(state: WorksheetsState, id: string): void {
+    if (state.activeId && !state.unsavedIds.includes(state.activeId)) state.formerActiveId = state.activeId;
+    state.activeId = id;
+}
+
+function remove(state: WorksheetsState, id: string): void {
+    listAdapter.removeOne(state.list, id);
+    delete state.contents[id];
+    delete state.statuses[id];
+    if (state.activeId === id) state.activeId = null;
+}
+
+/** Another window has deleted it. The swims that it never held wait for the next one. */
+function vanish(state: WorksheetsState, id: string): void {
+    const { entries, deletedIds } = state.contents[id] ?? contentsOf(UNKNOWN_DATE);
+    state.waiting.push(
+        ...state.unsavedIds.flatMap((each) => (deletedIds.includes(each) ? [] : (entries.entities[each] ?? [])))
+    );
+    remove(state, id);
 }
 
 /** A change to a worksheet, which dates it. `change` returns false where it has changed nothing. */
@@ -80,21 +107,15 @@ export const worksheetsSlice = createSlice({
             state.contents[payload.id] = contentsOf(payload.createdAt);
             state.statuses[payload.id] = 'ready';
             state.unsavedIds.push(payload.id);
-            state.activeId = payload.id;
+            activate(state, payload.id);
         },
         worksheetRenamed: dated((_, { worksheetId, name }: { worksheetId: string; name: string }, { list }) => {
             if (list.entities[worksheetId]?.name === name) return false;
             listAdapter.updateOne(list, { id: worksheetId, changes: { name } });
         }),
-        worksheetActivated(state, { payload: id }: PayloadAction<string>) {
-            state.activeId = id;
-        },
-        worksheetDeleted(state, { payload: id }: PayloadAction<string>) {
-            listAdapter.removeOne(state.list, id);
-            delete state.contents[id];
-            delete state.statuses[id];
-            if (state.activeId === id) state.activeId = null;
-        },
+        worksheetActivated: (state, { payload }: PayloadAction<string>) => activate(state, payload),
+        worksheetDeleted: (state, { payload }: PayloadAction<string>) => remove(state, payload),
+        worksheetVanished: (state, { payload }: PayloadAction<string>) => vanish(state, payload),
         /** Back at the list, deletions can no longer be undone. */
         worksheetClosed(state) {
             state.openedId = null;
@@ -113,6 +134,7 @@ export const worksheetsSlice = createSlice({
                 entries.entities[swim.id] = { ...swim, worksheetId };
                 entries.ids.push(swim.id);
                 state.unsavedIds.push(swim.id);
+                state.lastFiledId = swim.id;
             }
             return room > 0;
         }),
@@ -124,7 +146,8 @@ export const worksheetsSlice = createSlice({
             entriesAdapter.updateOne(entries, { id, changes: { note } });
         }),
         entryDeleted: dated(({ deletedIds }, { id }: EntryPlace) => void deletedIds.push(id)),
-        entryRestored: dated((contents, { id }: EntryPlace) => {
+        entryRestored: dated((contents, { id }: EntryPlace, { unsavedIds }) => {
+            unsavedIds.push(id);
             contents.deletedIds = contents.deletedIds.filter((each) => each !== id);
         }),
         entryToggled(state, { payload: { worksheetId, id } }: PayloadAction<EntryPlace>) {
@@ -137,6 +160,8 @@ export const worksheetsSlice = createSlice({
         },
 
         listRead(state, { payload }: PayloadAction<{ worksheets: Worksheet[]; activeId: string | null }>) {
+            const gone = state.list.ids.filter((id) => !payload.worksheets.some((each) => each.id === id));
+            for (const id of gone) vanish(state, id);
             listAdapter.setAll(state.list, payload.worksheets);
             state.activeId = payload.activeId;
         },
@@ -156,6 +181,7 @@ export const worksheetsSlice = createSlice({
         },
         writeLanded(state, { payload: ids }: PayloadAction<string[]>) {
             state.unsavedIds = state.unsavedIds.filter((id) => !ids.includes(id));
+            if (ids.includes(state.lastFiledId ?? '')) state.lastFiledId = null;
         },
         unsavedChangesFound(state, { payload }: PayloadAction<boolean>) {
             state.hasUnsavedChanges = payload;
@@ -168,6 +194,7 @@ export const {
     worksheetRenamed,
     worksheetActivated,
     worksheetDeleted,
+    worksheetVanished,
     worksheetClosed,
     swimSaved,
     swimsFiled,

@@ -1,5 +1,6 @@
+import { counted } from '../../wording/names';
 import { newId } from '../newId';
-import { problemRaised } from '../notices';
+import { lossRaised, problemRaised } from '../notices';
 import { now } from '../now';
 import type { AppThunk } from '../store';
 
@@ -28,7 +29,12 @@ export function roomFor(id: string, wanted: number): AppThunk<number> {
         const room = Math.max(0, MAX_ENTRIES - selectEntries(getState(), id).length);
         const name = selectWorksheet(getState(), id)?.name;
         if (room < wanted)
-            dispatch(problemRaised(`Not saved: ${name} has reached the limit of ${MAX_ENTRIES} swims.`, 'worksheets'));
+            dispatch(
+                lossRaised(
+                    `${wanted > 1 ? `${counted(wanted - room, 'swim')} not` : 'Not'} saved: ${name} has reached the limit of ${MAX_ENTRIES} swims.`,
+                    'worksheets'
+                )
+            );
         return room;
     };
 }

@@ -8,6 +8,7 @@ import { selectCurve } from '../../../store/compare/curve';
 import { footnotesInView } from '../../../store/compare/notes';
 import { selectObstacle } from '../../../store/compare/obstacle';
 import { useAppSelector } from '../../../store/hooks';
+import { selectNotice } from '../../../store/notices';
 import { selectLevel } from '../../../store/selection/selectors';
 import { MIN_TARGET, space } from '../../../theme';
 import { AppText } from '../../shared/AppText';
@@ -79,7 +80,7 @@ function Pager({ span: { first, end }, count, onShowFrom }: Props): ReactElement
 export function GridFooter(props: Props): ReactElement | null {
     const { isLow } = useWindow();
     // Or the two together would leave the grid a single row.
-    const givesWayToToast = useAppSelector((state) => isLow && state.notice !== null);
+    const givesWayToToast = useAppSelector((state) => isLow && selectNotice(state) !== null);
     const obstacle = useAppSelector(selectObstacle);
     if (obstacle) return <Obstacle {...obstacle} />;
     if (givesWayToToast) return null;
