@@ -61,7 +61,7 @@ test('the gear opens Settings, and its Done closes it', async ({ app }) => {
     await expect(app.id('close-settings')).toHaveCount(0);
 });
 
-test('any row’s pencil opens its note, and "Save name" ticks nothing', async ({ closedApp: app, page }) => {
+test('any row’s pencil opens its dialog, and its Save ticks nothing', async ({ closedApp: app, page }) => {
     await app.open(storedWorksheets([4]));
     await app.tap('tab-worksheet', 'worksheet-row');
     for (const pencil of await app.id('entry-edit').all()) {

@@ -34,7 +34,7 @@ export async function launch(storage = new MemoryStorage()) {
 
     async function readAll() {
         const ids = selectWorksheetIds(getState());
-        dispatch(worksheetsWanted(ids));
+        dispatch(worksheetsWanted());
         await jest.advanceTimersByTimeAsync(50 + ids.length);
     }
 

@@ -2,6 +2,7 @@ import { openSession } from '../src/session';
 import { selectNotice } from '../src/store/notices';
 import { selectFieldText } from '../src/store/selection/selectors';
 import { categoryChosen, focusSwapped, keyDeleted, keyTyped, raceChosen } from '../src/store/selection/slice';
+import { entriesNamed } from '../src/store/worksheets/slice';
 
 import { MemoryStorage } from './MemoryStorage';
 
@@ -33,3 +34,6 @@ export function run(store, ...steps) {
 export function after(...steps) {
     return run(openSession(new MemoryStorage()).store, ...steps);
 }
+
+export const named = ({ worksheetId, id } = {}, name, note = '') =>
+    entriesNamed({ worksheetId, ids: [id], words: { name, note } });

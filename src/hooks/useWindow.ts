@@ -12,7 +12,7 @@ const BREAKPOINTS = {
     /** Under this height, a phone on its side. */
     short: 480,
     /** Under this height, all the pickers and the keypad do not fit in one column. */
-    low: 620,
+    low: 652,
     /** From this height, they fit in one column under the results. */
     tall: 960,
     /** From this width, they fit side by side next to the results. */

@@ -34,3 +34,8 @@ export function offersPool(source: Source, pool: Pool): boolean {
 export function sourceFor(preferred: Source, ageKey: AgeKey): Source {
     return offersCategory(preferred, categoryOf(ageKey)) ? preferred : FALLBACK_SOURCE;
 }
+
+/** An age under a source that has to stay: a child is Open where there is no Youth table. */
+export function ageUnder(source: Source, ageKey: AgeKey): AgeKey {
+    return offersCategory(source, categoryOf(ageKey)) ? ageKey : 'open';
+}

@@ -19,7 +19,7 @@ export function WorksheetScreen({ route }: Props): ReactElement | null {
     const { id } = route.params;
     const dispatch = useAppDispatch();
     const worksheet = useAppSelector((state) => selectWorksheet(state, id));
-    useEffect(() => void dispatch(worksheetsWanted([id])), [dispatch, id]);
+    useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
 
     if (!worksheet) return null;
     return (

@@ -128,7 +128,12 @@ export class WorksheetShelf {
         const recovered = unlisted
             .map((id) => ({ id, document: this.documentOf(id) }))
             .filter(({ document }) => document.status === 'ready' && !document.isMissing)
-            .map(({ id, document: { stored } }) => ({ id, name: stored.name, createdAt: stored.createdAt }))
+            .map(({ id, document: { stored } }) => ({
+                id,
+                name: stored.name,
+                day: stored.day,
+                createdAt: stored.createdAt
+            }))
             .sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
         for (const worksheet of recovered) this.store.dispatch(worksheetRecovered(worksheet));
         this.isReconciled = unlisted.every((id) => this.documentOf(id).status !== 'failed');

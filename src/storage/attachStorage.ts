@@ -1,13 +1,13 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { crashesRead, recordCrash } from '../store/crashes';
-import { lossRaised, problemRaised } from '../store/notices';
+import { lossRaised, type Notice, noticeRaised, problemRaised } from '../store/notices';
 import { defaultsApplied, selectionRead } from '../store/selection/slice';
 import { INITIAL_SELECTION } from '../store/selection/state';
 import { settingsRead } from '../store/settings';
 import type { AppStore, Listen, RootState } from '../store/store';
-import { deletionAsked, saveAskedAgain, worksheetsWanted } from '../store/worksheets/requests';
-import { selectActiveId, selectReadStatus, selectWorksheet } from '../store/worksheets/selectors';
+import { deletionAsked, saveAskedAgain, toldOnceStored, worksheetsWanted } from '../store/worksheets/requests';
+import { selectActiveId, selectReadStatus, selectWorksheet, selectWorksheetIds } from '../store/worksheets/selectors';
 import { contentsRead, listRead, swimsFiled } from '../store/worksheets/slice';
 import { READ_FAILED, SAVE_FAILED, STORAGE_LOST } from '../wording/storage';
 
@@ -48,8 +48,16 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
     const shelf = new WorksheetShelf(storage, store);
     const saver = new Saver(store, shelf, settings, [selection, crashes]);
 
-    async function loadWorksheets(ids: (string | null)[]): Promise<void> {
+    /** The swimmers are worked out from every worksheet, so all are read: one a task, and those in use first. */
+    async function loadWorksheets(): Promise<void> {
         if (shelf.list.status !== 'ready') await saver.run(() => shelf.loadList());
+        const { place, compare } = getState().selection;
+        const ids = [
+            selectActiveId(getState()),
+            place.openWorksheetId,
+            compare.scope,
+            ...selectWorksheetIds(getState())
+        ];
         const isUnread = (id: string): boolean =>
             selectWorksheet(getState(), id) !== undefined && selectReadStatus(getState(), id) !== 'ready';
         for (const [index, id] of ids.entries()) {
@@ -65,6 +73,17 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
         if (!isRemoved) dispatch(problemRaised(`${SAVE_FAILED}. The worksheet was not deleted.`));
     }
 
+    async function tellOnceStored(notice: Notice): Promise<void> {
+        await saver.flush();
+        if (!getState().worksheets.hasUnsavedChanges) dispatch(noticeRaised(notice));
+    }
+
+    listen({
+        predicate: (action, after, before) =>
+            worksheetsWanted.match(action) || selectWorksheetIds(after) !== selectWorksheetIds(before),
+        effect: loadWorksheets
+    });
+
     let frame: ReturnType<typeof setTimeout> | undefined;
     listen({
         // A read can also hand back the swims of a worksheet that another window has deleted.
@@ -73,8 +92,8 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
         effect(action, { getOriginalState }) {
             const [before, after] = [getOriginalState(), getState()];
             const was = keptParts(before);
-            if (worksheetsWanted.match(action)) loadWorksheets(action.payload);
-            else if (deletionAsked.match(action)) deleteWorksheet(action.payload);
+            if (deletionAsked.match(action)) deleteWorksheet(action.payload);
+            else if (toldOnceStored.match(action)) tellOnceStored(action.payload);
             else if (saveAskedAgain.match(action) || keptParts(after).some((part, index) => part !== was[index])) {
                 saver.flush(true);
             } else if (after.selection !== before.selection || after.crashes !== before.crashes) {
@@ -99,7 +118,6 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
     const restored = Promise.race([screen, new Promise((resolve) => setTimeout(resolve, RESTORE_PATIENCE_MS))]);
     restored.then(async () => {
         await saver.run(() => shelf.loadList().then(() => crashes.load()));
-        await loadWorksheets([selectActiveId(getState()), getState().selection.input.savedIn]);
         if ([selection, settings, shelf.list].some(({ status }) => status !== 'ready')) {
             dispatch(problemRaised(READ_FAILED, 'storage'));
         }

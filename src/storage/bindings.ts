@@ -14,7 +14,9 @@ import { CRASHES_FORMAT, SELECTION_FORMAT, SETTINGS_FORMAT, type StoredCrashes, 
 import { mergeFields, mergeItems } from './merge';
 import type { Binding } from './StoredDocument';
 
-function toStored({ race, lastAges, input, compare, place }: SelectionState): StoredSelection {
+/** A correction is not stored, so a restart cancels it. */
+function toStored(state: SelectionState): StoredSelection {
+    const { race, lastAges, input, compare, place } = state.correction?.before ?? state;
     return {
         ...race,
         youthAge: lastAges.Youth,
@@ -23,8 +25,8 @@ function toStored({ race, lastAges, input, compare, place }: SelectionState): St
         text: input.text,
         swim: input.swim && { ...input.swim.race, hundredths: input.swim.hundredths },
         isDerived: input.isDerived,
-        savedId: input.savedId,
-        savedIn: input.savedIn,
+        savedIds: input.savedIds,
+        swimmer: state.swimmer,
         compareView: compare.view,
         curve: compare.curve,
         comparePool: compare.pool,
@@ -32,15 +34,17 @@ function toStored({ race, lastAges, input, compare, place }: SelectionState): St
         columns: compare.columns,
         swimScope: compare.scope,
         swimOrder: compare.order,
-        swimNote: compare.nameKey,
+        swimName: compare.nameKey,
         yardstickId: compare.yardstickId,
         ...place
     };
 }
 
 function fromStored(stored: StoredSelection, { input }: SelectionState): SelectionState {
-    const { anchor, text, swim, isDerived, savedId, savedIn } = stored;
+    const { anchor, text, swim, isDerived, savedIds, swimmer } = stored;
     return {
+        swimmer,
+        correction: null,
         race: validRace(stored),
         lastAges: { Youth: stored.youthAge, Masters: stored.mastersAge },
         resumesYouth: false,
@@ -51,8 +55,7 @@ function fromStored(stored: StoredSelection, { input }: SelectionState): Selecti
             text,
             isDerived,
             swim: swim && { race: raceOf(swim), hundredths: swim.hundredths },
-            savedId,
-            savedIn
+            savedIds
         },
         compare: {
             view: stored.compareView,
@@ -62,7 +65,7 @@ function fromStored(stored: StoredSelection, { input }: SelectionState): Selecti
             columns: stored.columns,
             scope: stored.swimScope,
             order: stored.swimOrder,
-            nameKey: stored.swimNote,
+            nameKey: stored.swimName,
             yardstickId: stored.yardstickId
         },
         place: { tab: stored.tab, openWorksheetId: stored.openWorksheetId }

@@ -29,9 +29,9 @@ test.each(['entries', 'name', 'note', 'selected'])('a spoilt name of the field %
 });
 
 describe('a migration', () => {
-    const shout = migration(WORKSHEET_FORMAT.schema, (first) => ({
+    const shout = migration(WORKSHEET_FORMAT.migrations[2].from, (first) => ({
         ...first,
-        entries: first.entries.map((entry) => ({ ...entry, note: entry.note.toUpperCase() }))
+        entries: first.entries.map((entry) => ({ ...entry, name: '', note: entry.note.toUpperCase() }))
     }));
     const next = { ...WORKSHEET_FORMAT, migrations: { 2: shout } };
 
@@ -54,12 +54,17 @@ describe('a migration', () => {
 });
 
 test.each([
-    ['selection', SELECTION_FORMAT, 2],
+    ['selection', SELECTION_FORMAT, 3],
     ['settings', SETTINGS_FORMAT, 1],
-    ['the list', LIST_FORMAT, 1],
-    ['a worksheet', WORKSHEET_FORMAT, 1],
+    ['the list', LIST_FORMAT, 2],
+    ['a worksheet', WORKSHEET_FORMAT, 2],
     ['crashes', CRASHES_FORMAT, 1]
 ])('for %s, the very next format number is a later release’s', (_, format, number) => {
     expect(decode(format, `{"format":${number}}`)).toHaveProperty('value');
     expect(decode(format, `{"format":${number + 1}}`)).toBe('newer');
+});
+
+test('a worksheet whose format number is spoilt keeps its names apart from its notes', () => {
+    const text = WORKSHEET.replace('"format":1', '"format":"x"').replace('"note"', '"name":"A.B.","note"');
+    expect(decode(WORKSHEET_FORMAT, text).value.entries[0]).toMatchObject({ name: 'A.B.', note: 'Lane 1' });
 });

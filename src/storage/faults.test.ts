@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { launch } from '../../test/launch';
 import { MemoryStorage } from '../../test/MemoryStorage';
+import { named } from '../../test/steps';
 import { storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
 import { selectNotice } from '../store/notices';
 import { selectFieldText } from '../store/selection/selectors';
@@ -12,11 +13,10 @@ import { saveSwim } from '../store/worksheets/saving';
 import { selectEntries, selectIsUnsaved, selectReadStatus, selectTotals } from '../store/worksheets/selectors';
 import {
     entryDeleted,
-    entryNoted,
     entryToggled,
     everyEntrySelected,
     worksheetActivated,
-    worksheetRenamed
+    worksheetEdited
 } from '../store/worksheets/slice';
 import { createWorksheet, undoDeletion } from '../store/worksheets/thunks';
 import { DAMAGE_NOTICE, NEWER_FORMAT, READ_FAILED, SAVE_FAILED } from '../wording/storage';
@@ -136,8 +136,8 @@ describe('full storage', () => {
     });
 
     test.each([
-        ['a note', (entry) => entryNoted({ ...entry, note: 'Lane 1' })],
-        ['a name', () => worksheetRenamed({ worksheetId: FIRST, name: 'A longer name' })],
+        ['a note', (entry) => named(entry, 'Lane 1', 'Final')],
+        ['a name', () => worksheetEdited({ worksheetId: FIRST, name: 'A longer name' })],
         ['an untick', entryToggled],
         ['a setting', () => settingsChanged({ keypadSide: 'right' })]
     ])('leaves a standing sign for %s, until there is room', async (_, change) => {
@@ -512,8 +512,8 @@ test('at any kill, no swim that looked stored is lost, and a screen without the 
         tick: ({ worksheets }, index) =>
             everyEntrySelected({ worksheetId: worksheets.activeId, selected: index % 2 > 0 }),
         rename: ({ worksheets }, index) =>
-            worksheetRenamed({ worksheetId: worksheets.activeId, name: `Renamed ${index}` }),
-        note: (state, index) => entryNoted({ ...firstOf(state), note: `Lane ${index}` }),
+            worksheetEdited({ worksheetId: worksheets.activeId, name: `Renamed ${index}` }),
+        note: (state, index) => named(firstOf(state), `Lane ${index}`),
         remove: (state) => entryDeleted({ ...firstOf(state) }),
         setting: (_, index) => settingsChanged({ keypadSide: index % 2 ? 'left' : 'right' })
     };

@@ -5,6 +5,7 @@ import { crashReportSchema } from '../store/crashes';
 import { choice, count, date, flag, id, raceFields, text, words } from '../store/fields';
 import { COMPARE_VIEWS, CURVES, FIELDS, INITIAL_SELECTION, SWIM_ORDERS, TABS } from '../store/selection/state';
 import { type Settings, settingsSchema } from '../store/settings';
+import { nameKeyOf } from '../store/swimmers/names';
 import { entrySchema, worksheetSchema } from '../store/worksheets/model';
 
 import { type Format, migration } from './codec';
@@ -26,6 +27,7 @@ function listOf<Item>(
 const byId = (item: { id: string }): string => item.id;
 const idOrNone = v.fallback(v.nullable(id), null);
 
+const ageGroup = v.object({ gender: raceFields.gender, ageKey: raceFields.ageKey });
 const { race, lastAges, input, compare, place } = INITIAL_SELECTION;
 
 const selection = v.object({
@@ -41,16 +43,16 @@ const selection = v.object({
     text,
     swim: v.fallback(v.nullable(v.object({ ...raceFields, hundredths: count })), null),
     isDerived: flag,
-    savedId: idOrNone,
-    savedIn: idOrNone,
+    savedIds: listOf(id, String),
+    swimmer: v.fallback(v.nullable(v.object({ name: words, group: v.nullable(ageGroup) })), null),
     compareView: choice(COMPARE_VIEWS, compare.view),
     curve: choice(CURVES, compare.curve),
     comparePool: choice(POOLS, compare.pool),
     compareGender: choice(GENDERS, compare.gender),
-    columns: listOf(v.object({ gender: raceFields.gender, ageKey: raceFields.ageKey }), groupKey),
+    columns: listOf(ageGroup, groupKey),
     swimScope: idOrNone,
     swimOrder: choice(SWIM_ORDERS, compare.order),
-    swimNote: text,
+    swimName: text,
     yardstickId: idOrNone,
     tab: choice(TABS, place.tab),
     openWorksheetId: idOrNone
@@ -61,6 +63,7 @@ const list = v.object({ worksheets: listOf(v.object({ ...worksheetSchema.entries
 
 const worksheet = v.object({
     name: v.fallback(words, RECOVERED_NAME),
+    day: worksheetSchema.entries.day,
     createdAt: date,
     updatedAt: date,
     entries: listOf(entrySchema, byId)
@@ -73,22 +76,41 @@ export type StoredList = v.InferOutput<typeof list>;
 export type StoredWorksheet = v.InferOutput<typeof worksheet>;
 export type StoredCrashes = v.InferOutput<typeof crashes>;
 
+const secondSelection = v.object({ ...selection.entries, savedId: idOrNone, swimNote: text });
+
+// It has names only if it is a later format whose number is damaged.
+const firstEntry = v.object({ ...entrySchema.entries, name: v.optional(v.string()) });
+const firstWorksheet = v.object({ ...worksheet.entries, entries: listOf(firstEntry, byId) });
+
 export const SELECTION_FORMAT: Format<StoredSelection> = {
     schema: selection,
-    // Format 2 only added fields.
-    migrations: { 2: migration(selection, (first) => first) }
+    migrations: {
+        // Format 2 only added fields.
+        2: migration(secondSelection, (first) => first),
+        3: migration(secondSelection, ({ savedId, swimNote, ...rest }) => ({
+            ...rest,
+            savedIds: savedId ? [savedId] : [],
+            swimName: nameKeyOf(swimNote)
+        }))
+    }
 };
 export const SETTINGS_FORMAT: Format<Settings> = { schema: settingsSchema, migrations: {} };
 export const CRASHES_FORMAT: Format<StoredCrashes> = { schema: crashes, migrations: {}, itemsField: 'reports' };
 export const LIST_FORMAT: Format<StoredList> = {
     schema: list,
-    migrations: {},
+    migrations: { 2: migration(list, (first) => first) },
     itemsField: 'worksheets',
     essential: ['worksheets', 'createdAt']
 };
 export const WORKSHEET_FORMAT: Format<StoredWorksheet> = {
     schema: worksheet,
-    migrations: {},
+    migrations: {
+        // A note was all that named a swimmer.
+        2: migration(firstWorksheet, (first) => ({
+            ...first,
+            entries: first.entries.map((entry) => ({ ...entry, name: entry.name ?? entry.note }))
+        }))
+    },
     itemsField: 'entries',
     essential: ['entries', 'name', 'note', 'selected', 'tableVersion', 'createdAt']
 };

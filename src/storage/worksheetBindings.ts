@@ -1,6 +1,7 @@
 import { UNKNOWN_DATE } from '../store/fields';
 import { lossRaised } from '../store/notices';
 import type { AppStore } from '../store/store';
+import type { Worksheet } from '../store/worksheets/model';
 import { confirmWrite } from '../store/worksheets/saving';
 import {
     selectActiveId,
@@ -34,7 +35,7 @@ export function bindList({ getState, dispatch }: AppStore): Binding<StoredList> 
             // A merge can leave two flagged, and then this window's choice holds.
             const flagged = worksheets.filter(({ activeFlag }) => activeFlag);
             const active = [...unsaved, ...flagged].find(({ id }) => id === selectActiveId(getState())) ?? flagged[0];
-            const listed = worksheets.map(({ id, name, createdAt }) => ({ id, name, createdAt }));
+            const listed = worksheets.map(({ id, name, day, createdAt }) => ({ id, name, day, createdAt }));
             dispatch(listRead({ worksheets: [...listed, ...unsaved], activeId: active?.id ?? null }));
         },
         merge: (base, mine, theirs) => ({
@@ -45,20 +46,20 @@ export function bindList({ getState, dispatch }: AppStore): Binding<StoredList> 
     };
 }
 
-/** The name is kept here as well as in the list, so that a lost list can be rebuilt. */
+/** The name and day are kept here as well as in the list, so that a lost list can be rebuilt. */
 export function bindWorksheet({ getState, dispatch }: AppStore, id: string): Binding<StoredWorksheet> {
-    let unlisted = { name: RECOVERED_NAME, createdAt: UNKNOWN_DATE };
+    let unlisted: Omit<Worksheet, 'id'> = { name: RECOVERED_NAME, day: null, createdAt: UNKNOWN_DATE };
     return {
         key: WORKSHEET_PREFIX + id,
         format: WORKSHEET_FORMAT,
         current() {
             const state = getState();
-            const { name, createdAt } = selectWorksheet(state, id) ?? unlisted;
+            const { name, day, createdAt } = selectWorksheet(state, id) ?? unlisted;
             const updatedAt = state.worksheets.contents[id]?.updatedAt ?? UNKNOWN_DATE;
-            return { name, createdAt, updatedAt, entries: selectEntries(state, id) };
+            return { name, day, createdAt, updatedAt, entries: selectEntries(state, id) };
         },
-        adopt({ name, createdAt, updatedAt, entries }) {
-            unlisted = { name, createdAt };
+        adopt({ name, day, createdAt, updatedAt, entries }) {
+            unlisted = { name, day, createdAt };
             // The key says where an entry is, and every change to the entry is addressed by its worksheet id.
             const placed = entries.map((entry) => (entry.worksheetId === id ? entry : { ...entry, worksheetId: id }));
             dispatch(contentsRead({ id, updatedAt, entries: placed }));

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { placeChanged } from './selection/slice';
+import { correctionBegun, entryOpened, placeChanged } from './selection/slice';
 import {
     entryDeleted,
     worksheetActivated,
@@ -48,7 +48,7 @@ export const noticeSlice = createSlice({
     // An Undo or a confirmation belongs to its screen, and a notice of a worksheet to that worksheet.
     extraReducers: (builder) =>
         builder
-            .addMatcher(isAnyOf(placeChanged, worksheetClosed), (state) =>
+            .addMatcher(isAnyOf(placeChanged, worksheetClosed, entryOpened, correctionBegun), (state) =>
                 withdraw(state, ({ undo, tone }) => undo || tone === 'success')
             )
             .addMatcher(isAnyOf(worksheetDeleted, worksheetCreated, worksheetActivated, entryDeleted), (state) =>

@@ -1,3 +1,5 @@
+import { dayOf } from '../store/now';
+
 test.each([
     ['en-GB', ['6 Jan', '31 Dec 2026']],
     ['en-US', ['Jan 6', 'Dec 31, 2026']],
@@ -11,5 +13,5 @@ test.each([
     const { dateName } = jest.requireActual('./dates');
     region.mockRestore();
     const dates = [new Date(2027, 0, 6, 23, 30), new Date(2026, 11, 31, 0, 30)];
-    expect(dates.map((date) => dateName(date.toISOString()).replace(/\s/g, ' '))).toEqual(expected);
+    expect(dates.map((date) => dateName(dayOf(date.toISOString())).replace(/\s/g, ' '))).toEqual(expected);
 });

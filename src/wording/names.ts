@@ -75,6 +75,10 @@ export function raceName(race: Race): string {
     return dotted(eventName(race), race.pool, groupName(race));
 }
 
+export function swimName(swim: Race & { timeHundredths: number }, separator: DecimalSeparator): string {
+    return dotted(formatTime(swim.timeHundredths, separator), raceName(swim));
+}
+
 export const unitOf = (pool: Pool): string => (pool === 'SCY' ? 'yards' : 'metres');
 
 export function spokenDistance(distance: number, pool: Pool): string {

@@ -213,7 +213,7 @@ describe('13 swims on an upright Android tablet', () => {
             ...options,
             stored: storedWorksheets([13], (index) => ({ note: `${index}` }))
         });
-        expect([app.texts('entry-note').join(' '), findFaults(await app.settle())]).toEqual([
+        expect([app.texts('entry-name').join(' '), findFaults(await app.settle())]).toEqual([
             '12 11 10 9 8 7 6 5 4 3 2 1 0',
             []
         ]);

@@ -11,6 +11,7 @@ import { FoldedPickers, type Folding } from './FoldedPickers';
 import { Keypad } from './Keypad';
 import { panelWidthOf, placePickers } from './layout';
 import { RacePickers } from './RacePickers';
+import { SavingRow } from './SavingRow';
 
 export function ControlPanel(folding: Folding): ReactElement {
     const window = useWindow();
@@ -36,7 +37,8 @@ export function ControlPanel(folding: Folding): ReactElement {
                     <RacePickers gap={isCompact ? space.xs : space.sm} />
                 )}
             </View>
-            <View style={isAside ? styles.half : styles.rest}>
+            <View style={[isAside ? styles.half : styles.rest, styles.keys]}>
+                {pickers !== 'folded' && <SavingRow isLeftHanded={isLeftHanded} />}
                 <Keypad
                     leastKeyHeight={isLow || isLandscape ? MIN_TARGET : MIN_TARGET + space.sm}
                     gap={isTight ? space.xs : space.sm}
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
     keypadLast: { flexDirection: 'row' },
     keypadFirst: { flexDirection: 'row-reverse' },
     half: { flex: 1 },
+    keys: { gap: space.sm },
     rest: { flexGrow: 1 }
 });

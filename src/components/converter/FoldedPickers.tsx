@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppSelector } from '../../store/hooks';
+import { selectIsLeftHanded } from '../../store/settings';
 import { MIN_TARGET, space } from '../../theme';
 import { Button } from '../shared/Button';
 import { Sheet, type SheetSide } from '../shared/Sheet';
+import { SwimmerKey } from '../swimmers/SwimmerKey';
 
 import { RacePickers } from './RacePickers';
 import { SourcePicker } from './SourcePicker';
@@ -15,17 +18,19 @@ export interface Folding {
 
 /** Where the pickers do not fit, the source keeps its one tap, and the rest open in a sheet that spares the numbers. */
 export function FoldedPickers({ isOpen, setIsOpen, side }: Folding & { side?: SheetSide }): ReactElement {
+    const isLeftHanded = useAppSelector(selectIsLeftHanded);
     const close = (): void => setIsOpen(false);
     return (
-        <View style={styles.row}>
+        <View style={[styles.row, isLeftHanded && styles.mirrored]}>
             {!isOpen && <SourcePicker isShort />}
             <Button
-                icon="options-outline"
-                title="Event, pool, age"
+                title="Event, age"
+                label="Event, age and pool"
                 onPress={() => setIsOpen(true)}
                 testID="open-selectors"
                 style={styles.open}
             />
+            <SwimmerKey />
             {isOpen && (
                 <Sheet title="Event, pool, age" isSheer side={side} onClose={close}>
                     <RacePickers gap={space.xs} />
@@ -36,6 +41,7 @@ export function FoldedPickers({ isOpen, setIsOpen, side }: Folding & { side?: Sh
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: MIN_TARGET, flexDirection: 'row', gap: space.sm },
-    open: { flex: 1 }
+    row: { minHeight: MIN_TARGET, flexDirection: 'row', gap: space.xs },
+    mirrored: { flexDirection: 'row-reverse' },
+    open: { paddingHorizontal: space.sm }
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectFocus } from '../../store/selection/selectors';
+import { selectFocus, selectIsCorrecting } from '../../store/selection/selectors';
 import { focusSwapped, keyDeleted, keyTyped, placeChanged, textReplaced } from '../../store/selection/slice';
 import { selectSeparator } from '../../store/settings';
 
@@ -42,6 +42,7 @@ function SwapKey(): ReactElement {
 
 export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactElement {
     const dispatch = useAppDispatch();
+    const isCorrecting = useAppSelector(selectIsCorrecting);
     const digit = (key: string): ReactElement => (
         <Key key={key} testID={`key-${key}`} title={key} onPress={() => dispatch(keyTyped(key))} />
     );
@@ -64,6 +65,7 @@ export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactEleme
                 key="compare"
                 testID="key-compare"
                 title="Compare"
+                disabled={isCorrecting}
                 repeats={false}
                 onPress={() => dispatch(placeChanged({ tab: 'compare' }))}
             />

@@ -6,7 +6,7 @@ import { SOURCE_OPTIONS } from '../shared/options';
 import { Segmented } from '../shared/Segmented';
 
 const SHORT_OPTIONS = SOURCE_OPTIONS.map(({ value, title }) => ({ value, title: value, spoken: `${value}, ${title}` }));
-const SHORT_STYLE = { width: 124 };
+const SHORT_STYLE = { width: 96 };
 
 export function SourcePicker({ isShort }: { isShort?: boolean }): ReactElement {
     const dispatch = useAppDispatch();

@@ -10,6 +10,8 @@ import type { TapProps } from './tapProps';
 interface Props extends Omit<TapProps, 'children'> {
     /** Without a title, `label` names the icon. */
     title?: string;
+    /** The title is the user's own words. */
+    isClipped?: boolean;
     icon?: IconName;
     /** Stands after the title. */
     endIcon?: IconName;
@@ -18,7 +20,7 @@ interface Props extends Omit<TapProps, 'children'> {
 
 const TONES = { primary: 'onFill', secondary: 'link', plain: 'link', destructive: 'onInverse' } as const;
 
-export function Button({ title, icon, endIcon, kind = 'secondary', style, ...props }: Props): ReactElement {
+export function Button({ title, isClipped, icon, endIcon, kind = 'secondary', style, ...props }: Props): ReactElement {
     const styles = useStyles();
     const tone = props.disabled ? 'disabled' : TONES[kind];
     const fill = props.disabled && kind !== 'plain' ? styles.secondary : styles[kind];
@@ -26,7 +28,7 @@ export function Button({ title, icon, endIcon, kind = 'secondary', style, ...pro
         <Tap {...props} style={[styles.button, fill, title !== undefined && styles.titled, style]}>
             {icon && <Icon name={icon} tone={tone} />}
             {title !== undefined && (
-                <AppText variant="label" tone={tone} bold fitted style={styles.title}>
+                <AppText variant="label" tone={tone} bold fitted={!isClipped} clipped={isClipped} style={styles.title}>
                     {title}
                 </AppText>
             )}

@@ -1,7 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWindow } from '../../hooks/useWindow';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsLeftHanded } from '../../store/settings';
 import { space, themedStyles } from '../../theme';
 
 import { AppText } from './AppText';
@@ -15,34 +18,66 @@ interface Props {
     isDestructive?: boolean;
     onConfirm: () => void;
     onCancel: () => void;
-    onShow?: () => void;
     /** Other things to do, beside the title and well away from the two buttons. */
     actions?: ReactNode;
     children: ReactNode;
 }
 
-/** A question, open for as long as it is mounted. A tap outside does nothing, so typed text is not lost to a slip. */
+/** What a field needs of its dialog: whether that shows yet, and to be kept in view by its place in the card. */
+export const DialogContext = createContext({ isShown: false, keepInView: (_top: number): void => {} });
+
+/**
+ * A question under the thumb, open for as long as it is mounted. A tap outside does nothing, so typed text is not lost
+ * to a slip.
+ */
 export function Dialog(props: Props): ReactElement {
-    const { title, confirmTitle, isDestructive, onConfirm, onCancel, onShow, actions, children } = props;
+    const { title, confirmTitle, isDestructive, onConfirm, onCancel, actions, children } = props;
     const styles = useStyles();
-    const { top, bottom } = useSafeAreaInsets();
+    const insets = useSafeAreaInsets();
+    const { gutter, gap, isCompact } = useWindow();
+    const isLeftHanded = useAppSelector(selectIsLeftHanded);
+    const [isShown, setIsShown] = useState(false);
+    const scroller = useRef<ScrollView>(null);
+    const fieldTop = useRef(0);
+
+    function keepInView(top: number): void {
+        fieldTop.current = top;
+        scroller.current?.scrollTo({ y: top, animated: false });
+    }
+
     return (
-        <Overlay label={title} onShow={onShow} onClose={onCancel}>
-            <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Overlay label={title} onShow={() => setIsShown(true)} onClose={onCancel}>
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[
+                    styles.scrim,
+                    { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }
+                ]}>
                 <ScrollView
+                    ref={scroller}
                     keyboardShouldPersistTaps="handled"
+                    testID="dialog-scroller"
+                    // The keyboard may have left less room than the card needs.
+                    onLayout={() => keepInView(fieldTop.current)}
                     contentContainerStyle={[
-                        styles.centre,
-                        { paddingTop: top + space.lg, paddingBottom: bottom + space.lg }
+                        styles.corner,
+                        isLeftHanded && styles.left,
+                        { paddingHorizontal: gutter, paddingBottom: insets.bottom + gutter }
                     ]}>
-                    <Card style={styles.card}>
+                    {/* Takes a browser's first focus, which would otherwise bring up the keyboard for a field. */}
+                    <Card tabIndex={-1} style={[styles.card, { gap, padding: gap + space.xs }]}>
                         <View style={styles.head}>
-                            <AppText role="heading" variant="title" capped style={styles.title}>
+                            <AppText
+                                role="heading"
+                                variant={isCompact ? 'body' : 'title'}
+                                bold
+                                capped
+                                style={styles.title}>
                                 {title}
                             </AppText>
                             {actions}
                         </View>
-                        {children}
+                        <DialogContext value={{ isShown, keepInView }}>{children}</DialogContext>
                         <View style={styles.buttons}>
                             <Button title="Cancel" onPress={onCancel} testID="dialog-cancel" style={styles.button} />
                             <Button
@@ -62,8 +97,9 @@ export function Dialog(props: Props): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
     scrim: { flex: 1, backgroundColor: colors.scrim },
-    centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
-    card: { width: '100%', maxWidth: 560, padding: space.lg, gap: space.md },
+    corner: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'flex-end' },
+    left: { alignItems: 'flex-start' },
+    card: { width: '100%', maxWidth: 560, outlineWidth: 0, outlineStyle: 'solid' },
     head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     title: { flex: 1, minWidth: 0 },
     buttons: { flexDirection: 'row', gap: space.sm },

@@ -64,7 +64,9 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
         </LiveRegion>
     );
     return (
-        <View pointerEvents={floatsIn ? 'none' : 'auto'} style={floatsIn ?? { height: notice ? size?.height : 0 }}>
+        <View
+            pointerEvents={floatsIn && !notice?.undo ? 'none' : 'auto'}
+            style={floatsIn ?? { height: notice ? size?.height : 0 }}>
             <Toast
                 config={{ success: () => region }}
                 position="bottom"

@@ -3,7 +3,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import type { CrashSink } from '../../storage/attachStorage';
 import { useAppDispatch } from '../../store/hooks';
-import { placeChanged, textReplaced } from '../../store/selection/slice';
+import { correctionEnded, placeChanged, textReplaced } from '../../store/selection/slice';
 import { Button } from '../shared/Button';
 import { EmptyState } from '../shared/EmptyState';
 
@@ -25,6 +25,7 @@ export function CrashBoundary({ sink, children }: Props): ReactElement {
 
     // Whichever screen or text caused the crash would otherwise be restored, and cause it again.
     function startAgain(): void {
+        dispatch(correctionEnded());
         dispatch(placeChanged({ tab: 'converter', openWorksheetId: null }));
         dispatch(textReplaced(''));
     }

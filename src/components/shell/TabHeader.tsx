@@ -10,6 +10,8 @@ import { HEADER_HEIGHT, MIN_TARGET, space } from '../../theme';
 import { Button } from '../shared/Button';
 import { type Option, Segmented } from '../shared/Segmented';
 
+import { CorrectionBar } from './CorrectionBar';
+
 const TAB_OPTIONS: Option<Tab>[] = [
     { value: 'converter', title: 'Converter' },
     { value: 'compare', title: 'Compare' },
@@ -30,6 +32,7 @@ export function TabHeader({ onOpenSettings }: { onOpenSettings: () => void }): R
     const dispatch = useAppDispatch();
     const { width, gutter, isNarrow } = useWindow();
     const tab = useAppSelector((state) => state.selection.place.tab);
+    const corrected = useAppSelector((state) => state.selection.correction?.entry);
 
     function choose(chosen: Tab): void {
         // A second tap on Worksheet goes back to the list.
@@ -44,24 +47,30 @@ export function TabHeader({ onOpenSettings }: { onOpenSettings: () => void }): R
 
     return (
         <View role="banner" style={[styles.header, { paddingHorizontal: gutter }]}>
-            {!isNarrow && <View style={styles.counterweight} />}
-            {isNarrow && hasWindowButtons(width) && <View style={styles.windowButtons} />}
-            <Segmented
-                kind="tab"
-                label="Screens"
-                idPrefix="tab"
-                options={TAB_OPTIONS}
-                value={tab}
-                onChange={choose}
-                style={styles.tabs}
-            />
-            <Button
-                kind="plain"
-                icon="settings-outline"
-                label="Settings"
-                onPress={openSettings}
-                testID="open-settings"
-            />
+            {!isNarrow && !corrected && <View style={styles.counterweight} />}
+            {(isNarrow || corrected) && hasWindowButtons(width) && <View style={styles.windowButtons} />}
+            {corrected ? (
+                <CorrectionBar entry={corrected} />
+            ) : (
+                <>
+                    <Segmented
+                        kind="tab"
+                        label="Screens"
+                        idPrefix="tab"
+                        options={TAB_OPTIONS}
+                        value={tab}
+                        onChange={choose}
+                        style={styles.tabs}
+                    />
+                    <Button
+                        kind="plain"
+                        icon="settings-outline"
+                        label="Settings"
+                        onPress={openSettings}
+                        testID="open-settings"
+                    />
+                </>
+            )}
         </View>
     );
 }

@@ -1,62 +1,66 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useWindow } from '../../hooks/useWindow';
-import { baseTimeOf, formatTime, gradeOf } from '../../scoring';
-import { useAppSelector } from '../../store/hooks';
-import { selectSeparator } from '../../store/settings';
-import { isOnCurrentEdition, type WaitingEntry } from '../../store/worksheets/model';
+import type { WaitingEntry } from '../../store/worksheets/model';
 import { space } from '../../theme';
-import { dateName } from '../../wording/dates';
-import { letterWithGroup } from '../../wording/marks';
-import { counted, dotted, eventName, groupName } from '../../wording/names';
-import { caveatOf, pastEditionName } from '../../wording/provenance';
+import { dotted, groupName } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 
-export function EntryDetails({ entry, isUnsaved }: { entry: WaitingEntry; isUnsaved: boolean }): ReactElement {
-    const { isStacked } = useWindow();
-    const separator = useAppSelector(selectSeparator);
-    const { note, source, category, timeHundredths } = entry;
-    const isCurrent = isOnCurrentEdition(entry);
-    const letter = letterWithGroup(gradeOf(entry, timeHundredths));
+import type { EntryWords } from './useEntryWords';
+
+interface Props {
+    entry: WaitingEntry;
+    words: EntryWords;
+    isUnsaved: boolean;
+}
+
+export function EntryDetails({ entry, words, isUnsaved }: Props): ReactElement {
+    const { name, note, event, details, time, points, letter, badges } = words;
     const tone = isUnsaved ? 'secondary' : 'text';
     // Without a name, the event leads and the rest moves up.
-    const [first, second, third] = [note, dotted(eventName(entry), entry.pool), groupName(entry)].filter(Boolean);
-    const caveat = isCurrent && caveatOf(baseTimeOf(entry))?.word;
+    const [first, second, third] = [name, event, groupName(entry)].filter(Boolean);
 
     return (
         <View style={styles.details}>
             <View style={styles.line}>
-                <AppText tone={tone} bold clipped testID={note ? 'entry-note' : undefined} style={styles.words}>
+                <AppText
+                    tone={tone}
+                    bold
+                    clipped={name !== ''}
+                    fitted={!name}
+                    testID={name ? 'entry-name' : undefined}
+                    style={styles.words}>
                     {first}
                 </AppText>
                 <AppText tone={tone} bold fitted testID="entry-time">
-                    {formatTime(timeHundredths, separator)}
+                    {time}
                 </AppText>
             </View>
             <View style={styles.line}>
-                <AppText variant="label" tone={tone} clipped style={styles.words}>
+                <AppText variant="label" tone={tone} fitted style={styles.words}>
                     {second}
                 </AppText>
                 <AppText variant="label" tone={tone} bold fitted testID="entry-points">
-                    {counted(entry.points, 'point')}
+                    {points}
                 </AppText>
             </View>
-            <View style={!isStacked && styles.line}>
-                <AppText variant="caption" tone="secondary" clipped style={styles.words}>
-                    {dotted(third, source, category !== 'Open' && category, caveat, dateName(entry.createdAt))}
+            <View style={[styles.line, styles.wraps]}>
+                <AppText variant="caption" tone="secondary" capped style={styles.words}>
+                    {dotted(third, details)}
                 </AppText>
-                <View style={[styles.line, isStacked && styles.reversed]}>
-                    {isUnsaved && <Badge text="Not saved yet" isWarning testID="entry-unsaved" />}
-                    {!isCurrent && <Badge text={pastEditionName(entry.tableVersion)} testID="version-badge" />}
-                    {entry.isTarget && <Badge text="Target" testID="target-badge" />}
-                    {letter && (
-                        <AppText variant="caption" tone={tone} bold clipped testID="entry-letter">
-                            {letter}
-                        </AppText>
-                    )}
-                </View>
+                {isUnsaved && <Badge text="Not saved yet" isWarning testID="entry-unsaved" />}
+                {Object.entries(badges).map(([id, text]) => text && <Badge key={id} text={text} testID={id} />)}
+                {letter !== '' && (
+                    <AppText variant="caption" tone={tone} bold fitted testID="entry-letter">
+                        {letter}
+                    </AppText>
+                )}
+                {note !== '' && (
+                    <AppText variant="caption" tone="secondary" clipped testID="entry-note" style={styles.note}>
+                        {note}
+                    </AppText>
+                )}
             </View>
         </View>
     );
@@ -64,7 +68,8 @@ export function EntryDetails({ entry, isUnsaved }: { entry: WaitingEntry; isUnsa
 
 const styles = StyleSheet.create({
     details: { flex: 1, minWidth: 0, gap: 1 },
-    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    reversed: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
-    words: { flexGrow: 1 }
+    line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+    wraps: { flexWrap: 'wrap' },
+    words: { flexGrow: 1, flexShrink: 1 },
+    note: { flexBasis: '100%', fontStyle: 'italic' }
 });

@@ -2,18 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
-import { type DecimalSeparator, formatTime, gradeOf } from '../../scoring';
+import { formatTime } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { entryOpened } from '../../store/selection/slice';
 import { selectSeparator } from '../../store/settings';
-import { type Entry, isOnCurrentEdition } from '../../store/worksheets/model';
+import type { Entry } from '../../store/worksheets/model';
 import { selectEntry, selectIsDeleted, selectIsUnsaved } from '../../store/worksheets/selectors';
-import { entryDeleted, entryOpened, type EntryPlace, entryToggled } from '../../store/worksheets/slice';
+import { entryDeleted, type EntryPlace, entryToggled } from '../../store/worksheets/slice';
 import { undoDeletion } from '../../store/worksheets/thunks';
 import { space, themedStyles } from '../../theme';
-import { dateName } from '../../wording/dates';
-import { letterWithGroup } from '../../wording/marks';
-import { counted, dotted, eventName, SOURCE_NAMES, spokenEvent, spokenRace } from '../../wording/names';
-import { pastEditionName } from '../../wording/provenance';
+import { dotted, eventName, inPhrases, spokenEvent } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Icon } from '../shared/Icon';
@@ -21,41 +19,30 @@ import { Tap } from '../shared/Tap';
 
 import { EntryDetails } from './EntryDetails';
 import { SwipeToDelete } from './SwipeToDelete';
+import { useEntryWords } from './useEntryWords';
 
 interface Props extends EntryPlace {
     height: number;
     onEdit: (id: string) => void;
 }
 
-function spokenEntry(entry: Entry, isUnsaved: boolean, separator: DecimalSeparator): string {
-    return [
-        isUnsaved && 'Not saved yet',
-        entry.note,
-        entry.isTarget && 'Target',
-        spokenRace(entry),
-        formatTime(entry.timeHundredths, separator),
-        counted(entry.points, 'point'),
-        letterWithGroup(gradeOf(entry, entry.timeHundredths)),
-        SOURCE_NAMES[entry.source],
-        !isOnCurrentEdition(entry) && pastEditionName(entry.tableVersion),
-        dateName(entry.createdAt)
-    ]
-        .filter(Boolean)
-        .join(', ');
+interface SwimProps extends Props {
+    unlessSwiped: (press: () => void) => void;
 }
 
-function Swim(props: Props & { unlessSwiped: (press: () => void) => void }): ReactElement | null {
-    const { worksheetId, id, height, onEdit, unlessSwiped } = props;
+function StoredSwim(props: SwimProps): ReactElement | null {
+    const entry = useAppSelector((state) => selectEntry(state, props.worksheetId, props.id));
+    return entry ? <Swim {...props} entry={entry} /> : null;
+}
+
+function Swim({ entry, worksheetId, id, height, onEdit, unlessSwiped }: SwimProps & { entry: Entry }): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const { isStacked } = useWindow();
-    const entry = useAppSelector((state) => selectEntry(state, worksheetId, id));
     const isUnsaved = useAppSelector((state) => selectIsUnsaved(state, id));
-    const separator = useAppSelector(selectSeparator);
-    if (!entry) return null;
-
+    const words = useEntryWords(entry, worksheetId);
     const isTicked = entry.selected && !isUnsaved;
-    const swim = `${spokenEvent(entry)}, ${formatTime(entry.timeHundredths, separator)}`;
+    const swim = `${spokenEvent(entry)}, ${words.time}`;
     const restingTone = isUnsaved ? 'disabled' : 'secondary';
     return (
         <View testID="entry-row" style={[styles.row, { height }]}>
@@ -63,7 +50,7 @@ function Swim(props: Props & { unlessSwiped: (press: () => void) => void }): Rea
                 role="checkbox"
                 isOn={isTicked}
                 disabled={isUnsaved}
-                label={spokenEntry(entry, isUnsaved, separator)}
+                label={inPhrases(isUnsaved && 'Not saved yet', words.spoken)}
                 onPress={() => unlessSwiped(() => dispatch(entryToggled({ worksheetId, id })))}
                 testID="entry-checkbox"
                 style={styles.swim}>
@@ -72,7 +59,7 @@ function Swim(props: Props & { unlessSwiped: (press: () => void) => void }): Rea
                     size={26}
                     tone={isTicked ? 'link' : restingTone}
                 />
-                <EntryDetails entry={entry} isUnsaved={isUnsaved} />
+                <EntryDetails entry={entry} words={words} isUnsaved={isUnsaved} />
             </Tap>
             <View style={isStacked ? styles.stacked : styles.sideBySide}>
                 <Button
@@ -85,7 +72,7 @@ function Swim(props: Props & { unlessSwiped: (press: () => void) => void }): Rea
                 <Button
                     kind="plain"
                     icon="create-outline"
-                    label={`Edit name or delete: ${swim}`}
+                    label={`Edit or delete: ${swim}`}
                     onPress={() => unlessSwiped(() => onEdit(id))}
                     testID="entry-edit"
                 />
@@ -101,11 +88,11 @@ function UndoLine({ worksheetId, id, height }: Props): ReactElement | null {
     const entry = useAppSelector((state) => selectEntry(state, worksheetId, id));
     const separator = useAppSelector(selectSeparator);
     if (!entry) return null;
-    const swim = dotted(eventName(entry), formatTime(entry.timeHundredths, separator), entry.note);
+    const swim = dotted(eventName(entry), formatTime(entry.timeHundredths, separator), entry.name);
     return (
         <View testID="undo-line" style={[styles.row, styles.deleted, { height }]}>
             <AppText variant="label" tone="secondary" clipped numberOfLines={2}>
-                {`Deleted ${swim}`}
+                {`Deleted ${entry.isTarget ? 'target ' : ''}${swim}`}
             </AppText>
             <Button title="Undo" label={`Undo: ${swim}`} onPress={() => dispatch(undoDeletion(entry))} testID="undo" />
         </View>
@@ -120,7 +107,7 @@ export function EntryRow(props: Props): ReactElement {
     if (isDeleted) return <UndoLine {...props} />;
     return (
         <SwipeToDelete onDelete={() => dispatch(entryDeleted({ worksheetId, id }))}>
-            {(unlessSwiped) => <Swim {...props} unlessSwiped={unlessSwiped} />}
+            {(unlessSwiped) => <StoredSwim {...props} unlessSwiped={unlessSwiped} />}
         </SwipeToDelete>
     );
 }

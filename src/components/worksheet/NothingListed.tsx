@@ -2,41 +2,40 @@ import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
 import { goTypeATime } from '../../store/selection/thunks';
-import type { ReadStatus } from '../../store/worksheets/slice';
+import { worksheetsWanted } from '../../store/worksheets/requests';
+import { type ReadStatus, worksheetActivated } from '../../store/worksheets/slice';
+import { NOTHING_LISTED } from '../../wording/worksheets';
 import { Button } from '../shared/Button';
 import { EmptyState } from '../shared/EmptyState';
 
 interface Props {
     status: ReadStatus;
-    onRetry: () => void;
+    /** The one worksheet that is on view, which the next Save then goes to. */
+    worksheetId?: string;
 }
 
+const ICONS = {
+    loading: 'hourglass-outline',
+    failed: 'warning-outline',
+    newer: 'warning-outline',
+    ready: 'stopwatch-outline'
+} as const;
+
 /** Stands in for an empty list, and never says "no swims" of swims that could not be read. */
-export function NothingListed({ status, onRetry }: Props): ReactElement {
+export function NothingListed({ status, worksheetId }: Props): ReactElement {
     const dispatch = useAppDispatch();
-    switch (status) {
-        case 'loading':
-            return <EmptyState icon="hourglass-outline" text="Reading your swims…" />;
-        case 'failed':
-            return (
-                <EmptyState
-                    icon="warning-outline"
-                    text="Your saved swims could not be read. They are left as they are.">
-                    <Button title="Try again" onPress={onRetry} />
-                </EmptyState>
-            );
-        case 'newer':
-            return (
-                <EmptyState
-                    icon="warning-outline"
-                    text="A newer version of the app saved these swims. Update to open them."
-                />
-            );
-        case 'ready':
-            return (
-                <EmptyState icon="stopwatch-outline" text="No swims saved yet — tap Save on the Converter.">
-                    <Button title="Open the Converter" onPress={() => dispatch(goTypeATime())} />
-                </EmptyState>
-            );
+
+    function openConverter(): void {
+        if (worksheetId) dispatch(worksheetActivated(worksheetId));
+        dispatch(goTypeATime());
     }
+
+    return (
+        <EmptyState icon={ICONS[status]} text={NOTHING_LISTED[status]}>
+            {status === 'failed' && <Button title="Try again" onPress={() => dispatch(worksheetsWanted())} />}
+            {status === 'ready' && (
+                <Button title="Open the Converter" onPress={openConverter} testID="open-converter" />
+            )}
+        </EmptyState>
+    );
 }

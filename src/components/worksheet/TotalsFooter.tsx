@@ -1,27 +1,36 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
 import { formatTime } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsLeftHanded, selectSeparator } from '../../store/settings';
-import { selectTotals } from '../../store/worksheets/selectors';
+import { selectSavedEntries, selectTotals } from '../../store/worksheets/selectors';
 import { everyEntrySelected } from '../../store/worksheets/slice';
 import { radius, space, themedStyles } from '../../theme';
-import { MIXED_SOURCES } from '../../wording/names';
+import { counted, inPhrases, MIXED_SOURCES } from '../../wording/names';
+import { swimsAndTargets } from '../../wording/worksheets';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { LiveRegion } from '../shared/LiveRegion';
+import { SwimDialog } from '../swimmers/SwimDialog';
 
 /** With less room than this, the buttons drop under the totals. */
 const LEAST_TOTALS_WIDTH = 130;
 
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();
-    const { isCompact, isShort, fontScale } = useWindow();
-    const { swims, targets, ticked } = useAppSelector((state) => selectTotals(state, worksheetId));
-    const { count, points, mixesSources } = ticked;
-    const isEmpty = swims.count + targets === 0;
+    const { isCompact, isShort, isStacked, fontScale } = useWindow();
+    const { ticked, unnamedTicked } = useAppSelector((state) => selectTotals(state, worksheetId));
+    const { count, points, targets, mixesSources } = ticked;
+    const [unnamed, ...moreUnnamed] = unnamedTicked;
+    const [isNaming, setIsNaming] = useState(false);
+    const isEmpty = useAppSelector((state) => selectSavedEntries(state, worksheetId).length === 0);
+    const unit = inPhrases(
+        points === 1 ? 'point' : 'points',
+        targets > 0 && `with ${counted(targets, 'target')}`,
+        mixesSources && MIXED_SOURCES
+    );
     const dispatch = useAppDispatch();
     const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
     const time = formatTime(ticked.hundredths, useAppSelector(selectSeparator));
@@ -30,7 +39,7 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
     return (
         <View style={[styles.footer, isLeftHanded && styles.mirrored]}>
             <LiveRegion
-                text={`${count} selected, ${points} points, ${time} in all`}
+                text={`${count} selected, ${points} ${unit}, ${time} in all`}
                 aria-atomic
                 style={[styles.totals, { flexBasis: LEAST_TOTALS_WIDTH * fontScale }, isShort && styles.oneLine]}>
                 <AppText variant="label" tone="onFill" fitted testID="selected-count">
@@ -46,7 +55,7 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                         {points}
                     </AppText>
                     <AppText variant="label" tone="onFill" capped>
-                        {`${points === 1 ? 'point' : 'points'}${mixesSources ? `, ${MIXED_SOURCES}` : ''}`}
+                        {unit}
                     </AppText>
                 </View>
                 <AppText variant="label" tone="onFill" capped testID="selected-time">
@@ -62,6 +71,18 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                 testID="clear-selection"
             />
             <Button title="Select all" disabled={isEmpty} repeats onPress={() => select(true)} testID="select-all" />
+            {unnamed && (
+                <Button
+                    icon="person-outline"
+                    title={`Name ${swimsAndTargets(unnamedTicked)}`}
+                    onPress={() => setIsNaming(true)}
+                    testID="name-ticked"
+                    style={isStacked && styles.ownRow}
+                />
+            )}
+            {unnamed && isNaming && (
+                <SwimDialog subject={[unnamed, ...moreUnnamed]} onClose={() => setIsNaming(false)} />
+            )}
         </View>
     );
 }
@@ -80,5 +101,6 @@ const useStyles = themedStyles((colors) => ({
     totals: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
     oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.lg },
     sum: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+    ownRow: { flexBasis: '100%' },
     large: { fontSize: 44 }
 }));

@@ -6,25 +6,27 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Worksheet } from '../../store/worksheets/model';
 import { deletionAsked } from '../../store/worksheets/requests';
 import { selectActiveId, selectEntries, selectReadStatus } from '../../store/worksheets/selectors';
-import { worksheetActivated, worksheetClosed, worksheetRenamed } from '../../store/worksheets/slice';
+import { worksheetActivated, worksheetClosed } from '../../store/worksheets/slice';
 import { MIN_TARGET, space } from '../../theme';
-import { counted } from '../../wording/names';
+import { dateName } from '../../wording/dates';
+import { deletionWarning } from '../../wording/worksheets';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Button } from '../shared/Button';
 import { Dialog } from '../shared/Dialog';
+import { StoreText } from '../shared/StoreText';
 import { TitleBar } from '../shared/TitleBar';
 
-import { NameDialog } from './NameDialog';
+import { WorksheetDialog } from './WorksheetDialog';
 import { WorksheetSummary } from './WorksheetSummary';
 
 /** The worksheet's name, and what can be done to it as a whole. */
-export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet }): ReactElement {
+export function WorksheetBar({ worksheet }: { worksheet: Worksheet }): ReactElement {
+    const { id, name, day } = worksheet;
     const dispatch = useAppDispatch();
     const { isStacked } = useWindow();
     const isActive = useAppSelector((state) => selectActiveId(state) === id);
-    const count = useAppSelector((state) => selectEntries(state, id).length);
-    // What could not be read must not be changed or deleted unseen.
+    // What could not be read must not be changed unseen.
     const disabled = useAppSelector((state) => selectReadStatus(state, id) !== 'ready');
     const [question, setQuestion] = useState<'rename' | 'delete' | null>(null);
     const close = (): void => setQuestion(null);
@@ -52,7 +54,6 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
             <Button
                 icon="trash-outline"
                 label="Delete worksheet"
-                disabled={disabled}
                 onPress={() => setQuestion('delete')}
                 testID="delete-worksheet"
             />
@@ -73,15 +74,16 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
             <TitleBar title={name} leading={back}>
                 {!isStacked && actions}
             </TitleBar>
-            <WorksheetSummary id={id} testID="worksheet-total" style={styles.summary} />
+            <View style={styles.summary}>
+                {day && (
+                    <AppText variant="label" bold capped testID="worksheet-date">
+                        {dateName(day)}
+                    </AppText>
+                )}
+                <WorksheetSummary id={id} testID="worksheet-total" style={styles.total} />
+            </View>
             {isStacked && actions}
-            {question === 'rename' && (
-                <NameDialog
-                    name={name}
-                    onSubmit={(text) => dispatch(worksheetRenamed({ worksheetId: id, name: text }))}
-                    onClose={close}
-                />
-            )}
+            {question === 'rename' && <WorksheetDialog worksheet={worksheet} onClose={close} />}
             {question === 'delete' && (
                 <Dialog
                     title="Delete this worksheet?"
@@ -92,10 +94,10 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
                         dispatch(deletionAsked(id));
                     }}
                     onCancel={close}>
-                    <AppText tone="secondary">
-                        “{name}”{count > 0 && ` and its ${counted(count, 'swim')}`} will be deleted. This cannot be
-                        undone.
-                    </AppText>
+                    <StoreText
+                        tone="secondary"
+                        select={(state) => deletionWarning(name, disabled ? null : selectEntries(state, id))}
+                    />
                 </Dialog>
             )}
         </>
@@ -104,6 +106,13 @@ export function WorksheetBar({ worksheet: { id, name } }: { worksheet: Worksheet
 
 const styles = StyleSheet.create({
     actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-    summary: { marginTop: -space.sm, paddingLeft: MIN_TARGET + space.sm },
+    total: { flexShrink: 1 },
+    summary: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: space.sm,
+        marginTop: -space.sm,
+        paddingLeft: MIN_TARGET + space.sm
+    },
     spacer: { flexGrow: 1 }
 });

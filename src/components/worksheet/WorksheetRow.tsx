@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { placeChanged } from '../../store/selection/slice';
 import type { Worksheet } from '../../store/worksheets/model';
-import { selectActiveId, selectChangedAt, selectIsUnsaved } from '../../store/worksheets/selectors';
+import { selectActiveId, selectIsUnsaved, selectWorksheetDate } from '../../store/worksheets/selectors';
 import { MAX_ROW_FONT_SCALE, space, themedStyles } from '../../theme';
-import { dateName } from '../../wording/dates';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Icon } from '../shared/Icon';
@@ -20,7 +19,7 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElem
     const dispatch = useAppDispatch();
     const isActive = useAppSelector((state) => selectActiveId(state) === id);
     const isUnsaved = useAppSelector((state) => selectIsUnsaved(state, id));
-    const changedAt = useAppSelector((state) => selectChangedAt(state, worksheet));
+    const date = useAppSelector((state) => selectWorksheetDate(state, worksheet));
 
     return (
         <Tap testID="worksheet-row" onPress={() => dispatch(placeChanged({ openWorksheetId: id }))} style={styles.row}>
@@ -30,9 +29,9 @@ export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElem
                 </AppText>
                 <WorksheetSummary id={id} />
             </View>
-            <View style={styles.marks}>
+            <View style={styles.badges}>
                 <AppText variant="caption" tone="secondary" fitted>
-                    {dateName(changedAt)}
+                    {date}
                 </AppText>
                 {isActive && <Badge text="Saving here" testID="active-badge" />}
                 {isUnsaved && <Badge text="Not saved yet" isWarning />}
@@ -53,5 +52,5 @@ const useStyles = themedStyles((colors) => ({
         borderColor: colors.separator
     },
     words: { flex: 1, gap: 2 },
-    marks: { alignItems: 'flex-end', gap: 2 }
+    badges: { alignItems: 'flex-end', gap: 2 }
 }));

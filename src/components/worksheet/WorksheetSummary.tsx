@@ -10,13 +10,14 @@ const NOT_READY = { loading: 'Reading…', failed: 'Could not be read', newer: '
 
 function selectSummary(state: RootState, id: string): string {
     const status = selectReadStatus(state, id);
-    const { swims, targets, unsaved } = selectTotals(state, id);
+    const { swims, targets, offScale, unsaved } = selectTotals(state, id);
     const total = dotted(counted(swims.count, 'swim'), `${counted(swims.points, 'point')} in all`);
     const stored = status === 'ready' ? total : NOT_READY[status];
     return dotted(
         stored,
         swims.mixesSources && MIXED_SOURCES,
         targets > 0 && counted(targets, 'target'),
+        offScale > 0 && `${offScale} off the scale`,
         unsaved > 0 && `${unsaved} not saved yet`
     );
 }

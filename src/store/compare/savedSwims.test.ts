@@ -1,21 +1,21 @@
 import { launch } from '../../../test/launch';
 import { storedMeets, threeMeets, yards } from '../../../test/meets';
 import { MemoryStorage } from '../../../test/MemoryStorage';
-import { GIRL, run, SWAP } from '../../../test/steps';
+import { GIRL, named, run, SWAP } from '../../../test/steps';
 import { storedWorksheets, worksheetIdOf } from '../../../test/storedWorksheets';
 import { describeSwim } from '../../components/compare/saved/describeSwim';
 import { compareChanged, raceChosen, sourceChosen } from '../selection/slice';
 import { deletionAsked } from '../worksheets/requests';
 import { saveSwim } from '../worksheets/saving';
 import { selectSavedSwim } from '../worksheets/selectors';
-import { entryDeleted, entryNoted, worksheetActivated } from '../worksheets/slice';
+import { entryDeleted, worksheetActivated } from '../worksheets/slice';
 import { createWorksheet } from '../worksheets/thunks';
 
 import {
     selectBests,
     selectRowTotals,
     selectScale,
-    selectSwimmers,
+    selectSwimmerChips,
     selectSwimRows,
     selectYardstick
 } from './savedSwims';
@@ -80,7 +80,7 @@ describe('the rows', () => {
             '4996 | Check the time and event | '
         ]);
         expect(selectRowTotals(app.getState())).toEqual({ swims: 3, targets: 0, points: 539 + 479 });
-        expect(selectSwimmers(app.getState()).map(({ average }) => average)).toEqual([509, 479, 539]);
+        expect(selectSwimmerChips(app.getState()).map(({ average }) => average)).toEqual([509, 479, 539]);
     });
 
     test('keep a target out of bests, averages and sums', async () => {
@@ -210,7 +210,7 @@ describe('the scope', () => {
         await app.act(createWorksheet('Next'));
         await app.save('5500');
         await app.save('5600');
-        await app.act(entryNoted({ ...selectSavedSwim(app.getState()), note: 'Sister' }));
+        await app.act(named(selectSavedSwim(app.getState()), 'Sister'));
         expect(column(app.rows(), 'name')).toEqual(['', 'Sister']);
     });
 });

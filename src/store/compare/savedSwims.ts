@@ -3,8 +3,8 @@ import { shallowEqual } from 'react-redux';
 
 import { FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source } from '../../scoring';
 import type { RootState } from '../store';
+import { alphabetical, nameKeyOf } from '../swimmers/names';
 import type { Entry } from '../worksheets/model';
-import { type Name, namesIn } from '../worksheets/names';
 import { selectActiveId, selectReadStatus, selectSavedEntries, selectWorksheetIds } from '../worksheets/selectors';
 
 import { selectIsScopeLoading, selectScopeIds } from './scope';
@@ -52,12 +52,14 @@ export const selectBests = createSelector([selectEveryEntryOnceRead, selectSourc
     bestsOf(worksheets.flatMap((entries) => scoreAll(entries, source)))
 );
 
-export interface Swimmer extends Name {
+export interface SwimmerChip {
+    key: string;
+    text: string;
     average: number | null;
 }
 
 /** Everyone, whose key is empty, and then each name on view. */
-export const selectSwimmers = createSelector([selectSwimsOnView], (swims): Swimmer[] => {
+export const selectSwimmerChips = createSelector([selectSwimsOnView], (swims): SwimmerChip[] => {
     const sums = new Map<string, { points: number; count: number }>();
     for (const { nameKey, points, counts } of swims) {
         for (const key of counts ? new Set(['', nameKey]) : []) {
@@ -65,7 +67,12 @@ export const selectSwimmers = createSelector([selectSwimsOnView], (swims): Swimm
             sums.set(key, { points: (sum?.points ?? 0) + (points ?? 0), count: (sum?.count ?? 0) + 1 });
         }
     }
-    return [{ key: '', text: 'Everyone' }, ...namesIn(swims.map(({ entry }) => entry))].map(({ key, text }) => {
+    return [
+        { key: '', text: 'Everyone' },
+        ...alphabetical([
+            ...new Map(swims.filter(({ nameKey }) => nameKey).map(({ nameKey, entry }) => [nameKey, entry])).values()
+        ]).map(({ name }) => ({ key: nameKeyOf(name), text: name }))
+    ].map(({ key, text }) => {
         const sum = sums.get(key);
         return { key, text, average: sum ? Math.round(sum.points / sum.count) : null };
     });

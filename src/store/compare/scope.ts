@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { compareChanged } from '../selection/slice';
 import { ALL_WORKSHEETS } from '../selection/state';
 import type { Listen, RootState } from '../store';
-import { nameKeyOf } from '../worksheets/names';
+import { nameKeyOf } from '../swimmers/names';
 import {
     selectActiveId,
     selectEntries,
@@ -40,7 +40,7 @@ export function forgetWhatLeavesTheView(listen: Listen): void {
             if (selectIsScopeLoading(state)) return;
             const { nameKey, yardstickId } = state.selection.compare;
             const entries = selectScopeIds(state).flatMap((id) => selectEntries(state, id));
-            if (nameKey && !entries.some(({ note }) => nameKeyOf(note) === nameKey))
+            if (nameKey && !entries.some(({ name }) => nameKeyOf(name) === nameKey))
                 dispatch(compareChanged({ nameKey: '' }));
             if (yardstickId && !entries.some(({ id }) => id === yardstickId))
                 dispatch(compareChanged({ yardstickId: null }));

@@ -13,8 +13,8 @@ import {
     type Swim
 } from '../../scoring';
 import type { CompareState } from '../selection/state';
-import { type Entry, oldestFirst } from '../worksheets/model';
-import { nameKeyOf } from '../worksheets/names';
+import { nameKeyOf } from '../swimmers/names';
+import type { Entry } from '../worksheets/model';
 
 /** A saved swim, scored afresh on today's tables. */
 export interface ScoredSwim extends Swim {
@@ -35,7 +35,7 @@ export function scoreEntry(entry: Entry, source: Source): ScoredSwim {
     const { stroke, distance, pool, gender, ageKey, timeHundredths: hundredths } = entry;
     const race = scoredUnder(entry, source);
     const points = pointsIn(race, hundredths);
-    const nameKey = nameKeyOf(entry.note);
+    const nameKey = nameKeyOf(entry.name);
     return {
         race,
         hundredths,
@@ -59,7 +59,9 @@ export const ORDERS: Record<CompareState['order'], Order> = {
         offScaleLast(one, other) ||
         (other.base?.hundredths ?? 0) * one.hundredths - (one.base?.hundredths ?? 0) * other.hundredths,
     event: (one, other) =>
-        offScaleLast(one, other) || one.eventRank - other.eventRank || oldestFirst(one.entry, other.entry)
+        offScaleLast(one, other) ||
+        one.eventRank - other.eventRank ||
+        one.entry.createdAt.localeCompare(other.entry.createdAt)
 };
 
 /** The fastest and the next fastest time of a series, by its name. A tie gives one time twice. */

@@ -11,6 +11,7 @@ import {
 } from '../../scoring';
 import { dotted, eventName, groupName, SOURCE_NAMES } from '../../wording/names';
 import { caveatOf, whyNoTable } from '../../wording/provenance';
+import { OVER_SCALE_HINT } from '../../wording/worksheets';
 import { selectSeparator } from '../settings';
 import type { RootState } from '../store';
 
@@ -19,8 +20,6 @@ import { selectAnchor, selectConversion, selectIsTyping, selectProblem, selectRa
 import type { Field } from './state';
 
 // The words at the foot of the Converter's tiles.
-
-export const OVER_SCALE_HINT = `Over ${MAX_POINTS}: check the time and event`;
 
 /** What there is to say of points at or past the ends of the scale. */
 function selectPointsHint(state: RootState): string | null {

@@ -5,12 +5,12 @@ import { SOURCE_NAMES, SPOKEN_POOLS } from '../../wording/names';
 import { lacksCategory } from '../../wording/provenance';
 import { type Notice, noticeRaised, noticeWithdrawn } from '../notices';
 import type { Listen, RootState } from '../store';
-import { entryOpened } from '../worksheets/slice';
 
 import { selectAnchor, selectConversion, selectFieldText, selectRace } from './selectors';
 import {
     categoryChosen,
     compareSourceChosen,
+    entryOpened,
     keyTyped,
     levelLoaded,
     sourceChosen,

@@ -1,8 +1,8 @@
 import {
     type AgeKey,
+    ageUnder,
     type Category,
     categoryOf,
-    COMMON_GROUND,
     isSameRace,
     nearestDistance,
     offersCategory,
@@ -48,11 +48,12 @@ export function changeCategory(state: SelectionState, category: Category): void 
 }
 
 export function changeSource(state: SelectionState, source: Source): void {
-    const current = categoryOf(state.race.ageKey);
-    const losesCategory = !offersCategory(source, current);
-    const kept = state.resumesYouth ? 'Youth' : current;
-    changeRace(state, { source, ageKey: ageFor(state, losesCategory ? COMMON_GROUND.category : kept) });
-    state.resumesYouth = losesCategory;
+    const { race, swimmer, resumesYouth, lastAges } = state;
+    const hers = swimmer?.group?.ageKey;
+    const meant = hers && ageUnder(race.source, hers) === race.ageKey ? hers : race.ageKey;
+    const ageKey = resumesYouth ? lastAges.Youth : meant;
+    changeRace(state, { source, ageKey: ageUnder(source, ageKey) });
+    state.resumesYouth = state.race.ageKey !== ageKey;
 }
 
 /** The defaults that differ from `before`, and any other that they need in order to have a table. */

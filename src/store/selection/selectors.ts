@@ -2,22 +2,23 @@ import { lruMemoize } from '@reduxjs/toolkit';
 
 import {
     type AgeGroup,
+    categoryOf,
     formatPoints,
     formatTime,
     formatTypedTime,
+    type Grade,
+    gradeOf,
     isOverScale,
     type Level,
     MAX_SHOWN_POINTS,
     pointsOf,
-    type Grade,
-    gradeOf,
     type Race
 } from '../../scoring';
 import { DASH } from '../../wording/names';
 import { whyNoTable } from '../../wording/provenance';
 import { selectSeparator } from '../settings';
 import type { RootState } from '../store';
-import type { Entry } from '../worksheets/model';
+import type { Result } from '../worksheets/model';
 
 import { type Conversion, conversionOf, showsTypedTime } from './conversion';
 import { type Field, isComplete } from './state';
@@ -26,6 +27,7 @@ export const selectRace = (state: RootState): Race => state.selection.race;
 export const selectAnchor = (state: RootState): Field => state.selection.input.anchor;
 export const selectFocus = (state: RootState): Field => state.selection.input.focus;
 export const selectIsTyping = (state: RootState): boolean => state.selection.input.phase === 'typing';
+export const selectIsCorrecting = (state: RootState): boolean => state.selection.correction !== null;
 export const selectColumns = (state: RootState): AgeGroup[] => state.selection.compare.columns;
 
 // Every key makes new text, so only the last of each result is worth keeping.
@@ -67,14 +69,15 @@ export function selectProblem(state: RootState): string | null {
     return reason.replace(/\.(?=\d)/g, selectSeparator(state));
 }
 
-type Result = Pick<Entry, 'timeHundredths' | 'points' | 'tableVersion' | 'isTarget'>;
-
 /** What Save would store, or `null` with no result. */
 export function selectResult(state: RootState): Result | null {
     const { base, hundredths } = selectConversion(state);
     const points = selectLevelPoints(state);
     if (!base || hundredths === null || points === null) return null;
+    const race = selectRace(state);
     return {
+        ...race,
+        category: categoryOf(race.ageKey),
         timeHundredths: hundredths,
         points,
         tableVersion: base.version,

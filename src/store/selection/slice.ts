@@ -1,20 +1,22 @@
-import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, current, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { type AgeGroup, type Category, isSameGroup, type Race, raceOf, type Source } from '../../scoring';
+import { type AgeGroup, ageUnder, type Category, isSameGroup, type Race, type Source } from '../../scoring';
 import type { Settings } from '../settings';
-import {
-    entryOpened,
-    swimSaved,
-    swimsFiled,
-    worksheetActivated,
-    worksheetClosed,
-    worksheetCreated
-} from '../worksheets/slice';
+import type { Entry } from '../worksheets/model';
+import { entryCorrected, swimSaved, worksheetActivated, worksheetClosed, worksheetCreated } from '../worksheets/slice';
 
+import { openEntry, showEntry, showsEntry } from './entryRules';
 import { moveFocus, replaceText } from './inputRules';
 import { changeRaceAtLevel, lockAndFocus, showSwim } from './lockRules';
 import { changeCategory, changeRace, changeSource, raceByDefaults } from './raceRules';
-import { type CompareState, type Field, INITIAL_SELECTION, type Place, type SelectionState } from './state';
+import {
+    type ChosenSwimmer,
+    type CompareState,
+    type Field,
+    INITIAL_SELECTION,
+    type Place,
+    type SelectionState
+} from './state';
 import { deleteKey, looksFinished, typeKey } from './typing';
 
 /** A change of source keeps the time, if there is one. */
@@ -24,8 +26,10 @@ function keepTimeFor(state: SelectionState, source: Source): void {
 
 /** Whether the user has done something other than switch the source. Pauses and the focus also come by themselves. */
 function isAnotherAct(action: UnknownAction): boolean {
-    const isIdle = isAnyOf(sourceChosen, typingPaused, typingStopped, fieldFocused);
-    return swimSaved.match(action) || (action.type.startsWith('selection/') && !isIdle(action));
+    if (!action.type.startsWith('selection/')) return swimSaved.match(action);
+    return ![sourceChosen, typingPaused, typingStopped, fieldFocused, swimmerUpdated].some(
+        ({ type }) => type === action.type
+    );
 }
 
 export const selectionSlice = createSlice({
@@ -93,25 +97,37 @@ export const selectionSlice = createSlice({
             Object.assign(place, payload);
             input.phase = 'settled';
         },
+        swimmerChosen(state, { payload }: PayloadAction<ChosenSwimmer | null>) {
+            state.swimmer = payload;
+            const group = payload?.group;
+            if (group) changeRace(state, { ...group, ageKey: ageUnder(state.race.source, group.ageKey) });
+            state.input.phase = 'settled';
+        },
+        swimmerUpdated(state, { payload }: PayloadAction<ChosenSwimmer>) {
+            state.swimmer = payload;
+        },
+        entryOpened: (state, { payload }: PayloadAction<Entry>) => openEntry(state, payload),
+        correctionBegun(state, { payload: entry }: PayloadAction<Entry>) {
+            state.input.phase = 'settled';
+            state.correction = { entry, before: current(state) };
+            openEntry(state, entry);
+        },
+        correctionEnded: (state): SelectionState => ({
+            ...(state.correction?.before ?? state),
+            swimmer: state.swimmer
+        }),
+
         selectionRead: (_, { payload }: PayloadAction<SelectionState>) => payload
     },
     extraReducers(builder) {
         builder
-            .addCase(swimSaved, ({ input }, { payload }) => {
-                Object.assign(input, { phase: 'settled', savedId: payload.id, savedIn: null });
+            .addCase(swimSaved, ({ input, swimmer }, { payload: { id, gender, ageKey } }) => {
+                input.phase = 'settled';
+                input.savedIds.unshift(id);
+                if (swimmer && swimmer.group?.gender !== gender) swimmer.group = { gender, ageKey };
             })
-            .addCase(swimsFiled, ({ input }, { payload }) => {
-                input.savedIn ??= payload.worksheetId;
-            })
-            .addCase(entryOpened, (state, { payload: entry }) => {
-                showSwim(state, { race: raceOf(entry), hundredths: entry.timeHundredths });
-                Object.assign(state.input, {
-                    isDerived: entry.isTarget,
-                    savedId: entry.id,
-                    savedIn: entry.worksheetId
-                });
-                state.place.tab = 'converter';
-                state.resumesYouth = false;
+            .addCase(entryCorrected, (state, { payload: { result, ...entry } }) => {
+                if (showsEntry(state, entry)) showEntry(state, { ...entry, ...result });
             })
             .addCase(worksheetClosed, ({ place }) => {
                 place.openWorksheetId = null;
@@ -147,5 +163,10 @@ export const {
     columnToggled,
     compareSourceChosen,
     placeChanged,
+    swimmerChosen,
+    swimmerUpdated,
+    entryOpened,
+    correctionBegun,
+    correctionEnded,
     selectionRead
 } = selectionSlice.actions;

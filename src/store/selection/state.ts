@@ -1,4 +1,5 @@
 import type { AgeGroup, AgeKey, Gender, Pool, Race, Swim } from '../../scoring';
+import type { Entry } from '../worksheets/model';
 
 import type { TypedKey } from './pieces';
 
@@ -36,9 +37,8 @@ export interface Input {
     isDerived: boolean;
     /** The typed swim, kept while something worked out from it is locked. */
     swim: Swim | null;
-    /** The entry last saved or opened since a field was edited, and its worksheet once that is known. */
-    savedId: string | null;
-    savedIn: string | null;
+    /** The entries saved or opened since a field was edited. */
+    savedIds: string[];
 }
 
 export interface CompareState {
@@ -62,7 +62,16 @@ export interface Place {
     openWorksheetId: string | null;
 }
 
+export interface ChosenSwimmer {
+    name: string;
+    /** Her gender and present age, or `null` for a name that has no swim yet. */
+    group: AgeGroup | null;
+}
+
 export interface SelectionState {
+    swimmer: ChosenSwimmer | null;
+    /** While the Converter is borrowed for an entry, the selection to go back to. */
+    correction: { entry: Entry; before: SelectionState } | null;
     race: Race;
     lastAges: { Youth: AgeKey; Masters: AgeKey };
     /** World Aquatics has just pushed Youth to Open, and switching straight back undoes that. */
@@ -73,6 +82,8 @@ export interface SelectionState {
 }
 
 export const INITIAL_SELECTION: SelectionState = {
+    swimmer: null,
+    correction: null,
     race: { source: 'WA', ageKey: 'open', gender: 'M', pool: 'LCM', stroke: 'FR', distance: 100 },
     lastAges: { Youth: '12', Masters: '40-44' },
     resumesYouth: false,
@@ -84,8 +95,7 @@ export const INITIAL_SELECTION: SelectionState = {
         typed: null,
         isDerived: false,
         swim: null,
-        savedId: null,
-        savedIn: null
+        savedIds: []
     },
     compare: {
         view: 'events',

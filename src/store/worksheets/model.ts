@@ -1,14 +1,22 @@
 import * as v from 'valibot';
 
-import { baseTimeOf, CATEGORIES, type Race } from '../../scoring';
+import { baseTimeOf, CATEGORIES, isOnScale, type Race, raceOf } from '../../scoring';
+import { tooLong } from '../../wording/worksheets';
 import { count, date, flag, id, raceFields, text, words } from '../fields';
 
 export const MAX_WORKSHEETS = 100;
 export const MAX_ENTRIES = 500;
-export const MAX_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 80;
+const MAX_LENGTHS = { worksheet: 40, swimmer: 80, note: 80 };
 
-export const worksheetSchema = v.object({ id, name: words, createdAt: date });
+/** A day on the calendar, which is the same in every time zone. */
+export const daySchema = v.pipe(v.string(), v.isoDate(), v.minValue('1900'));
+
+export const worksheetSchema = v.object({
+    id,
+    name: words,
+    day: v.fallback(v.nullable(daySchema), null),
+    createdAt: date
+});
 
 export const entrySchema = v.object({
     id,
@@ -21,6 +29,8 @@ export const entrySchema = v.object({
     /** Its time was worked out from points, and not typed. */
     isTarget: flag,
     selected: flag,
+    /** The swimmer's, or empty. */
+    name: text,
     note: text,
     createdAt: date
 });
@@ -31,25 +41,29 @@ export type Entry = v.InferOutput<typeof entrySchema>;
 /** A swim that Save has taken, before storage has said which worksheet it goes to. */
 export type WaitingEntry = Omit<Entry, 'worksheetId'>;
 
-export function oldestFirst(one: Entry, other: Entry): number {
-    return Number(one.createdAt > other.createdAt) - Number(one.createdAt < other.createdAt);
+/** All that the Converter says of a swim, and so all that a correction changes. */
+export type Result = Omit<Entry, 'id' | 'worksheetId' | 'selected' | 'name' | 'note' | 'createdAt'>;
+
+export function resultOf(entry: Result): Result {
+    const { category, timeHundredths, points, tableVersion, isTarget } = entry;
+    return { ...raceOf(entry), category, timeHundredths, points, tableVersion, isTarget };
+}
+
+/** A typed time that scores off the scale is most likely a mistake. */
+export function isOffScale({ isTarget }: Pick<Entry, 'isTarget'>, points: number | null): boolean {
+    return !isTarget && !isOnScale(points);
 }
 
 export function isOnCurrentEdition(entry: Race & { tableVersion: string }): boolean {
     return baseTimeOf(entry)?.version === entry.tableVersion;
 }
 
-function excess(typed: string, what: string, limit: number): string | null {
+export function isBlank(typed: string): boolean {
+    return /^[\s\u200b-\u200f\u2060]*$/.test(typed);
+}
+
+export function lengthProblem(field: keyof typeof MAX_LENGTHS, typed: string): string | null {
     // Code points, so that most emoji are one character.
     const { length } = [...typed.trim()];
-    return length > limit ? `A ${what} can have ${limit} characters, and this one has ${length}.` : null;
-}
-
-export function nameProblem(name: string): string | null {
-    const isBlank = /^[\s\u200b-\u200f\u2060]*$/.test(name);
-    return isBlank ? 'Enter a name. It cannot be empty or only spaces.' : excess(name, 'name', MAX_NAME_LENGTH);
-}
-
-export function noteProblem(note: string): string | null {
-    return excess(note, 'note', MAX_NOTE_LENGTH);
+    return length > MAX_LENGTHS[field] ? tooLong(field === 'note' ? field : 'name', MAX_LENGTHS[field], length) : null;
 }

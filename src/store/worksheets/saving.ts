@@ -1,9 +1,9 @@
-import { categoryOf, isOverScale } from '../../scoring';
+import { isOverScale } from '../../scoring';
+import { FIRST_WORKSHEET_NAME, OVER_SCALE_HINT, savedTo } from '../../wording/worksheets';
 import { newId } from '../newId';
 import { noticeRaised } from '../notices';
-import { now } from '../now';
-import { OVER_SCALE_HINT } from '../selection/captions';
-import { selectRace, selectResult } from '../selection/selectors';
+import { dayOf, now } from '../now';
+import { selectResult } from '../selection/selectors';
 import type { AppThunk } from '../store';
 
 import type { Entry } from './model';
@@ -14,17 +14,14 @@ import { createWorksheet, roomFor } from './thunks';
 
 // The three steps of a Save. Storage calls the second and the third.
 
-const FIRST_WORKSHEET_NAME = 'My swims';
-
 /** Takes what the Converter shows. A swim that was already taken is tried again, never taken twice. */
 export function saveSwim(): AppThunk {
     return (dispatch, getState) => {
         const result = selectResult(getState());
         if (!result) return;
         if (selectSavedSwim(getState())) return void dispatch(saveAskedAgain());
-        const race = selectRace(getState());
-        const category = categoryOf(race.ageKey);
-        dispatch(swimSaved({ id: newId(), ...race, category, ...result, selected: false, note: '', createdAt: now() }));
+        const name = getState().selection.swimmer?.name ?? '';
+        dispatch(swimSaved({ id: newId(), ...result, selected: false, name, note: '', createdAt: now() }));
     };
 }
 
@@ -49,7 +46,8 @@ export function confirmWrite(worksheetId: string, entries: Entry[]): AppThunk {
 
         const newest = swims.find(({ id }) => id === lastFiledId);
         if (!newest) return;
-        const saved = `Saved to ${selectWorksheet(getState(), worksheetId)?.name}`;
+        const { name = '', day = null } = selectWorksheet(getState(), worksheetId) ?? {};
+        const saved = savedTo(name, day === dayOf(now()) ? null : day, newest.isTarget);
         const isOdd = isOverScale(newest.points);
         const text = isOdd ? `${saved}. ${OVER_SCALE_HINT}` : saved;
         dispatch(noticeRaised({ tone: isOdd ? 'info' : 'success', text, topic: 'worksheets' }));

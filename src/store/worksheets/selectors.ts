@@ -1,14 +1,15 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
-import { isSameRace } from '../../scoring';
-import { selectConversion } from '../selection/selectors';
+import { isOnScale } from '../../scoring';
+import { dateName } from '../../wording/dates';
+import { inPhrases } from '../../wording/names';
+import { dayOf } from '../now';
+import { showsEntry } from '../selection/entryRules';
 import type { RootState } from '../store';
 
-import { type Entry, oldestFirst, type WaitingEntry, type Worksheet } from './model';
-import { namesIn } from './names';
+import { type Entry, isOffScale, type WaitingEntry, type Worksheet } from './model';
 import { type Contents, listAdapter, type ReadStatus } from './slice';
-
-const MOST_RECENT_NAMES = 24;
 
 export const { selectAll: selectWorksheets } = listAdapter.getSelectors((state: RootState) => state.worksheets.list);
 
@@ -29,6 +30,32 @@ export function selectWorksheet(state: RootState, id: string): Worksheet | undef
 
 export function selectReadStatus(state: RootState, id: string): ReadStatus {
     return state.worksheets.statuses[id] ?? 'loading';
+}
+
+export function selectIsLoading(state: RootState, ids = selectWorksheetIds(state)): boolean {
+    return state.worksheets.listStatus === 'loading' || ids.some((id) => selectReadStatus(state, id) === 'loading');
+}
+
+/** Selects something of each of some worksheets, and gives the same list for as long as none of those changes. */
+export function selectorOfEach<Part>(
+    selectIds: (state: RootState) => string[],
+    select: (state: RootState, id: string) => Part
+): (state: RootState) => Part[] {
+    return lruMemoize((state: RootState) => selectIds(state).map((id) => select(state, id)), {
+        resultEqualityCheck: shallowEqual
+    });
+}
+
+/** Its date, or else the day that it was made. Where a namesake has the same, the time of making tells them apart. */
+export function selectWorksheetDate(state: RootState, worksheet: Worksheet): string {
+    const shownDay = ({ day, createdAt }: Worksheet): string => day ?? dayOf(createdAt);
+    const alike = selectWorksheets(state).filter(
+        (each) => each.name === worksheet.name && shownDay(each) === shownDay(worksheet)
+    );
+    return inPhrases(
+        dateName(shownDay(worksheet)),
+        alike.length > 1 && new Date(worksheet.createdAt).toLocaleTimeString()
+    );
 }
 
 export function selectChangedAt(state: RootState, { id, createdAt }: Worksheet): string {
@@ -54,7 +81,10 @@ const entriesOf = weakMapMemoize((contents?: Contents): Entry[] => {
 export const selectEntries = (state: RootState, id: string): Entry[] => entriesOf(state.worksheets.contents[id]);
 
 export const selectSavedEntries = createSelector([selectEntries, selectUnsavedIds], (entries, unsavedIds) =>
-    entries.filter(({ id }) => !unsavedIds.includes(id))
+    // The same array where it can be, or a Save would have every worksheet scored again.
+    unsavedIds.length > 0 && entries.some(({ id }) => unsavedIds.includes(id))
+        ? entries.filter(({ id }) => !unsavedIds.includes(id))
+        : entries
 );
 
 export interface Sum {
@@ -62,44 +92,45 @@ export interface Sum {
     points: number;
     hundredths: number;
     mixesSources: boolean;
+    targets: number;
 }
 
 function sumOf(entries: Entry[]): Sum {
     return {
         count: entries.length,
+        targets: entries.filter(({ isTarget }) => isTarget).length,
         points: entries.reduce((sum, entry) => sum + entry.points, 0),
         hundredths: entries.reduce((sum, entry) => sum + entry.timeHundredths, 0),
         mixesSources: entries.some(({ source }) => source !== entries[0]?.source)
     };
 }
 
-/** A swim that is not saved counts towards no total, and a target only where it is ticked. */
-export const selectTotals = createSelector([selectEntries, selectSavedEntries], (entries, saved) => {
-    const swims = sumOf(saved.filter(({ isTarget }) => !isTarget));
-    const ticked = sumOf(saved.filter(({ selected }) => selected));
-    return { swims, ticked, targets: saved.length - swims.count, unsaved: entries.length - saved.length };
-});
+/** A swim that is not saved counts towards no total, and a target or one off the scale only where it is ticked. */
+export const selectTotals = createSelector([selectEntries, selectSavedEntries], (entries, saved) => ({
+    swims: sumOf(saved.filter(({ isTarget, points }) => !isTarget && isOnScale(points))),
+    ticked: sumOf(saved.filter(({ selected }) => selected)),
+    unnamedTicked: saved.filter(({ selected, name }) => selected && !name),
+    targets: saved.filter(({ isTarget }) => isTarget).length,
+    offScale: saved.filter((entry) => isOffScale(entry, entry.points)).length,
+    unsaved: entries.length - saved.length
+}));
 
-/** The names last used in any worksheet, in alphabetical order. There are none until all are read, so none moves. */
-export const selectRecentNames = createSelector(
-    [(state: RootState) => state.worksheets],
-    ({ list, contents, statuses }) => {
-        if (list.ids.some((id) => !statuses[id])) return [];
-        const newestFirst = list.ids
-            .flatMap((id) => entriesOf(contents[id]))
-            .sort((one, other) => oldestFirst(other, one));
-        return namesIn(newestFirst, MOST_RECENT_NAMES).map(({ text }) => text);
-    }
-);
+/** Wherever it is. It may still be waiting. */
+function selectAnyEntry(state: RootState, id: string): Entry | WaitingEntry | undefined {
+    const home = selectWorksheetIds(state).find(
+        (each) => selectEntry(state, each, id) && !selectIsDeleted(state, each, id)
+    );
+    return home ? selectEntry(state, home, id) : state.worksheets.waiting.find((each) => each.id === id);
+}
 
-/** The swim last saved or opened, while the Converter shows it under either source. It may still be waiting. */
+/** The saved swim that the Converter shows, if it shows one. */
 export function selectSavedSwim(state: RootState): Entry | WaitingEntry | undefined {
-    const { race, input } = state.selection;
-    const worksheetId = input.savedIn ?? selectActiveId(state) ?? '';
-    if (!input.savedId || selectIsDeleted(state, worksheetId, input.savedId)) return undefined;
-    const saved =
-        selectEntry(state, worksheetId, input.savedId) ??
-        state.worksheets.waiting.find(({ id }) => id === input.savedId);
-    const isShown = saved?.timeHundredths === selectConversion(state).hundredths;
-    return isShown && isSameRace(race, { ...saved, source: race.source }) ? saved : undefined;
+    return state.selection.input.savedIds
+        .map((id) => selectAnyEntry(state, id))
+        .find((entry) => entry && showsEntry(state.selection, entry));
+}
+
+/** Just after a launch, the swim on screen may be in a worksheet that has yet to be read. */
+export function selectMayBeSaved(state: RootState): boolean {
+    return state.selection.input.savedIds.some((id) => !selectAnyEntry(state, id)) && selectIsLoading(state);
 }

@@ -1,9 +1,10 @@
 import { createEntityAdapter, createSlice, type EntityState, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { UNKNOWN_DATE } from '../fields';
 import { now } from '../now';
 
-import type { Entry, WaitingEntry, Worksheet } from './model';
+import type { Entry, Result, WaitingEntry, Worksheet } from './model';
 
 /** How the last read of a stored document went. `newer` is a format from a later release. */
 export type ReadStatus = 'loading' | 'ready' | 'failed' | 'newer';
@@ -31,13 +32,17 @@ interface WorksheetsState {
     unsavedIds: string[];
     /** Storage has refused some change to a worksheet or a setting, or is late with it. */
     hasUnsavedChanges: boolean;
-    /** The entry that its worksheet was left for. */
-    openedId: string | null;
 }
 
 export interface EntryPlace {
     worksheetId: string;
     id: string;
+}
+
+interface Naming {
+    worksheetId: string;
+    ids: string[];
+    words: Pick<Entry, 'name'> | Pick<Entry, 'name' | 'note'>;
 }
 
 export const listAdapter = createEntityAdapter<Worksheet>();
@@ -53,12 +58,18 @@ const initialState: WorksheetsState = {
     waiting: [],
     lastFiledId: null,
     unsavedIds: [],
-    hasUnsavedChanges: false,
-    openedId: null
+    hasUnsavedChanges: false
 };
 
 function contentsOf(updatedAt: string, entries: Entry[] = [], deletedIds: string[] = []): Contents {
     return { updatedAt, entries: entriesAdapter.getInitialState(undefined, entries), deletedIds };
+}
+
+/** Returns whether that changed anything. */
+function assign<Item extends object>(item: Item | undefined, changes: Partial<Item>): boolean {
+    if (!item || shallowEqual(item, { ...item, ...changes })) return false;
+    Object.assign(item, changes);
+    return true;
 }
 
 function activate(state: WorksheetsState, id: string): void {
@@ -109,16 +120,15 @@ export const worksheetsSlice = createSlice({
             state.unsavedIds.push(payload.id);
             activate(state, payload.id);
         },
-        worksheetRenamed: dated((_, { worksheetId, name }: { worksheetId: string; name: string }, { list }) => {
-            if (list.entities[worksheetId]?.name === name) return false;
-            listAdapter.updateOne(list, { id: worksheetId, changes: { name } });
-        }),
+        worksheetEdited: dated(
+            (_, { worksheetId, ...changes }: { worksheetId: string } & Pick<Worksheet, 'name' | 'day'>, { list }) =>
+                assign(list.entities[worksheetId], changes)
+        ),
         worksheetActivated: (state, { payload }: PayloadAction<string>) => activate(state, payload),
         worksheetDeleted: (state, { payload }: PayloadAction<string>) => remove(state, payload),
         worksheetVanished: (state, { payload }: PayloadAction<string>) => vanish(state, payload),
         /** Back at the list, deletions can no longer be undone. */
         worksheetClosed(state) {
-            state.openedId = null;
             for (const { entries, deletedIds } of Object.values(state.contents)) {
                 if (deletedIds.length) entriesAdapter.removeMany(entries, deletedIds.splice(0));
             }
@@ -126,7 +136,6 @@ export const worksheetsSlice = createSlice({
 
         swimSaved(state, { payload }: PayloadAction<WaitingEntry>) {
             state.waiting.push(payload);
-            state.openedId = null;
         },
         /** Moves the waiting swims into a worksheet. Those that it has no room for are dropped. */
         swimsFiled: dated(({ entries }, { worksheetId, room }: { worksheetId: string; room: number }, state) => {
@@ -138,13 +147,13 @@ export const worksheetsSlice = createSlice({
             }
             return room > 0;
         }),
-        entryOpened(state, { payload }: PayloadAction<Entry>) {
-            state.openedId = payload.id;
-        },
-        entryNoted: dated(({ entries }, { id, note }: EntryPlace & { note: string }) => {
-            if (entries.entities[id]?.note === note) return false;
-            entriesAdapter.updateOne(entries, { id, changes: { note } });
-        }),
+        entriesNamed: dated(
+            ({ entries }, { ids, words }: Naming) => ids.filter((id) => assign(entries.entities[id], words)).length > 0
+        ),
+        /** Takes the entry as it was, and its new result. */
+        entryCorrected: dated(({ entries }, { id, result }: Entry & { result: Result }) =>
+            assign(entries.entities[id], result)
+        ),
         entryDeleted: dated(({ deletedIds }, { id }: EntryPlace) => void deletedIds.push(id)),
         entryRestored: dated((contents, { id }: EntryPlace, { unsavedIds }) => {
             unsavedIds.push(id);
@@ -191,15 +200,15 @@ export const worksheetsSlice = createSlice({
 
 export const {
     worksheetCreated,
-    worksheetRenamed,
+    worksheetEdited,
     worksheetActivated,
     worksheetDeleted,
     worksheetVanished,
     worksheetClosed,
     swimSaved,
     swimsFiled,
-    entryOpened,
-    entryNoted,
+    entriesNamed,
+    entryCorrected,
     entryDeleted,
     entryRestored,
     entryToggled,

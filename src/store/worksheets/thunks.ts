@@ -1,4 +1,4 @@
-import { counted } from '../../wording/names';
+import { tooManyWorksheets, worksheetFull } from '../../wording/worksheets';
 import { newId } from '../newId';
 import { lossRaised, problemRaised } from '../notices';
 import { now } from '../now';
@@ -12,13 +12,7 @@ import { type EntryPlace, entryRestored, worksheetActivated, worksheetCreated } 
 export function checkRoomForWorksheet(): AppThunk<boolean> {
     return (dispatch, getState) => {
         const hasRoom = selectWorksheets(getState()).length < MAX_WORKSHEETS;
-        if (!hasRoom)
-            dispatch(
-                problemRaised(
-                    `You have reached the limit of ${MAX_WORKSHEETS} worksheets. Delete one to make room.`,
-                    'worksheets'
-                )
-            );
+        if (!hasRoom) dispatch(problemRaised(tooManyWorksheets(MAX_WORKSHEETS), 'worksheets'));
         return hasRoom;
     };
 }
@@ -27,21 +21,15 @@ export function checkRoomForWorksheet(): AppThunk<boolean> {
 export function roomFor(id: string, wanted: number): AppThunk<number> {
     return (dispatch, getState) => {
         const room = Math.max(0, MAX_ENTRIES - selectEntries(getState(), id).length);
-        const name = selectWorksheet(getState(), id)?.name;
-        if (room < wanted)
-            dispatch(
-                lossRaised(
-                    `${wanted > 1 ? `${counted(wanted - room, 'swim')} not` : 'Not'} saved: ${name} has reached the limit of ${MAX_ENTRIES} swims.`,
-                    'worksheets'
-                )
-            );
+        const name = selectWorksheet(getState(), id)?.name ?? '';
+        if (room < wanted) dispatch(lossRaised(worksheetFull(name, MAX_ENTRIES, wanted - room, wanted), 'worksheets'));
         return room;
     };
 }
 
-export function createWorksheet(name: string): AppThunk {
+export function createWorksheet(name: string, day: string | null = null): AppThunk {
     return (dispatch) => {
-        if (dispatch(checkRoomForWorksheet())) dispatch(worksheetCreated({ id: newId(), name, createdAt: now() }));
+        if (dispatch(checkRoomForWorksheet())) dispatch(worksheetCreated({ id: newId(), name, day, createdAt: now() }));
     };
 }
 

@@ -3,19 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
 import { selectRowTotals } from '../../../store/compare/savedSwims';
-import { selectIsScopeLoading, selectScopeIds } from '../../../store/compare/scope';
+import { selectIsScopeLoading } from '../../../store/compare/scope';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import type { CompareState } from '../../../store/selection/state';
 import type { RootState } from '../../../store/store';
 import { worksheetsWanted } from '../../../store/worksheets/requests';
-import { selectWorksheetIds } from '../../../store/worksheets/selectors';
 import { space } from '../../../theme';
 import { counted, dotted } from '../../../wording/names';
 import { type Option, Segmented } from '../../shared/Segmented';
 import { StoreText } from '../../shared/StoreText';
 import { CompareFrame } from '../CompareFrame';
-import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { ScopePicker } from './ScopePicker';
 import { SwimmerChips } from './SwimmerChips';
@@ -36,15 +34,8 @@ function selectCount(state: RootState): string {
 export function SavedSwimsView(): ReactElement {
     const dispatch = useAppDispatch();
     const { isCompact } = useWindow();
-    const onView = useAppSelector(selectScopeIds);
-    const all = useAppSelector(selectWorksheetIds);
     const order = useAppSelector((state) => state.selection.compare.order);
-    const isFirstFrame = useIsFirstFrame();
-    // Progress needs every worksheet, and waits for the rows to show.
-    useEffect(
-        () => void dispatch(worksheetsWanted(isFirstFrame ? [] : [...onView, ...all])),
-        [dispatch, isFirstFrame, onView, all]
-    );
+    useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
 
     return (
         <CompareFrame

@@ -36,7 +36,7 @@ export function SwimHeader({ yardstick, separator }: RowContext): ReactElement {
     );
 
     function yardstickHeading({ race, hundredths, entry }: NonNullable<typeof yardstick>): ReactElement {
-        const swim = dotted(formatTime(hundredths, separator), entry.note);
+        const swim = dotted(formatTime(hundredths, separator), entry.name);
         const equalIn = dotted(`${eventName(race)} ${race.pool}`, groupName(race));
         return (
             <Tap

@@ -41,7 +41,7 @@ function selectScopeStatus(state: RootState): ReadStatus {
     return statuses.find((status) => status !== 'ready') ?? 'ready';
 }
 
-function NoRows({ onRetry }: { onRetry: () => void }): ReactElement {
+function NoRows(): ReactElement {
     const dispatch = useAppDispatch();
     const status = useAppSelector(selectScopeStatus);
     const name = useAppSelector((state) => selectWorksheet(state, selectScope(state) ?? '')?.name);
@@ -50,7 +50,7 @@ function NoRows({ onRetry }: { onRetry: () => void }): ReactElement {
             (id) => selectReadStatus(state, id) !== 'ready' || selectEntries(state, id).length > 0
         )
     );
-    if (status !== 'ready' || !name || !othersMayHold) return <NothingListed status={status} onRetry={onRetry} />;
+    if (status !== 'ready' || !name || !othersMayHold) return <NothingListed status={status} />;
     return (
         <EmptyState icon="stopwatch-outline" text={`“${name}” has no saved swims yet.`}>
             <Button
@@ -69,7 +69,6 @@ export function SwimTable(): ReactElement {
     const bests = useAppSelector(selectBests);
     const yardstick = useAppSelector(selectYardstick);
     const separator = useAppSelector(selectSeparator);
-    const ids = useAppSelector(selectWorksheetIds);
     const unread = useAppSelector(selectUnreadCount);
     const arrangement = useAppSelector(({ selection: { compare } }) =>
         [compare.scope, compare.order, compare.nameKey].join()
@@ -83,9 +82,9 @@ export function SwimTable(): ReactElement {
         ...(yardstick ? [] : ['Tap a swim to measure the others against it.']),
         ...new Set(caveatNotes(rows))
     ];
-    const retry = (): unknown => dispatch(worksheetsWanted(ids));
+    const retry = (): unknown => dispatch(worksheetsWanted());
 
-    if (rows.length === 0) return <NoRows onRetry={retry} />;
+    if (rows.length === 0) return <NoRows />;
     return (
         <>
             <SwimHeader {...context} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { selectSwimmers } from '../../../store/compare/savedSwims';
+import { selectSwimmerChips } from '../../../store/compare/savedSwims';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import { MIN_TARGET, radius, space, themedStyles } from '../../../theme';
@@ -14,7 +14,7 @@ import { Tap } from '../../shared/Tap';
 export function SwimmerChips(): ReactElement | null {
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const swimmers = useAppSelector(selectSwimmers);
+    const swimmers = useAppSelector(selectSwimmerChips);
     const chosen = useAppSelector((state) => state.selection.compare.nameKey);
     if (swimmers.length < 2) return null;
     return (

@@ -1,5 +1,6 @@
 import { type DecimalSeparator, formatPoints, formatTime, isOnScale, gradeOf } from '../../../scoring';
 import { type Bests, measureAgainst, type ScoredSwim } from '../../../store/compare/scoredSwim';
+import { dayOf } from '../../../store/now';
 import { dateName } from '../../../wording/dates';
 import { letterWithGroup, nextMarkLine } from '../../../wording/marks';
 import { counted, DASH, dotted, eventName, groupName, spokenRace, timeOrDash } from '../../../wording/names';
@@ -58,9 +59,9 @@ export function describeSwim(
     const isFastest = best?.fastest === hundredths;
     const measured = yardstick && measureAgainst(swim, yardstick);
     const row = {
-        name: entry.note,
+        name: entry.name,
         event: `${eventName(race)} ${race.pool}`,
-        details: dotted(groupName(race), dateName(entry.createdAt), worksheet),
+        details: dotted(groupName(race), dateName(dayOf(entry.createdAt)), worksheet),
         time: formatTime(hundredths, separator),
         points: points === null ? DASH : formatPoints(points) + (caveat?.sign ?? ''),
         letter: letterWithGroup(marks) ?? '',
@@ -74,7 +75,7 @@ export function describeSwim(
         row.name,
         entry.isTarget && 'target',
         spokenRace(race),
-        dateName(entry.createdAt),
+        dateName(dayOf(entry.createdAt)),
         worksheet,
         row.time,
         points !== null && counted(points, 'point'),

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '../../store/hooks';
+import { selectActiveId, selectWorksheet, selectWorksheetIds } from '../../store/worksheets/selectors';
+import { space } from '../../theme';
+import { dateName } from '../../wording/dates';
+import { dotted } from '../../wording/names';
+import { FIRST_WORKSHEET_NAME } from '../../wording/worksheets';
+import { AppText } from '../shared/AppText';
+import { SwimmerKey } from '../swimmers/SwimmerKey';
+
+/** Where the next Save will go, and under whose name. */
+export function SavingRow({ isLeftHanded }: { isLeftHanded: boolean }): ReactElement {
+    const worksheet = useAppSelector((state) =>
+        selectWorksheet(state, state.selection.correction?.entry.worksheetId ?? selectActiveId(state) ?? '')
+    );
+    const isFirst = useAppSelector(
+        (state) => state.worksheets.listStatus === 'ready' && selectWorksheetIds(state).length === 0
+    );
+    return (
+        <View style={[styles.row, isLeftHanded && styles.mirrored]}>
+            <View testID="saving-to" style={styles.words}>
+                <AppText variant="caption" tone="secondary" fitted>
+                    {dotted('Saving to', worksheet?.day && dateName(worksheet.day))}
+                </AppText>
+                <AppText variant="label" bold clipped>
+                    {worksheet?.name ?? (isFirst ? FIRST_WORKSHEET_NAME : '…')}
+                </AppText>
+            </View>
+            <SwimmerKey />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    mirrored: { flexDirection: 'row-reverse' },
+    words: { flex: 1, minWidth: 0, paddingHorizontal: space.sm }
+});

@@ -1,0 +1,55 @@
+import { type AgeGroup, MAX_POINTS } from '../scoring';
+
+import { dateName } from './dates';
+import { counted, groupName } from './names';
+
+export const FIRST_WORKSHEET_NAME = 'My swims';
+export const CHECK_SWIM = 'Check the time and event';
+export const OVER_SCALE_HINT = `Over ${MAX_POINTS}: check the time and event`;
+export const BLANK_NAME = 'Enter a name. It cannot be empty or only spaces.';
+export const UNFINISHED_DATE = 'Finish the date, or remove it.';
+export const NOT_REPLACED = 'Not replaced: that swim has been deleted.';
+
+/** What stands in for a list of swims, by how it was read. */
+export const NOTHING_LISTED = {
+    loading: 'Reading your swims…',
+    failed: 'Your saved swims could not be read. They are left as they are.',
+    newer: 'A newer version of the app saved these swims. Update to open them.',
+    ready: 'No swims saved yet — tap Save on the Converter.'
+};
+
+export const kindOf = ({ isTarget }: { isTarget: boolean }): string => (isTarget ? 'target' : 'swim');
+
+export function swimsAndTargets(entries: { isTarget: boolean }[]): string {
+    const targets = entries.filter(({ isTarget }) => isTarget).length;
+    const swims = counted(entries.length - targets, 'swim');
+    if (targets === 0) return swims;
+    return targets === entries.length ? counted(targets, 'target') : `${swims} and ${counted(targets, 'target')}`;
+}
+
+export const tooLong = (what: string, limit: number, length: number): string =>
+    `A ${what} can have ${limit} characters, and this one has ${length}.`;
+
+export const tooManyWorksheets = (limit: number): string =>
+    `You have reached the limit of ${limit} worksheets. Delete one to make room.`;
+
+export function worksheetFull(name: string, limit: number, leftOut: number, wanted: number): string {
+    return `${wanted > 1 ? `${counted(leftOut, 'swim')} not` : 'Not'} saved: ${name} has reached the limit of ${limit} swims.`;
+}
+
+/** `day` is the one that the swim will bear, where that is not today. */
+export function savedTo(name: string, day: string | null, isTarget: boolean): string {
+    return `Saved to ${name}${day ? ` (${dateName(day)})` : ''}${isTarget ? ' as a target' : ''}`;
+}
+
+/** `entries` is `null` where they could not be read. */
+export function deletionWarning(name: string, entries: { isTarget: boolean }[] | null): string {
+    const contents = entries ? ` and its ${swimsAndTargets(entries)}` : ' could not be read. It and any swims in it';
+    return `“${name}”${entries?.length === 0 ? '' : contents} will be deleted. This cannot be undone.`;
+}
+
+/** `known` is the gender and age that the name has so far. */
+export function nameQuestion(name: string, known: AgeGroup | null, swim: AgeGroup): string {
+    if (!known) return `Save it as ${name}, ${groupName(swim)}?`;
+    return `${name} is ${groupName(known)}, and this swim is ${groupName(swim)}. Save it as ${name}?\n\nFor another swimmer, add an initial to the name.`;
+}
