@@ -35,6 +35,7 @@ function toStored(state: SelectionState): StoredSelection {
         swimScope: compare.scope,
         swimOrder: compare.order,
         swimName: compare.nameKey,
+        swimGender: compare.nameGender,
         yardstickId: compare.yardstickId,
         ...place
     };
@@ -66,6 +67,7 @@ function fromStored(stored: StoredSelection, { input }: SelectionState): Selecti
             scope: stored.swimScope,
             order: stored.swimOrder,
             nameKey: stored.swimName,
+            nameGender: stored.swimGender,
             yardstickId: stored.yardstickId
         },
         place: { tab: stored.tab, openWorksheetId: stored.openWorksheetId }

@@ -53,6 +53,7 @@ const selection = v.object({
     swimScope: idOrNone,
     swimOrder: choice(SWIM_ORDERS, compare.order),
     swimName: text,
+    swimGender: v.fallback(v.nullable(raceFields.gender), null),
     yardstickId: idOrNone,
     tab: choice(TABS, place.tab),
     openWorksheetId: idOrNone

@@ -36,8 +36,6 @@ import {
 } from '../store/worksheets/slice';
 import { createWorksheet, undoDeletion } from '../store/worksheets/thunks';
 
-import { decode } from './codec';
-import { SELECTION_FORMAT } from './formats';
 import sample from './samples/format-1.json';
 import secondSample from './samples/format-2.json';
 import thirdSample from './samples/release-1.2.json';
@@ -83,16 +81,14 @@ test('format 1 is migrated with no set-aside copy, and only what is written take
 });
 
 test('the sample of the selection’s format 2 opens whole', async () => {
-    const app = await launch(storageOf({ ...sample, ...secondSample }));
+    const withHerSwim = JSON.parse(JSON.stringify(sample).replace(", l'été 🎉", ''));
+    const app = await launch(storageOf({ ...withHerSwim, ...secondSample }));
     expect(app.getState().selection).toMatchObject({
         race: { stroke: 'FR', distance: 100 },
         input: { anchor: 'points', focus: 'points', text: '479', swim: { hundredths: 6500 } },
-        compare: { view: 'saved', scope: 'all', order: 'event' }
+        compare: { view: 'saved', scope: 'all', order: 'event', nameKey: 'heat3' }
     });
-    expect(decode(SELECTION_FORMAT, JSON.stringify(secondSample.selection)).value).toMatchObject({
-        swimName: 'heat3',
-        savedIds: [secondSample.selection.savedId]
-    });
+    expect(selectSavedSwim(app.getState()).id).toBe(secondSample.selection.savedId);
     expect([app.notices, app.storage.writes]).toEqual([[], []]);
 });
 

@@ -1,13 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { compareChanged } from '../selection/slice';
-import { ALL_WORKSHEETS } from '../selection/state';
+import { ALL_WORKSHEETS, type CompareState } from '../selection/state';
 import type { Listen, RootState } from '../store';
 import { nameKeyOf } from '../swimmers/names';
+import type { Swimmer } from '../swimmers/selectors';
 import {
     selectActiveId,
     selectEntries,
-    selectReadStatus,
+    selectIsLoading,
     selectWorksheet,
     selectWorksheetIds
 } from '../worksheets/selectors';
@@ -24,7 +25,11 @@ export const selectScopeIds = createSelector([selectScope, selectWorksheetIds], 
 );
 
 export function selectIsScopeLoading(state: RootState): boolean {
-    return selectScopeIds(state).some((id) => selectReadStatus(state, id) === 'loading');
+    return selectIsLoading(state, selectScopeIds(state));
+}
+
+export function isNarrowedTo({ nameKey, nameGender }: CompareState, { name, gender }: Swimmer): boolean {
+    return nameKeyOf(name) === nameKey && gender === (nameGender ?? gender);
 }
 
 /** A name or a yardstick that leaves the worksheets on view is let go, so that it cannot come back by itself. */
@@ -40,7 +45,7 @@ export function forgetWhatLeavesTheView(listen: Listen): void {
             if (selectIsScopeLoading(state)) return;
             const { nameKey, yardstickId } = state.selection.compare;
             const entries = selectScopeIds(state).flatMap((id) => selectEntries(state, id));
-            if (nameKey && !entries.some(({ name }) => nameKeyOf(name) === nameKey))
+            if (nameKey && !entries.some((entry) => isNarrowedTo(state.selection.compare, entry)))
                 dispatch(compareChanged({ nameKey: '' }));
             if (yardstickId && !entries.some(({ id }) => id === yardstickId))
                 dispatch(compareChanged({ yardstickId: null }));

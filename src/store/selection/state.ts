@@ -8,7 +8,7 @@ export const TABS = ['converter', 'compare', 'worksheet'] as const;
 export const COMPARE_VIEWS = ['events', 'saved'] as const;
 /** What the curve holds the same at every age. */
 export const CURVES = ['points', 'time'] as const;
-export const SWIM_ORDERS = ['points', 'event'] as const;
+export const SWIM_ORDERS = ['points', 'event', 'drop', 'mark'] as const;
 
 /** The scope of Saved swims that takes in every worksheet. */
 export const ALL_WORKSHEETS = 'all';
@@ -51,8 +51,9 @@ export interface CompareState {
     /** A worksheet's id, `ALL_WORKSHEETS`, or `null` for the active one. */
     scope: string | null;
     order: (typeof SWIM_ORDERS)[number];
-    /** The name that the swims are narrowed to, or nothing. */
+    /** The swimmer that the swims are narrowed to, if there is a name. With no gender, it is the first of that name. */
     nameKey: string;
+    nameGender: Gender | null;
     /** The entry that the others are measured against. */
     yardstickId: string | null;
 }
@@ -106,6 +107,7 @@ export const INITIAL_SELECTION: SelectionState = {
         scope: null,
         order: 'points',
         nameKey: '',
+        nameGender: null,
         yardstickId: null
     },
     place: { tab: 'converter', openWorksheetId: null }

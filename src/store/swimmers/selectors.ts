@@ -3,7 +3,13 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { type AgeGroup, type AgeKey, AGES, type Gender, GENDERS, offersCategory } from '../../scoring';
 import type { RootState } from '../store';
 import type { Entry, WaitingEntry } from '../worksheets/model';
-import { selectEntries, selectorOfEach, selectWorksheetIds } from '../worksheets/selectors';
+import {
+    selectActiveId,
+    selectEntries,
+    selectIsLoading,
+    selectorOfEach,
+    selectWorksheetIds
+} from '../worksheets/selectors';
 
 import { alphabetical, swimmerKeyOf } from './names';
 
@@ -38,9 +44,13 @@ function presentAge(entries: Entry[]): AgeKey {
     return AGES.findLast((age) => ages.includes(age) && (age !== 'open' || ages.includes('18'))) ?? 'open';
 }
 
-const selectEveryEntry = selectorOfEach(selectWorksheetIds, selectEntries);
+/** Until all are read, only the active worksheet counts, so that no name moves as each arrives. */
+const selectEveryEntry = selectorOfEach(
+    (state) => (selectIsLoading(state) ? [selectActiveId(state) ?? ''] : selectWorksheetIds(state)),
+    selectEntries
+);
 
-/** By `swimmerKeyOf`, from the worksheets that have been read. */
+/** By `swimmerKeyOf`. */
 export const selectSwimmers = createSelector([selectEveryEntry], (worksheets) => {
     const samples = new Map<string, Entry[]>();
     for (const [key, hers] of worksheets.flatMap((entries) => [...samplesOf(entries)]))

@@ -47,16 +47,17 @@ export function selectorOfEach<Part>(
 }
 
 /** Its date, or else the day that it was made. Where a namesake has the same, the time of making tells them apart. */
-export function selectWorksheetDate(state: RootState, worksheet: Worksheet): string {
-    const shownDay = ({ day, createdAt }: Worksheet): string => day ?? dayOf(createdAt);
-    const alike = selectWorksheets(state).filter(
-        (each) => each.name === worksheet.name && shownDay(each) === shownDay(worksheet)
-    );
-    return inPhrases(
-        dateName(shownDay(worksheet)),
-        alike.length > 1 && new Date(worksheet.createdAt).toLocaleTimeString()
-    );
-}
+export const selectWorksheetDate = createSelector(
+    [selectWorksheets, (_: RootState, worksheet: Worksheet) => worksheet],
+    (all, worksheet) => {
+        const shownDay = ({ day, createdAt }: Worksheet): string => day ?? dayOf(createdAt);
+        const alike = all.filter((each) => each.name === worksheet.name && shownDay(each) === shownDay(worksheet));
+        return inPhrases(
+            dateName(shownDay(worksheet)),
+            alike.length > 1 && new Date(worksheet.createdAt).toLocaleTimeString()
+        );
+    }
+);
 
 export function selectChangedAt(state: RootState, { id, createdAt }: Worksheet): string {
     const updatedAt = state.worksheets.contents[id]?.updatedAt ?? createdAt;

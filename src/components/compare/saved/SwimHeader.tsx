@@ -1,99 +1,121 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
-import { useWindow } from '../../../hooks/useWindow';
-import { formatTime } from '../../../scoring';
-import { selectScale } from '../../../store/compare/savedSwims';
+import { type DecimalSeparator, formatTime } from '../../../scoring';
+import { selectScale, selectSwimRows } from '../../../store/compare/savedSwims';
+import { selectIsScopeLoading } from '../../../store/compare/scope';
+import type { ScoredSwim } from '../../../store/compare/scoredSwim';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
+import type { RootState } from '../../../store/store';
+import { selectSpelling } from '../../../store/swimmers/selectors';
 import { MIN_TARGET, space, themedStyles } from '../../../theme';
-import { dotted, eventName, groupName, SCALE_NAMES, SOURCE_NAMES } from '../../../wording/names';
-import { whyNoTable } from '../../../wording/provenance';
+import { dotted, SCALE_NAMES } from '../../../wording/names';
+import { equalTimesIn, whyOtherScale } from '../../../wording/savedSwims';
+import { swimsAndTargets } from '../../../wording/worksheets';
 import { AppText } from '../../shared/AppText';
 import { Icon } from '../../shared/Icon';
+import { StoreText } from '../../shared/StoreText';
 import { Tap } from '../../shared/Tap';
 
 import type { RowContext } from './describeSwim';
-import { columns } from './swimColumns';
+import { rowStyles, type SwimLayout } from './swimLayout';
 
-export function SwimHeader({ yardstick, separator }: RowContext): ReactElement {
+function selectCount(state: RootState): string {
+    return selectRowCount(state) + (selectIsScopeLoading(state) ? ' so far…' : '');
+}
+
+const selectRowCount = createSelector([selectSwimRows], (rows) => swimsAndTargets(rows.map(({ entry }) => entry)));
+
+function Yardstick({ swim, separator }: { swim: ScoredSwim; separator: DecimalSeparator }): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const { isCompact } = useWindow();
-    const { source, lacking } = useAppSelector(selectScale);
-
-    const heading = (style: StyleProp<ViewStyle>, title: string, detail?: string): ReactElement => (
-        <View style={style}>
-            <AppText variant={isCompact ? 'caption' : 'label'} bold clipped style={styles.words}>
-                {title}
-            </AppText>
-            {detail && (
-                <AppText variant="caption" tone="secondary" clipped style={styles.words}>
-                    {detail}
-                </AppText>
-            )}
-        </View>
+    const against = dotted(
+        formatTime(swim.hundredths, separator),
+        useAppSelector((state) => selectSpelling(state, swim.entry))
     );
+    const equalIn = equalTimesIn(swim.race);
+    return (
+        <Tap
+            label={`Against ${against}. ${equalIn}: stop measuring`}
+            onPress={() => dispatch(compareChanged({ yardstickId: null }))}
+            testID="swim-yardstick"
+            style={[rowStyles.apart, styles.yardstick]}>
+            <View style={rowStyles.fill}>
+                <AppText variant="label" bold clipped>{`Against ${against}`}</AppText>
+                <AppText variant="caption" tone="secondary" capped>
+                    {equalIn}
+                </AppText>
+            </View>
+            <Icon name="close-circle" size={18} tone="link" />
+        </Tap>
+    );
+}
 
-    function yardstickHeading({ race, hundredths, entry }: NonNullable<typeof yardstick>): ReactElement {
-        const swim = dotted(formatTime(hundredths, separator), entry.name);
-        const equalIn = dotted(`${eventName(race)} ${race.pool}`, groupName(race));
-        return (
-            <Tap
-                label={`Equal times in ${equalIn}, against ${swim}: stop measuring`}
-                onPress={() => dispatch(compareChanged({ yardstickId: null }))}
-                testID="swim-yardstick"
-                style={[styles.ends, styles.yardstick]}>
-                {heading(styles.end, `Against ${swim}`, `${isCompact ? 'In' : 'Equal time in'} ${equalIn}`)}
-                <Icon name="close-circle" size={18} tone="link" />
-            </Tap>
-        );
-    }
+export function SwimHeader({
+    context: { yardstick, separator },
+    layout: { hasColumns, columns }
+}: {
+    context: RowContext;
+    layout: SwimLayout;
+}): ReactElement {
+    const styles = useStyles();
+    const { source, lacking } = useAppSelector(selectScale);
+    const count = (
+        <StoreText
+            select={selectCount}
+            variant={hasColumns ? 'label' : 'caption'}
+            bold
+            capped
+            testID="swim-count"
+            style={styles.words}
+        />
+    );
+    const scale = (
+        <AppText variant="caption" tone="secondary" fitted>
+            {SCALE_NAMES[source]}
+        </AppText>
+    );
+    const title = (text: string): ReactElement => (
+        <AppText variant="label" bold fitted>
+            {text}
+        </AppText>
+    );
 
     return (
         <View testID="swim-header" style={styles.header}>
-            <View style={[columns.row, styles.row]}>
-                {isCompact ? (
-                    heading(null, 'Swim', `${source} points`)
-                ) : (
-                    <>
-                        {heading(columns.swim, 'Swim')}
-                        {heading(columns.time, 'Time')}
-                        {heading(columns.points, 'Points', SCALE_NAMES[source])}
-                    </>
-                )}
-                {yardstick ? (
-                    yardstickHeading(yardstick)
-                ) : (
-                    <View style={styles.ends}>
-                        {heading(styles.end, isCompact ? 'Progress, next mark' : 'Progress', 'in all worksheets')}
-                        {!isCompact && heading(styles.end, 'Next mark')}
+            {hasColumns ? (
+                <View style={[rowStyles.row, styles.titles]}>
+                    <View style={columns.swim}>{count}</View>
+                    <View style={columns.time}>{title(yardstick ? 'Time' : 'Time, progress')}</View>
+                    <View style={columns.points}>
+                        {title('Points')}
+                        {scale}
                     </View>
-                )}
-            </View>
+                    <View style={columns.end}>{title(yardstick ? 'Equal time' : 'Next mark')}</View>
+                </View>
+            ) : (
+                <View style={[rowStyles.row, rowStyles.apart, styles.slim]}>
+                    {count}
+                    {scale}
+                </View>
+            )}
             {lacking && (
-                <AppText variant="caption" capped style={styles.reason}>
-                    {`${whyNoTable(lacking)}, so all are scored under ${SOURCE_NAMES[source]}.`}
+                <AppText variant="caption" tone="secondary" capped style={styles.reason}>
+                    {whyOtherScale(lacking, source)}
                 </AppText>
             )}
+            {yardstick && <Yardstick swim={yardstick} separator={separator} />}
         </View>
     );
 }
 
 const useStyles = themedStyles((colors) => ({
     header: { borderBottomWidth: 1, borderColor: colors.separator },
-    row: { minHeight: 52 },
-    // As wide as the rows' last two columns with the gap between them.
-    ends: {
-        flexGrow: 3.2,
-        flexBasis: space.md,
-        minWidth: 0,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md
-    },
-    yardstick: { minHeight: MIN_TARGET, gap: space.xs },
-    end: { flex: 1, minWidth: 0, alignItems: 'flex-end' },
-    words: { maxWidth: '100%' },
-    reason: { paddingHorizontal: space.md, paddingVertical: space.xs, backgroundColor: colors.highlight }
+    titles: { minHeight: 52 },
+    slim: { paddingTop: 6, paddingBottom: 3 },
+    yardstick: { minHeight: MIN_TARGET, paddingHorizontal: space.md, backgroundColor: colors.highlight },
+    words: { flexShrink: 1 },
+    reason: { paddingHorizontal: space.md, paddingBottom: 3 }
 }));

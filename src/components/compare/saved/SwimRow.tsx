@@ -1,104 +1,127 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useWindow } from '../../../hooks/useWindow';
-import { categoryOf, isOnScale } from '../../../scoring';
+import { categoryOf } from '../../../scoring';
 import { selectScope } from '../../../store/compare/scope';
 import type { ScoredSwim } from '../../../store/compare/scoredSwim';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import { ALL_WORKSHEETS } from '../../../store/selection/state';
+import { explain } from '../../../store/selection/thunks';
 import { selectWorksheet } from '../../../store/worksheets/selectors';
 import { space, themedStyles, useColors } from '../../../theme';
+import { dotted } from '../../../wording/names';
+import { NO_YARDSTICK } from '../../../wording/savedSwims';
 import { AppText, type AppTextProps } from '../../shared/AppText';
-import { Badge } from '../../shared/Badge';
 import { Tap } from '../../shared/Tap';
 
 import { describeSwim, type RowContext } from './describeSwim';
-import { columns } from './swimColumns';
+import { rowStyles, type SwimLayout } from './swimLayout';
 
 interface Props {
     swim: ScoredSwim;
     context: RowContext;
-    /** The points that fill a bar. */
-    fullBar: number;
-    height: number;
+    layout: SwimLayout;
 }
 
-export function SwimRow({ swim, context, fullBar, height }: Props): ReactElement {
+const FULL_BAR_POINTS = 1000;
+
+function part(text: string | undefined, props?: AppTextProps): ReactElement | null {
+    return text ? (
+        <AppText variant="caption" fitted={!props?.clipped} {...props}>
+            {text}
+        </AppText>
+    ) : null;
+}
+
+function Bar({
+    swim: { race, points, isOffScale, entry },
+    isThick
+}: {
+    swim: ScoredSwim;
+    isThick: boolean;
+}): ReactElement | null {
     const styles = useStyles();
-    const colour = useColors()[categoryOf(swim.race.ageKey)];
-    const dispatch = useAppDispatch();
-    const { isCompact } = useWindow();
+    const colour = useColors()[categoryOf(race.ageKey)];
+    if (isOffScale || points === null) return null;
+    const width = `${100 * Math.min(1, points / FULL_BAR_POINTS)}%` as const;
+    return (
+        <View style={styles.track}>
+            <View
+                testID="swim-bar"
+                style={[
+                    styles.bar,
+                    { width, borderColor: colour },
+                    isThick && styles.thick,
+                    !entry.isTarget && { backgroundColor: colour }
+                ]}
+            />
+        </View>
+    );
+}
+
+export function SwimRow({ swim, context, layout }: Props): ReactElement {
+    const { hasColumns, isWide, isCramped, hasDateLine, height, columns } = layout;
     const { id, worksheetId, isTarget } = swim.entry;
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
     const worksheet = useAppSelector((state) =>
         selectScope(state) === ALL_WORKSHEETS ? selectWorksheet(state, worksheetId)?.name : undefined
     );
     const row = describeSwim(swim, context, worksheet);
     const isYardstick = swim === context.yardstick;
-    const variant = isCompact ? 'label' : 'body';
-    const small = { variant: 'caption', tone: 'secondary', clipped: true } as const;
-    const side: AppTextProps = { variant: isCompact ? 'caption' : 'label', fitted: true };
+    const strong = { variant: isWide ? 'body' : 'label', bold: true } as const;
+    const figure = { variant: isWide ? 'label' : 'caption' } as const;
+    const quiet = { tone: 'secondary' } as const;
 
-    const name = row.name !== '' && (
-        <AppText variant={variant} bold clipped testID="swim-name">
-            {row.name}
-        </AppText>
-    );
-    const event = (
-        <AppText variant={variant} bold={!row.name} fitted>
-            {row.event}
-        </AppText>
-    );
-    const time = (
-        <AppText variant={variant} fitted testID="swim-time">
-            {row.time}
-        </AppText>
-    );
-    const details = <AppText {...small}>{row.details}</AppText>;
-    const remark = row.remark !== '' && (
-        <AppText {...small} testID="swim-remark">
-            {row.remark}
-        </AppText>
-    );
-    const score = (
-        <View style={styles.line}>
-            <AppText variant={variant} bold fitted testID="swim-points">
-                {row.points}
-            </AppText>
-            {row.letter !== '' && (
-                <AppText {...small} tone="text" testID="swim-letter">
-                    {row.letter}
-                </AppText>
-            )}
-            {isTarget && <Badge text="Target" testID="target-badge" />}
+    function press(): void {
+        if (swim.isOffScale) dispatch(explain(NO_YARDSTICK));
+        else dispatch(compareChanged({ yardstickId: isYardstick ? null : id }));
+    }
+
+    const who = (
+        <View style={rowStyles.line}>
+            {part(row.name, { ...strong, clipped: true, testID: 'swim-name' }) ?? part(row.event, strong)}
+            <View>{part(row.group, quiet)}</View>
         </View>
     );
-    const share = isOnScale(swim.points) ? swim.points / fullBar : 0;
-    const bar = share > 0 && (
-        <View
-            style={[
-                styles.bar,
-                { width: `${100 * share}%`, borderColor: colour },
-                !isCompact && styles.thick,
-                !isTarget && { backgroundColor: colour }
-            ]}
-        />
+    const what = part(dotted(row.name && row.event, !hasDateLine && row.date));
+    const when = hasDateLine && (
+        <View style={rowStyles.line}>
+            <View>{part(row.date, quiet)}</View>
+            {part(worksheet, { ...quiet, clipped: true })}
+        </View>
     );
-    const first = context.yardstick ? (
-        <AppText variant={variant} bold fitted testID="swim-equal-time">
-            {row.equalTime}
-        </AppText>
+    const time = <View style={isWide && styles.time}>{part(row.time, { ...strong, testID: 'swim-time' })}</View>;
+    const remark = part(row.remark, { ...quiet, testID: 'swim-remark' });
+    const score = (
+        <View style={rowStyles.line}>
+            <View>{part(row.points, { ...strong, testID: 'swim-points' })}</View>
+            {part(row.letter, { testID: 'swim-letter' })}
+        </View>
+    );
+    const progress = (
+        <View style={rowStyles.line}>
+            {part(isTarget ? 'Target' : '', { ...figure, tone: 'link', bold: true, testID: 'target-badge' })}
+            {!context.yardstick && part(row.progress, { ...figure, testID: 'swim-progress' })}
+            {!context.yardstick &&
+                row.isBest &&
+                part('Best', { ...figure, tone: 'good', bold: true, testID: 'swim-best' })}
+        </View>
+    );
+    const endStyle = hasColumns ? columns.end : !isCramped && rowStyles.line;
+    const end = context.yardstick ? (
+        <View style={endStyle}>
+            <View style={rowStyles.line}>
+                {part(row.equalTime, { ...figure, bold: true, testID: 'swim-equal-time' })}
+                {part(row.equalLetter, quiet)}
+            </View>
+            <View testID="swim-against">{part(row.against, { testID: 'swim-gap' })}</View>
+        </View>
     ) : (
-        <AppText {...side} tone={row.isBest ? 'good' : 'text'} bold={row.isBest} testID="swim-progress">
-            {row.progress}
-        </AppText>
-    );
-    const second = (
-        <View testID={context.yardstick ? 'swim-against' : 'swim-next-mark'}>
-            <AppText {...side} tone="secondary" testID={context.yardstick ? 'swim-gap' : undefined}>
-                {context.yardstick ? row.against : row.nextMark}
-            </AppText>
+        <View testID="swim-next-mark" style={endStyle}>
+            {part(row.nextMark, { ...figure, numberOfLines: hasColumns ? 2 : 1, style: hasColumns && styles.right })}
+            {part(row.markTime && `(${row.markTime})`, quiet)}
         </View>
     );
 
@@ -108,50 +131,47 @@ export function SwimRow({ swim, context, fullBar, height }: Props): ReactElement
             isOn={isYardstick}
             repeats={false}
             label={row.spoken}
-            onPress={() => dispatch(compareChanged({ yardstickId: isYardstick ? null : id }))}
+            onPress={press}
             testID="swim-row"
-            style={[columns.row, styles.row, { height }, isYardstick && styles.current]}>
-            {isCompact ? (
-                <View style={styles.lines}>
-                    <View style={styles.apart}>
-                        {name || event}
-                        {time}
-                    </View>
-                    <View style={styles.apart}>
-                        <AppText {...small} tone="text">
-                            {row.name ? `${row.event} · ${row.details}` : row.details}
-                        </AppText>
-                        {first}
-                    </View>
-                    <View style={styles.apart}>
-                        {score}
-                        {second}
-                    </View>
-                    <View style={styles.apart}>
-                        <View style={styles.lines}>{bar}</View>
-                        {remark}
-                    </View>
-                </View>
-            ) : (
+            style={[rowStyles.row, styles.row, { height }, isYardstick && styles.current]}>
+            {hasColumns ? (
                 <>
                     <View style={columns.swim}>
-                        <View style={[styles.line, styles.wraps]}>
-                            {name}
-                            {event}
-                        </View>
-                        {details}
+                        {who}
+                        {what}
+                        {when}
                     </View>
-                    <View style={columns.time}>{time}</View>
+                    <View style={[columns.time, isWide && rowStyles.line]}>
+                        {time}
+                        {progress}
+                    </View>
                     <View style={columns.points}>
-                        <View style={styles.apart}>
+                        <View style={isWide && rowStyles.apart}>
                             {score}
                             {remark}
                         </View>
-                        {bar}
+                        <Bar swim={swim} isThick />
                     </View>
-                    <View style={columns.end}>{first}</View>
-                    <View style={columns.end}>{second}</View>
+                    {end}
                 </>
+            ) : (
+                <View style={rowStyles.fill}>
+                    <View style={rowStyles.apart}>
+                        {who}
+                        {time}
+                    </View>
+                    <View style={rowStyles.apart}>
+                        {what}
+                        {progress}
+                    </View>
+                    {when}
+                    <View style={rowStyles.apart}>
+                        {score}
+                        {remark}
+                    </View>
+                    <Bar swim={swim} isThick={false} />
+                    {end}
+                </View>
             )}
         </Tap>
     );
@@ -160,10 +180,9 @@ export function SwimRow({ swim, context, fullBar, height }: Props): ReactElement
 const useStyles = themedStyles((colors) => ({
     row: { borderBottomWidth: 1, borderColor: colors.separator },
     current: { backgroundColor: colors.highlight },
-    lines: { flex: 1, minWidth: 0 },
-    line: { flexShrink: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
-    apart: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-    wraps: { flexWrap: 'wrap' },
-    bar: { height: 6, marginTop: 2, borderWidth: 1.5, borderRadius: 4 },
-    thick: { height: 14 }
+    time: { width: '33%', marginRight: space.xs, alignItems: 'flex-end' },
+    right: { textAlign: 'right' },
+    track: { marginVertical: 1, borderRadius: 4, backgroundColor: colors.control },
+    bar: { height: 4, borderWidth: 1, borderRadius: 4 },
+    thick: { height: 10, borderWidth: 1.5 }
 }));

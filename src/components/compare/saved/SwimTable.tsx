@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { isOnScale } from '../../../scoring';
-import { selectBests, selectSwimRows, selectYardstick } from '../../../store/compare/savedSwims';
+import { selectSwimRows } from '../../../store/compare/savedSwims';
 import { selectScope, selectScopeIds } from '../../../store/compare/scope';
-import type { ScoredSwim } from '../../../store/compare/scoredSwim';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import { ALL_WORKSHEETS } from '../../../store/selection/state';
-import { selectSeparator } from '../../../store/settings';
 import type { RootState } from '../../../store/store';
 import { worksheetsWanted } from '../../../store/worksheets/requests';
 import {
@@ -20,15 +17,17 @@ import {
 } from '../../../store/worksheets/selectors';
 import type { ReadStatus } from '../../../store/worksheets/slice';
 import { caveatNotes } from '../../../wording/footnotes';
-import { counted } from '../../../wording/names';
+import { NEEDS_NAME, noSwimsIn, unreadWorksheets, YARDSTICK_HINT } from '../../../wording/savedSwims';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
 import { EmptyState } from '../../shared/EmptyState';
-import { rowsOfOneHeight } from '../../shared/rowsOfOneHeight';
+import { RowList } from '../../shared/RowList';
 import { NothingListed } from '../../worksheet/NothingListed';
 import { TableFooter } from '../TableFooter';
 
+import { selectRowContext } from './describeSwim';
 import { SwimHeader } from './SwimHeader';
+import { layOutSwims } from './swimLayout';
 import { SwimRow } from './SwimRow';
 
 function selectUnreadCount(state: RootState): number {
@@ -52,7 +51,7 @@ function NoRows(): ReactElement {
     );
     if (status !== 'ready' || !name || !othersMayHold) return <NothingListed status={status} />;
     return (
-        <EmptyState icon="stopwatch-outline" text={`“${name}” has no saved swims yet.`}>
+        <EmptyState icon="stopwatch-outline" text={noSwimsIn(name)}>
             <Button
                 title="Show all worksheets"
                 onPress={() => dispatch(compareChanged({ scope: ALL_WORKSHEETS }))}
@@ -62,56 +61,63 @@ function NoRows(): ReactElement {
     );
 }
 
-export function SwimTable(): ReactElement {
+function Unread(): ReactElement | null {
     const dispatch = useAppDispatch();
+    const count = useAppSelector(selectUnreadCount);
+    const mayAnswer = useAppSelector((state) =>
+        selectWorksheetIds(state).some((id) => selectReadStatus(state, id) === 'failed')
+    );
+    if (count === 0) return null;
+    return (
+        <TableFooter isShaded>
+            <AppText variant="caption" bold capped testID="swims-unread" style={styles.text}>
+                {unreadWorksheets(count, !mayAnswer)}
+            </AppText>
+            {mayAnswer && <Button title="Try again" onPress={() => dispatch(worksheetsWanted())} />}
+        </TableFooter>
+    );
+}
+
+export function SwimTable(): ReactElement {
     const window = useWindow();
     const rows = useAppSelector(selectSwimRows);
-    const bests = useAppSelector(selectBests);
-    const yardstick = useAppSelector(selectYardstick);
-    const separator = useAppSelector(selectSeparator);
-    const unread = useAppSelector(selectUnreadCount);
-    const arrangement = useAppSelector(({ selection: { compare } }) =>
-        [compare.scope, compare.order, compare.nameKey].join()
+    const context = useAppSelector(selectRowContext);
+    const scope = useAppSelector(selectScope);
+    const subject = useAppSelector(({ selection: { compare } }) =>
+        [scope, compare.order, compare.nameKey, compare.nameGender].join()
     );
-
-    const context = { bests, yardstick, separator };
-    const height = Math.ceil((window.isCompact ? 78 : 60) * window.fontScale);
-    // A mistyped time must not shrink every other bar.
-    const fullBar = rows.reduce((most, { points }) => (isOnScale(points) ? Math.max(most, points) : most), 1);
-    const notes = [
-        ...(yardstick ? [] : ['Tap a swim to measure the others against it.']),
-        ...new Set(caveatNotes(rows))
-    ];
-    const retry = (): unknown => dispatch(worksheetsWanted());
-
+    const layout = layOutSwims(window, scope === ALL_WORKSHEETS);
     if (rows.length === 0) return <NoRows />;
+
+    const notes = [
+        ...new Set(caveatNotes(rows)),
+        ...(context.yardstick ? [] : [YARDSTICK_HINT]),
+        ...(rows.some(({ counts, series }) => counts && !series) ? [NEEDS_NAME] : [])
+    ];
+    const footer =
+        notes.length === 0 ? null : (
+            <TableFooter isSlim>
+                <AppText variant="caption" tone="secondary" capped testID="swim-notes" style={styles.text}>
+                    {notes.join('\u2003')}
+                </AppText>
+            </TableFooter>
+        );
+
     return (
         <>
-            <SwimHeader {...context} />
-            <FlatList
-                // Another worksheet, order or name is another list, to be read from its top.
-                key={arrangement}
-                {...rowsOfOneHeight<ScoredSwim>(height, window)}
+            <SwimHeader context={context} layout={layout} />
+            <RowList
                 testID="swim-list"
+                subject={subject}
+                rowHeight={layout.height}
                 data={rows}
                 keyExtractor={({ entry }) => entry.id}
-                renderItem={({ item }) => <SwimRow swim={item} context={context} fullBar={fullBar} height={height} />}
+                renderItem={({ item }) => <SwimRow swim={item} context={context} layout={layout} />}
+                // A phone has no row to spare for the notes.
+                ListFooterComponent={window.isCompact ? footer : null}
             />
-            {unread > 0 && (
-                <TableFooter isShaded>
-                    <AppText variant="caption" bold capped testID="swims-unread" style={styles.text}>
-                        {`${counted(unread, 'worksheet')} could not be read, so some swims and all progress are missing.`}
-                    </AppText>
-                    <Button title="Try again" onPress={retry} />
-                </TableFooter>
-            )}
-            {notes.length > 0 && (
-                <TableFooter isSlim>
-                    <AppText variant="caption" tone="secondary" capped testID="swim-notes" style={styles.text}>
-                        {notes.join('\u2003')}
-                    </AppText>
-                </TableFooter>
-            )}
+            <Unread />
+            {!window.isCompact && footer}
         </>
     );
 }

@@ -1,88 +1,91 @@
-import { type DecimalSeparator, formatPoints, formatTime, isOnScale, gradeOf } from '../../../scoring';
-import { type Bests, measureAgainst, type ScoredSwim } from '../../../store/compare/scoredSwim';
-import { dayOf } from '../../../store/now';
+import { createSelector } from '@reduxjs/toolkit';
+
+import { type DecimalSeparator, formatPoints, formatTime, gradeOf, letterIn, standardsOf } from '../../../scoring';
+import type { History } from '../../../store/compare/history';
+import { selectHistory, selectYardstick } from '../../../store/compare/savedSwims';
+import { measureAgainst, type ScoredSwim } from '../../../store/compare/scoredSwim';
+import { selectSeparator } from '../../../store/settings';
+import { selectSwimmers, type Swimmer } from '../../../store/swimmers/selectors';
 import { dateName } from '../../../wording/dates';
-import { letterWithGroup, nextMarkLine } from '../../../wording/marks';
-import { counted, DASH, dotted, eventName, groupName, spokenRace, timeOrDash } from '../../../wording/names';
+import { letterWithGroup, nextMarkLine, standardsName } from '../../../wording/marks';
+import { counted, DASH, eventName, groupName, inPhrases, spokenRace, timeOrDash } from '../../../wording/names';
 import { caveatOf } from '../../../wording/provenance';
+import { progressLine, verdictLine } from '../../../wording/savedSwims';
+import { CHECK_SWIM } from '../../../wording/worksheets';
 
 /** What a row is measured against, and how it is written. */
 export interface RowContext {
-    bests: Bests;
+    history: History;
+    swimmers: Map<string, Swimmer>;
     yardstick: ScoredSwim | null;
     separator: DecimalSeparator;
 }
 
-type Part =
-    | 'name'
-    | 'event'
-    | 'details'
-    | 'time'
-    | 'points'
-    | 'letter'
-    | 'remark'
-    | 'progress'
-    | 'nextMark'
-    | 'equalTime'
-    | 'against'
-    | 'spoken';
+type Swum = 'name' | 'group' | 'event' | 'date' | 'time' | 'points' | 'letter' | 'remark' | 'spoken';
+type Compared = 'progress' | 'nextMark' | 'markTime' | 'equalTime' | 'equalLetter' | 'against';
 
 /** A row of Saved swims, in words. A part that does not apply is empty. */
-export type DescribedSwim = Record<Part, string> & { isBest: boolean };
+export type DescribedSwim = Record<Swum | Compared, string> & { isBest: boolean };
 
-function remarkOn({ race, points, entry }: ScoredSwim): string {
+export const selectRowContext = createSelector(
+    [selectHistory, selectSwimmers, selectYardstick, selectSeparator],
+    (history, swimmers, yardstick, separator): RowContext => ({ history, swimmers, yardstick, separator })
+);
+
+function remarkOn({ race, points, isOffScale, entry }: ScoredSwim): string {
     if (points === null) return 'No table';
-    if (!isOnScale(points)) return 'Check the time and event';
+    if (isOffScale) return CHECK_SWIM;
     const otherSource = entry.source === race.source ? '' : ` ${entry.source}`;
     return entry.points === points && !otherSource ? '' : `saved as ${entry.points}${otherSource}`;
 }
 
-function progressLine(behind: number, lead: number | null, separator: DecimalSeparator): string {
-    if (behind > 0) return `${formatTime(behind, separator)} off best`;
-    if (lead === null) return '';
-    return lead > 0 ? `Best by ${formatTime(lead, separator)}` : 'Equals best';
+function describeAim(swim: ScoredSwim, { history, separator }: RowContext): Record<'nextMark' | 'markTime', string> {
+    const aim = history.aimOf(swim);
+    if (!aim) return { nextMark: '', markTime: '' };
+    const standards = typeof aim.next.name === 'string' && standardsOf(aim.race);
+    const best = aim.best === swim ? '' : `Best ${formatTime(aim.best.hundredths, separator)}: `;
+    return {
+        nextMark: `${best}${nextMarkLine(aim, separator, true)}`,
+        markTime: `${standards ? standardsName(standards) : groupName(aim.race)}: ${formatTime(aim.next.hundredths, separator)}`
+    };
 }
 
-function gainLine(gain: number, separator: DecimalSeparator): string {
-    return gain === 0 ? 'level' : `${formatTime(Math.abs(gain), separator)} ${gain > 0 ? 'better' : 'worse'}`;
-}
-
-export function describeSwim(
-    swim: ScoredSwim,
-    { bests, yardstick, separator }: RowContext,
-    worksheet?: string
-): DescribedSwim {
+export function describeSwim(swim: ScoredSwim, context: RowContext, worksheet?: string): DescribedSwim {
+    const { history, swimmers, yardstick, separator } = context;
     const { race, hundredths, points, entry } = swim;
-    const marks = gradeOf(race, hundredths);
     const caveat = caveatOf(swim.base);
-    const best = swim.counts ? bests.get(swim.series) : undefined;
-    const isFastest = best?.fastest === hundredths;
+    const progress = history.progress.get(swim);
     const measured = yardstick && measureAgainst(swim, yardstick);
     const row = {
-        name: entry.name,
+        name: swimmers.get(swim.swimmerKey)?.name ?? entry.name,
+        group: groupName(race),
         event: `${eventName(race)} ${race.pool}`,
-        details: dotted(groupName(race), dateName(dayOf(entry.createdAt)), worksheet),
+        date: dateName(swim.day),
         time: formatTime(hundredths, separator),
         points: points === null ? DASH : formatPoints(points) + (caveat?.sign ?? ''),
-        letter: letterWithGroup(marks) ?? '',
+        letter: letterWithGroup(gradeOf(race, hundredths)) ?? '',
         remark: remarkOn(swim),
-        progress: best ? progressLine(hundredths - best.fastest, best.next && best.next - hundredths, separator) : '',
-        nextMark: (isFastest && nextMarkLine(marks, separator, true)) || '',
+        progress: progress ? progressLine(hundredths, progress.earlierBest, separator) : '',
+        isBest: progress?.isBest ?? false,
+        ...describeAim(swim, context),
         equalTime: yardstick ? timeOrDash(measured?.equal, separator) : '',
-        against: measured && swim !== yardstick ? gainLine(measured.gain, separator) : ''
+        equalLetter: (measured && letterIn(yardstick.race, measured.equal)) ?? '',
+        against: measured && swim !== yardstick ? verdictLine(measured.gain, separator) : ''
     };
-    const spoken = [
+    const spoken = inPhrases(
         row.name,
         entry.isTarget && 'target',
         spokenRace(race),
-        dateName(dayOf(entry.createdAt)),
+        row.date,
         worksheet,
         row.time,
         points !== null && counted(points, 'point'),
         caveat?.phrase,
         row.letter,
         row.remark,
-        ...(yardstick ? [measured && `equal to ${row.equalTime}`, row.against] : [row.progress, row.nextMark])
-    ];
-    return { ...row, isBest: isFastest, spoken: spoken.filter(Boolean).join(', ') };
+        ...(yardstick
+            ? [measured && `equal to ${row.equalTime}`, row.equalLetter, row.against]
+            : [row.progress, row.isBest && 'best', row.nextMark, row.markTime])
+    );
+    return { ...row, spoken };
 }
