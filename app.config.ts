@@ -49,8 +49,8 @@ const config: ExpoConfig = {
     android: {
         package: BUNDLE_ID,
         adaptiveIcon: {
-            foregroundImage: './assets/mark.png',
-            monochromeImage: './assets/mark.png',
+            foregroundImage: './assets/logo.png',
+            monochromeImage: './assets/logo.png',
             backgroundColor: BRAND_BLUE
         },
         allowBackup: false,
@@ -62,7 +62,7 @@ const config: ExpoConfig = {
     plugins: [
         // Built with Xcode 27, an app without a scene manifest dies at launch on iOS 27.
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-        ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BRAND_BLUE }]
+        ['expo-splash-screen', { image: './assets/logo.png', imageWidth: 240, backgroundColor: BRAND_BLUE }]
     ]
 };
 

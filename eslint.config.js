@@ -4,6 +4,7 @@ const prettier = require('eslint-config-prettier');
 
 // Each layer may import only the ones after it.
 const LAYERS = ['screens', 'components', 'hooks', 'platform', 'storage', 'store', 'wording', 'scoring'];
+const FIVE_WORDS = String.raw`/(\S+ ){4}\S/`;
 const TESTS = ['**/*.test.{ts,tsx}', 'e2e/**', 'test/**'];
 
 module.exports = defineConfig([
@@ -45,6 +46,19 @@ module.exports = defineConfig([
                     name,
                     message: 'Only src/storage stores.'
                 }))
+            ]
+        }
+    },
+    {
+        files: ['src/**'],
+        ignores: ['src/wording/**', 'src/scoring/**', ...TESTS],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: `:matches(Literal, JSXText)[value=${FIVE_WORDS}], TemplateElement[value.raw=${FIVE_WORDS}]`,
+                    message: 'A sentence belongs in src/wording.'
+                }
             ]
         }
     },

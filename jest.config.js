@@ -42,6 +42,6 @@ module.exports = {
             transformIgnorePatterns: ['/node_modules/']
         },
         onDevice('ios', '*'),
-        onDevice('android', '{layout,platform}')
+        onDevice('android', '{acceptance,layout,platform}')
     ]
 };

@@ -1,3 +1,4 @@
+import { yards } from './meets';
 import { squad, storedWorksheets } from './storedWorksheets';
 
 /** The parent's swimmer: a girl of 12 in 100 yards free. */
@@ -6,10 +7,25 @@ export const GIRL = ['source-USA', 'category-Youth', 'gender-F', 'pool-SCY'];
 export const keyIdOf = (key) => `key-${{ ':': 'colon', '.': 'point' }[key] ?? key}`;
 
 const LONG_NAME = 'Spring_Invitational_2027_Girls_Relay';
-const hardest = (index, sheet) => ({ ...squad(index, sheet), ...(index === 13 && { note: 'W'.repeat(80) }) });
+const ORDINARY_NAME = 'Senior Squad, Lane Four';
+
+/** Only the user's own words may be cut short, and Saved swims has to show an ordinary name whole. */
+export function mayBeCut(text, testID) {
+    return text === ORDINARY_NAME ? testID !== 'swim-name' : [LONG_NAME, 'W'.repeat(80)].includes(text);
+}
+
+function hardest(index, sheet) {
+    // A slow swim, far from a best that is in another worksheet and from another year.
+    const mile = yards(`${ORDINARY_NAME} F 12 FR 1650`, sheet ? 165000 : 172000, {
+        points: 1000,
+        source: 'WA',
+        createdAt: `2026-12-2${2 - sheet}T10:00:00.000Z`
+    });
+    return index === 12 || sheet ? mile : { ...squad(index, sheet), ...(index === 13 && { note: 'W'.repeat(80) }) };
+}
 
 function storedForTour() {
-    const keys = Object.entries(storedWorksheets([14, 0], hardest));
+    const keys = Object.entries(storedWorksheets([14, 1], hardest));
     return Object.fromEntries(keys.map(([key, text]) => [key, text.replace('Meet 0', LONG_NAME)]));
 }
 
@@ -39,7 +55,7 @@ export async function tour(open, inspect) {
     await app.tap('save');
     await see('saved, with its toast');
     await app.tap('save');
-    await see('note dialog');
+    await see('naming dialog');
     await app.tap('dialog-cancel');
     await app.explain();
     await see('explanation');
@@ -61,20 +77,33 @@ export async function tour(open, inspect) {
     await see('59:59.99');
     await app.tap('key-compare', 'compare-age-11', 'compare-age-open', 'compare-age-100-104');
     await see('Events');
+    await app.tap('curve-same-time');
+    await see('same time');
     await app.tap('compare-view-saved');
     await see('Saved swims');
     await app.tap(['swim-row', 0]);
     await see('a yardstick');
+    await app.tap('swim-yardstick', `swim-note-${ORDINARY_NAME.toLowerCase()}`);
+    await see('longest progress');
     await app.tap('swim-scope');
     await see('worksheet sheet');
-    await app.tap('sheet-done', 'tab-worksheet');
+    await app.tap('swim-scope-all');
+    await see('all worksheets');
+    await app.tap('tab-worksheet');
     await see('worksheets');
 
     await app.tap('worksheet-row', 'select-all');
     await see('worksheet');
     await app.tap(['entry-edit', 0]);
     await see('swim dialog');
-    await app.tap('dialog-delete');
+    await app.fill('dialog-note', 'Final, outside lane');
+    await app.tap(['dialog-suggestion', 0]);
+    await see('question');
+    await app.tap('dialog-cancel', 'dialog-correct');
+    await see('correcting');
+    await app.tap('save');
+    await see('replaced');
+    await app.tap(['entry-edit', 0], 'dialog-delete');
     await see('undo');
     await app.tap('undo', 'rename-worksheet');
     await app.fill('dialog-field', ' ');
@@ -82,6 +111,11 @@ export async function tour(open, inspect) {
     await see('refused name');
     await app.tap('dialog-cancel', 'delete-worksheet');
     await see('delete dialog');
-    await app.tap('dialog-cancel', 'open-settings');
+    await app.tap('dialog-cancel', 'tab-converter', 'swimmer-key');
+    await see('names');
+    await app.tap('dialog-suggestion');
+    await app.choose('category-Open');
+    await see('a swimmer chosen');
+    await app.tap('open-settings');
     await see('Settings');
 }

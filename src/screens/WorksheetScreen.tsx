@@ -7,6 +7,7 @@ import { ToastOutlet } from '../components/shared/ToastOutlet';
 import { EntryList } from '../components/worksheet/EntryList';
 import { TotalsFooter } from '../components/worksheet/TotalsFooter';
 import { WorksheetBar } from '../components/worksheet/WorksheetBar';
+import { useWindow } from '../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { worksheetsWanted } from '../store/worksheets/requests';
 import { selectWorksheet } from '../store/worksheets/selectors';
@@ -17,6 +18,7 @@ interface Props {
 
 export function WorksheetScreen({ route }: Props): ReactElement | null {
     const { id } = route.params;
+    const { isCompact } = useWindow();
     const dispatch = useAppDispatch();
     const worksheet = useAppSelector((state) => selectWorksheet(state, id));
     useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
@@ -27,7 +29,7 @@ export function WorksheetScreen({ route }: Props): ReactElement | null {
             <WorksheetBar worksheet={worksheet} />
             <Card clips style={styles.list}>
                 <EntryList worksheetId={id} />
-                <ToastOutlet />
+                <ToastOutlet isSmall={isCompact} />
             </Card>
             <TotalsFooter worksheetId={id} />
         </Page>

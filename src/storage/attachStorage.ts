@@ -9,7 +9,7 @@ import type { AppStore, Listen, RootState } from '../store/store';
 import { deletionAsked, saveAskedAgain, toldOnceStored, worksheetsWanted } from '../store/worksheets/requests';
 import { selectActiveId, selectReadStatus, selectWorksheet, selectWorksheetIds } from '../store/worksheets/selectors';
 import { contentsRead, listRead, swimsFiled } from '../store/worksheets/slice';
-import { READ_FAILED, SAVE_FAILED, STORAGE_LOST } from '../wording/storage';
+import { NOT_DELETED, READ_FAILED, STORAGE_LOST } from '../wording/storage';
 
 import { bindCrashes, bindSelection, bindSettings } from './bindings';
 import type { KeyValueStore } from './KeyValueStore';
@@ -70,7 +70,7 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
     async function deleteWorksheet(id: string): Promise<void> {
         const isRemoved = await saver.run(() => shelf.remove(id));
         await saver.flush();
-        if (!isRemoved) dispatch(problemRaised(`${SAVE_FAILED}. The worksheet was not deleted.`));
+        if (!isRemoved) dispatch(problemRaised(NOT_DELETED));
     }
 
     async function tellOnceStored(notice: Notice): Promise<void> {

@@ -30,4 +30,4 @@ export function progressLine(hundredths: number, earlierBest: number | null, sep
 export const verdictLine = (gain: number, separator: DecimalSeparator): string =>
     gapLine(gain, ['better', 'worse', 'level'], separator);
 
-export const equalTimesIn = (race: Race): string => `Each row’s equal, for its age, in ${raceName(race)}`;
+export const equalTimesIn = (race: Race): string => `Equal for its age in ${raceName(race)}`;

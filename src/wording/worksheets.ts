@@ -1,11 +1,11 @@
-import { type AgeGroup, MAX_POINTS } from '../scoring';
+import { type AgeGroup, type DecimalSeparator, formatTime, type Race } from '../scoring';
 
 import { dateName } from './dates';
-import { counted, groupName } from './names';
+import { counted, dotted, eventName, groupName, swimName } from './names';
 
 export const FIRST_WORKSHEET_NAME = 'My swims';
 export const CHECK_SWIM = 'Check the time and event';
-export const OVER_SCALE_HINT = `Over ${MAX_POINTS}: check the time and event`;
+export const NOT_READ = { loading: 'Reading…', failed: 'Could not be read', newer: 'Saved by a newer version' };
 export const BLANK_NAME = 'Enter a name. It cannot be empty or only spaces.';
 export const UNFINISHED_DATE = 'Finish the date, or remove it.';
 export const NOT_REPLACED = 'Not replaced: that swim has been deleted.';
@@ -52,4 +52,16 @@ export function deletionWarning(name: string, entries: { isTarget: boolean }[] |
 export function nameQuestion(name: string, known: AgeGroup | null, swim: AgeGroup): string {
     if (!known) return `Save it as ${name}, ${groupName(swim)}?`;
     return `${name} is ${groupName(known)}, and this swim is ${groupName(swim)}. Save it as ${name}?\n\nFor another swimmer, add an initial to the name.`;
+}
+
+type Saved = Race & { timeHundredths: number; isTarget: boolean; name: string };
+
+export const replaced = (entry: Saved, separator: DecimalSeparator): string => `Replaced ${swimName(entry, separator)}`;
+
+export function deleted(entry: Saved, separator: DecimalSeparator): string {
+    return dotted(
+        `Deleted ${entry.isTarget ? 'target ' : ''}${eventName(entry)}`,
+        formatTime(entry.timeHundredths, separator),
+        entry.name
+    );
 }

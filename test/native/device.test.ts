@@ -167,6 +167,18 @@ describe('the grid', () => {
         expect(scrollTo.mock.calls).toEqual([[wanted]]);
     });
 
+    test('scrolls its pinned and its other rows as one, under a header that stays, and the notes follow', async () => {
+        const app = await launch();
+        await app.tap('category-Youth', 'gender-F', 'pool-SCY');
+        await app.type('10500');
+        await app.tap('key-compare', 'compare-age-13');
+        const scrolled = app.within(app.id('grid-rows')).queryAllByTestId(/^grid-(pinned|columns|header)$/);
+        expect(scrolled.map(({ props }) => props.testID)).toEqual(['grid-pinned', 'grid-columns']);
+        expect(app.text('compare-notes')).not.toMatch('100 IM has no standard');
+        app.fireEvent.scroll(app.id('grid-rows'), { nativeEvent: { contentOffset: { y: 500 } } });
+        expect(app.text('compare-notes')).toMatch('100 IM has no standard');
+    });
+
     test('counts the columns out of view as it scrolls', async () => {
         const app = await withManyColumns();
         const scrollTo = (x) => app.fireEvent.scroll(app.id('grid-columns'), { nativeEvent: { contentOffset: { x } } });
@@ -220,13 +232,10 @@ describe('13 swims on an upright Android tablet', () => {
     });
 
     test('would fail the layout test if the list opened part of the way down', async () => {
-        function before() {
-            const rows = require('../../src/components/shared/rowsOfOneHeight');
-            const { rowsOfOneHeight } = rows;
-            jest.spyOn(rows, 'rowsOfOneHeight').mockImplementation((...args) => ({
-                ...rowsOfOneHeight(...args),
-                initialScrollIndex: 3
-            }));
+        function before(native) {
+            const { FlatList } = native;
+            const opensLower = (props) => require('react').createElement(FlatList, { ...props, initialScrollIndex: 3 });
+            jest.spyOn(native, 'FlatList', 'get').mockReturnValue(opensLower);
         }
         const app = await openWorksheet({ ...options, stored: storedWorksheets([13]), before });
         expect(findFaults(await app.settle())).toEqual(['a row in sight is undrawn: entry-list']);

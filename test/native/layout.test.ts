@@ -1,10 +1,11 @@
+import { squad, storedWorksheets } from '../storedWorksheets';
 import { tour } from '../tour';
 import { WINDOWS } from '../windows';
 
-import { launch } from './device';
+import { launch, openWorksheet } from './device';
 import { draw } from './draw';
 import { findFaults } from './layoutFaults';
-import { boxesIn } from './yoga';
+import { boxesIn, boxOf } from './yoga';
 
 // No figure is asserted here, and the real tables have the longest ones.
 jest.unmock('../../src/scoring/tables.json');
@@ -12,11 +13,12 @@ jest.useFakeTimers();
 
 const PLATFORM = process.env.EXPO_OS;
 // Yoga is the same on both platforms, so they share the work. The largest text that iOS allows is larger than Android's.
-const fontScale = { ios: 3.571, android: 1 }[PLATFORM];
+const everyWindow = (fontScale) => Object.keys(WINDOWS).map((name) => [name, fontScale]);
+const TOURS = { android: everyWindow(1), ios: [...everyWindow(3.571), ['tablet', 1], ['phone', 1]] };
 
-test.each(Object.keys(WINDOWS))(
-    `%s, text at ${fontScale}: nothing overflows, is squeezed, small or undrawn`,
-    async (name) => {
+test.each(TOURS[PLATFORM])(
+    '%s, text at %s: nothing overflows, is squeezed, small or undrawn',
+    async (name, fontScale) => {
         const window = WINDOWS[name];
         const faults = new Map();
         await tour(
@@ -34,3 +36,34 @@ test.each(Object.keys(WINDOWS))(
         expect([...faults.values()]).toEqual([]);
     }
 );
+
+test.each([
+    ['tablet', 420],
+    ['small phone', 290],
+    ['small phone on its side', 220]
+])('%s, under a keyboard of %i: each dialog’s field stays in view', async (name, height) => {
+    const window = WINDOWS[name];
+    const app = await openWorksheet({ window, stored: storedWorksheets([14], squad) });
+    const keyboardTop = window.height - height;
+
+    for (const [opener, field] of [
+        [['rename-worksheet'], 'dialog-field'],
+        [['entry-edit'], 'dialog-field'],
+        [['entry-edit'], 'dialog-note'],
+        [['tab-converter', 'swimmer-key'], 'dialog-field']
+    ]) {
+        await app.tap(...opener);
+        app.fireEvent(app.id(field), 'focus');
+        const event = PLATFORM === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+        app.act(() => app.native.DeviceEventEmitter.emit(event, { endCoordinates: { screenY: keyboardTop, height } }));
+        const root = await app.settle();
+        draw(root, `${PLATFORM} ${name} ${opener} keyboard`);
+
+        const [scroller, input] = [boxOf(root, 'dialog-scroller'), boxOf(root, field)];
+        const [{ y: wanted }] = app.native.ScrollView.prototype.scrollTo.mock.lastCall;
+        const top = input.y - Math.min(wanted, scroller.children[0].height - scroller.height);
+        expect([scroller.y + scroller.height, findFaults(root)]).toEqual([keyboardTop, []]);
+        expect([field, top >= scroller.y, top + input.height <= keyboardTop]).toEqual([field, true, true]);
+        await app.tap('dialog-cancel');
+    }
+});

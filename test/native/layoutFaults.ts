@@ -1,3 +1,5 @@
+import { mayBeCut } from '../tour';
+
 import { widthOf, wrap } from './text';
 
 const TARGET_ROLES = ['button', 'radio', 'checkbox', 'switch', 'tab'];
@@ -25,12 +27,14 @@ function overflowsIn(parent) {
     });
 }
 
-function isSqueezed({ words, props, width, height }) {
+function isSqueezed(box) {
+    const { words, props, width, height } = box;
     if (words.length === 0) return false;
     if (props.adjustsFontSizeToFit) {
         const shrinkage = Math.min(1, (width + SLACK) / widthOf(words));
         return Math.min(...words.map(({ size }) => size)) * shrinkage < LEAST_FONT_SIZE;
     }
+    if (props.numberOfLines === 1 && !mayBeCut(textOf(box), props.testID)) return width + SLACK < widthOf(words);
     if (props.numberOfLines) return width + SLACK < Math.min(widthOf(words), LEAST_TARGET);
     const longestWord = Math.max(...words.map((word) => word.width));
     return width + SLACK < Math.min(longestWord, LEAST_TEXT_WIDTH) || wrap(words, width).height > height + SLACK;
@@ -53,10 +57,12 @@ function leavesRowUndrawn({ type, props, children, ...list }) {
 /** Everything that overflows its parent, text that is squeezed, targets under 44 points, and rows left undrawn. */
 export function findFaults(box) {
     // It is there to be spoken, not seen.
-    if (box.props.testID === 'spoken-result') return [];
+    if (box.props.testID?.startsWith('spoken-')) return [];
     return [
         ...overflowsIn(box).map((child) => `overflows: ${nameOf(child)}`),
-        ...(box.words && isSqueezed(box) ? [`squeezed to ${box.width}: ${nameOf(box)}`] : []),
+        ...(box.words && isSqueezed(box)
+            ? [`squeezed from ${Math.ceil(widthOf(box.words))} to ${box.width}: ${nameOf(box)}`]
+            : []),
         ...(isSmallTarget(box) ? [`small, ${box.width} × ${box.height}: ${nameOf(box)}`] : []),
         ...(leavesRowUndrawn(box) ? [`a row in sight is undrawn: ${nameOf(box)}`] : []),
         ...box.children.flatMap(findFaults)

@@ -42,10 +42,22 @@ describe('a screen reader', () => {
     test('hears the result after a pause: told on iOS, and from a live region on Android', async () => {
         const app = await launch();
         await app.type('5000');
-        const announced = app.native.AccessibilityInfo.announceForAccessibility.mock.calls;
+        const announced = app.native.AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls;
         expect([announced, app.text('spoken-result')]).toEqual([[], '']);
         await app.wait(1000);
-        expect([announced, app.text('spoken-result')]).toEqual([IS_IOS ? [[SPEECH]] : [], SPEECH]);
+        expect([announced, app.text('spoken-result')]).toEqual([IS_IOS ? [[SPEECH, { queue: true }]] : [], SPEECH]);
+    });
+
+    test('hears of a deletion, and of the new sum in its turn', async () => {
+        const app = await openWorksheet();
+        await app.tap('select-all', 'entry-edit');
+        const announce = app.native.AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+        await app.tap('dialog-delete');
+        const speeches = ['Deleted 100 Free · 50.00', '2 selected, 1598 points, 1:40.00 in all'];
+        expect([app.text('spoken-deletion'), announce.mock.calls]).toEqual([
+            speeches[0],
+            IS_IOS ? speeches.map((text) => [text, { queue: true }]) : []
+        ]);
     });
 
     test('has live regions that are not flattened away', async () => {
@@ -86,4 +98,37 @@ onIos('the first tab keeps clear of iPadOS 26’s window buttons in a narrow win
         }
     });
     expect(boxOf(await app.settle(), 'tab-converter').x).toBeGreaterThanOrEqual(78);
+});
+
+onAndroid('the back button cancels a correction', async () => {
+    const app = await openWorksheet();
+    await app.tap('entry-edit', 'dialog-correct', 'key-6');
+    app.act(() => app.native.DeviceEventEmitter.emit('hardwareBackPress'));
+    await app.settle();
+    expect(app.texts('entry-time')).toEqual(Array(3).fill('50.00'));
+});
+
+onAndroid('Compare fits no text at the normal size, and no figure at a larger one', async () => {
+    async function fittedAt(fontScale) {
+        const app = await launch({ fontScale });
+        await app.type('5000');
+        await app.tap('tab-compare');
+        return boxesIn(await app.settle())
+            .filter(({ props }) => props.adjustsFontSizeToFit)
+            .map(({ props }) => props.testID);
+    }
+    expect(await fittedAt(1)).toEqual([]);
+    expect((await fittedAt(1.3)).filter((id) => /^(compare-.*FR-100|curve-)/.test(id))).toEqual([
+        'compare-event-FR-100'
+    ]);
+});
+
+test('a worksheet takes its date from the platform’s own control', async () => {
+    const app = await openWorksheet();
+    const { DateTimePickerAndroid } = require('@react-native-community/datetimepicker');
+    await app.tap('rename-worksheet', 'dialog-date');
+    const { onValueChange } = IS_IOS ? app.id('dialog-date').props : DateTimePickerAndroid.open.mock.lastCall[0];
+    app.act(() => onValueChange({}, new Date(2026, 5, 1, 23, 30)));
+    await app.tap('dialog-confirm');
+    expect(JSON.parse(app.stored.worksheets).worksheets[0].day).toBe('2026-06-01');
 });

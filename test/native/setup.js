@@ -60,3 +60,9 @@ jest.mock('@gorhom/bottom-sheet', () => {
         BottomSheetScrollView: ScrollView
     };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: { open: jest.fn() }
+}));

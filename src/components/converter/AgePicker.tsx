@@ -5,6 +5,7 @@ import { type AgeKey, AGES_OF, categoryOf } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { raceChosen } from '../../store/selection/slice';
 import { MIN_TARGET, radius, themedStyles } from '../../theme';
+import { NO_AGES } from '../../wording/converter';
 import { spokenAge } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 import { ScrollRow } from '../shared/ScrollRow';
@@ -25,7 +26,7 @@ export function AgePicker(): ReactElement {
         return (
             <View style={styles.noAges}>
                 <AppText variant="caption" tone="secondary" fitted>
-                    One table for all ages
+                    {NO_AGES}
                 </AppText>
             </View>
         );

@@ -14,6 +14,7 @@ import { openEquivalent } from '../../store/selection/thunks';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { MIN_TARGET, space } from '../../theme';
+import { CARD_PLACES } from '../../wording/converter';
 import { counted, dotted, eventName, groupName, listed, timeOrDash } from '../../wording/names';
 import { caveatOf } from '../../wording/provenance';
 import { AppText } from '../shared/AppText';
@@ -28,12 +29,7 @@ interface Props {
     isLarge: boolean;
 }
 
-const KINDS = {
-    pools: { selectRaces: selectOtherPools, where: 'in other pools' },
-    slim: { selectRaces: selectOtherPools, where: null },
-    ages: { selectRaces: selectOtherAges, where: 'at other ages' },
-    both: { selectRaces: selectPoolsAndNextAge, where: 'in other pools and ages' }
-};
+const RACES = { pools: selectOtherPools, slim: selectOtherPools, ages: selectOtherAges, both: selectPoolsAndNextAge };
 
 /** Names what sets a race apart from the swimmer's own. A slim card leaves a caveat to the tile above it. */
 function nameOf(race: Race, own: Race, { kind, isLarge }: Props): string {
@@ -69,21 +65,20 @@ function EqualTime({ race, id, isLarge }: { race: Race; id: string; isLarge: boo
 export function EquivalentsCard(props: Props): ReactElement {
     const { kind, isLarge } = props;
     const dispatch = useAppDispatch();
-    const { selectRaces, where } = KINDS[kind];
-    const races = useAppSelector(selectRaces);
+    const races = useAppSelector(RACES[kind]);
     const own = useAppSelector(selectRace);
     const isEmpty = useAppSelector((state) => selectConversion(state).reading === 'empty');
     const isSlim = kind === 'slim';
 
     function selectTitle(state: RootState): string {
-        if (!where) return 'Equal times';
+        if (kind === 'slim') return 'Equal times';
         const points = selectLevelPoints(state);
-        return `${points === null ? 'The same points' : counted(points, 'point')} ${where}`;
+        return `${points === null ? 'Same points' : counted(points, 'point')} ${CARD_PLACES[kind]}`;
     }
 
     return (
         <Card style={isSlim ? styles.slimCard : isLarge ? styles.largeCard : styles.card}>
-            <StoreText select={selectTitle} variant="caption" tone="secondary" bold fitted clipped />
+            <StoreText select={selectTitle} variant="caption" tone="secondary" bold fitted />
             <View style={isSlim && styles.item}>
                 {/* Unseen until there is something typed, but in place, so that the card keeps its height. */}
                 <View role="list" aria-hidden={isEmpty} style={[styles.items, isEmpty && styles.unseen]}>

@@ -43,5 +43,5 @@ export function FoldedPickers({ isOpen, setIsOpen, side }: Folding & { side?: Sh
 const styles = StyleSheet.create({
     row: { minHeight: MIN_TARGET, flexDirection: 'row', gap: space.xs },
     mirrored: { flexDirection: 'row-reverse' },
-    open: { paddingHorizontal: space.sm }
+    open: { width: 92, paddingHorizontal: space.xs }
 });

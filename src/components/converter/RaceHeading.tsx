@@ -35,7 +35,6 @@ export function RaceHeading({ isLarge }: { isLarge: boolean }): ReactElement {
                 variant={isLarge ? 'label' : 'caption'}
                 tone="secondary"
                 fitted
-                clipped
                 testID="edition"
                 style={isUnderToast && styles.unseen}>
                 {base ? editionOf(base)?.label : SOURCE_NAMES[race.source]}

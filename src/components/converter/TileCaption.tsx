@@ -32,9 +32,7 @@ export function TileCaption({ field, form, back, onExplain, style }: Props): Rea
     const isLarge = form === 'large';
     const text = { variant: isLarge ? 'label' : 'caption', tone: 'onFill', style: styles.text } as const;
     const prompt = form === 'tight' ? '' : 'What this score means';
-    const caption = (
-        <StoreText {...text} fitted clipped select={(state) => selectCaption(state, field, isLarge) || prompt} />
-    );
+    const caption = <StoreText {...text} fitted select={(state) => selectCaption(state, field, isLarge) || prompt} />;
     const hasCaption = hasTable && message === null && back === null;
 
     return (

@@ -6,6 +6,7 @@ import { selectAnchor, selectConversion, selectGrade } from '../../store/selecti
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { MAX_CONTROL_FONT_SCALE, space } from '../../theme';
+import { AWAITS_TIME } from '../../wording/converter';
 import { letterName, nextAgeLine, nextMarkLine, standardsName } from '../../wording/marks';
 import { AppText } from '../shared/AppText';
 
@@ -39,7 +40,7 @@ export function TileGrade({ form, left }: Props): ReactElement | null {
     if (awaitsTime) {
         return (
             <AppText variant={isLarge ? 'title' : 'label'} tone="onFillMuted" capped style={styles.plain}>
-                The points show here as you type
+                {AWAITS_TIME}
             </AppText>
         );
     }

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { formatTime } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
 import { selectConversion } from '../../store/selection/selectors';
 import { type Field, isComplete } from '../../store/selection/state';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
 import { space } from '../../theme';
+import { PROMPTS } from '../../wording/converter';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 
@@ -32,10 +32,6 @@ function selectStatus(state: RootState, field: Field): 'empty' | 'finished' | nu
 export function TileLabel({ field, isLarge, hasStatus, style }: Props): ReactElement {
     const status = useAppSelector((state) => (hasStatus ? selectStatus(state, field) : null));
     const separator = useAppSelector(selectSeparator);
-    const prompts = {
-        time: { empty: `Type 10500 for ${formatTime(6500, separator)}`, finished: 'Ready for the next time' },
-        points: { empty: 'Type points to aim for', finished: 'Ready for new points' }
-    };
     return (
         <View style={[styles.label, style]}>
             <AppText variant={isLarge ? 'body' : 'label'} tone="onFill" bold fitted style={styles.name}>
@@ -49,7 +45,7 @@ export function TileLabel({ field, isLarge, hasStatus, style }: Props): ReactEle
                     fitted
                     testID={`${field}-${status}`}
                     style={styles.status}>
-                    {prompts[field][status]}
+                    {PROMPTS[field][status].replace('.', separator)}
                 </AppText>
             )}
         </View>

@@ -5,17 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { EDITIONS } from '../../scoring';
 import { space } from '../../theme';
 import { CAVEATS } from '../../wording/provenance';
+import { APP_ORIGIN } from '../../wording/settings';
 import { AppText } from '../shared/AppText';
 
 import { Section } from './Section';
 
 export function About(): ReactElement {
     const rows = [
-        {
-            title: 'Swim Time Converter',
-            version: Constants.expoConfig?.version,
-            origin: 'Works offline, with no account.'
-        },
+        { title: 'Swim Time Converter', version: Constants.expoConfig?.version, origin: APP_ORIGIN },
         ...EDITIONS
     ];
     return (

@@ -5,6 +5,7 @@ import { crashesCleared } from '../../store/crashes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { settingsChanged } from '../../store/settings';
 import { MIN_TARGET, space, useColors } from '../../theme';
+import { CRASH_REPORTS_NOTE } from '../../wording/settings';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 
@@ -17,7 +18,7 @@ export function CrashReports(): ReactElement {
     const reports = useAppSelector((state) => state.crashes);
 
     return (
-        <Section title="Crash reports" footnote="Reports stay on this device. Nothing is sent anywhere.">
+        <Section title="Crash reports" footnote={CRASH_REPORTS_NOTE}>
             <View style={styles.toggle}>
                 <AppText style={styles.label}>Keep crash reports</AppText>
                 <Switch

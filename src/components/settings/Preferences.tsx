@@ -5,6 +5,7 @@ import { useAppStore } from '../../store/hooks';
 import { noticeRaised } from '../../store/notices';
 import { defaultsApplied } from '../../store/selection/slice';
 import type { Settings } from '../../store/settings';
+import { DEFAULTS_APPLIED, DEFAULTS_NOTE } from '../../wording/settings';
 import { Button } from '../shared/Button';
 import { CATEGORY_OPTIONS, GENDER_OPTIONS, POOL_OPTIONS, SOURCE_OPTIONS } from '../shared/options';
 import type { Option } from '../shared/Segmented';
@@ -27,14 +28,12 @@ export function Preferences(): ReactElement {
 
     function reset(): void {
         store.dispatch(defaultsApplied({ defaults: store.getState().settings }));
-        store.dispatch(noticeRaised({ tone: 'success', text: 'The Converter is on your defaults', topic: 'race' }));
+        store.dispatch(noticeRaised({ tone: 'success', text: DEFAULTS_APPLIED, topic: 'race' }));
     }
 
     return (
         <>
-            <Section
-                title="Converter defaults"
-                footnote="A change applies to the Converter at once. World Aquatics has no Youth or yards table, so those go with USA Swimming.">
+            <Section title="Converter defaults" footnote={DEFAULTS_NOTE}>
                 <ChoiceRow label="Source" setting="defaultSource" options={SOURCE_OPTIONS} />
                 <ChoiceRow label="Category" setting="defaultCategory" options={CATEGORY_OPTIONS} />
                 <ChoiceRow label="Pool" setting="defaultPool" options={POOL_OPTIONS} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
+import { useWindow } from '../../hooks/useWindow';
 import { MAX_CONTROL_FONT_SCALE, themedStyles } from '../../theme';
 
 export type Tone = keyof ReturnType<typeof useTones>;
@@ -13,13 +14,16 @@ export interface AppTextProps extends TextProps {
     fitted?: boolean;
     /** As `fitted`, but it may wrap. */
     capped?: boolean;
-    /** One line that may be long, such as the user's own words, and ends in an ellipsis where it must. */
+    /** The user's own words, and nothing else: one line that ends in an ellipsis where it must. */
     clipped?: boolean;
 }
 
 const CAPPED: TextProps = { maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 const CLIPPED: TextProps = { ...CAPPED, numberOfLines: 1 };
 const FITTED: TextProps = { ...CLIPPED, adjustsFontSizeToFit: true };
+
+/** From this width, every layout has room for its text at the normal size. */
+const LEAST_WIDTH = 360;
 
 export function AppText({
     variant = 'body',
@@ -32,9 +36,12 @@ export function AppText({
     ...props
 }: AppTextProps): ReactElement {
     const tones = useTones();
+    const { width, fontScale } = useWindow();
+    // Android's fitting rounds sizes down at each step, and so shrinks even text that has room.
+    const fitting = fontScale > 1 || width < LEAST_WIDTH ? FITTED : CLIPPED;
     return (
         <Text
-            {...((fitted && FITTED) || (clipped && CLIPPED) || (capped && CAPPED))}
+            {...((fitted && fitting) || (clipped && CLIPPED) || (capped && CAPPED))}
             {...props}
             style={[styles.text, variants[variant], tones[tone], bold && styles.bold, clipped && styles.clipped, style]}
         />

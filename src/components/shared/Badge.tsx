@@ -15,7 +15,7 @@ export function Badge({ text, isWarning, testID }: Props): ReactElement {
     const styles = useStyles();
     return (
         <View testID={testID} style={[styles.badge, isWarning && styles.warning]}>
-            <AppText variant="caption" tone={isWarning ? 'onInverse' : 'link'} bold clipped>
+            <AppText variant="caption" tone={isWarning ? 'onInverse' : 'link'} bold fitted>
                 {text}
             </AppText>
         </View>

@@ -8,10 +8,10 @@ interface Props extends ViewProps {
     serial?: number;
 }
 
-/** Has a screen reader speak its children as they change. iOS has no live regions, and is told directly. */
+/** Has a screen reader speak its children as they change. iOS has no live regions, and is told each in turn. */
 export function LiveRegion({ text, serial, ...props }: Props): ReactElement {
     useEffect(() => {
-        if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+        if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     }, [text, serial]);
     // A view that only lays out is flattened away, and Android would then have no region to watch.
     return <View aria-live="polite" collapsable={false} {...props} />;

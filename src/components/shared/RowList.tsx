@@ -41,7 +41,10 @@ function List<Item>({ rowHeight, subject, ...props }: Props<Item>): ReactElement
             maxToRenderPerBatch={6}
             windowSize={3}
             onContentSizeChange={returnToPlace}
-            onScroll={({ nativeEvent }) => places.set(props.testID, { subject, offset: nativeEvent.contentOffset.y })}
+            // A browser reports the end of a scroll even after the list has gone.
+            onScroll={({ nativeEvent }) =>
+                list.current && places.set(props.testID, { subject, offset: nativeEvent.contentOffset.y })
+            }
         />
     );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindow } from '../../hooks/useWindow';
 import { MIN_TARGET, space } from '../../theme';
 
 import { AppText } from './AppText';
@@ -12,11 +13,20 @@ interface Props {
     children?: ReactNode;
 }
 
+/** In a low window, a longer title is a size smaller, to leave the list its rows. */
+const SHORT_TITLE = 20;
+
 export function TitleBar({ title, leading, children }: Props): ReactElement {
+    const { isLow } = useWindow();
     return (
         <View style={styles.bar}>
             {leading}
-            <AppText role="heading" variant="title" capped style={styles.title}>
+            <AppText
+                role="heading"
+                variant={isLow && title.length > SHORT_TITLE ? 'body' : 'title'}
+                bold
+                capped
+                style={styles.title}>
                 {title}
             </AppText>
             {children}

@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
 import { radius, space, themedStyles } from '../../theme';
+import { UNSAVED_CHANGES } from '../../wording/storage';
 
 import { AppText } from './AppText';
 import { LiveRegion } from './LiveRegion';
 
-const WARNING = 'Changes are not saved yet. Keep the app open.';
-
 /** Stands on every screen for as long as what is on screen is not what a restart would show. */
 export function UnsavedChanges(): ReactElement {
     const styles = useStyles();
-    const text = useAppSelector((state) => (state.worksheets.hasUnsavedChanges ? WARNING : null));
+    const text = useAppSelector((state) => (state.worksheets.hasUnsavedChanges ? UNSAVED_CHANGES : null));
     return (
         <LiveRegion text={text}>
             {text && (

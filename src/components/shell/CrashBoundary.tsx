@@ -4,6 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import type { CrashSink } from '../../storage/attachStorage';
 import { useAppDispatch } from '../../store/hooks';
 import { correctionEnded, placeChanged, textReplaced } from '../../store/selection/slice';
+import { CRASH_APOLOGY } from '../../wording/settings';
 import { Button } from '../shared/Button';
 import { EmptyState } from '../shared/EmptyState';
 
@@ -14,7 +15,7 @@ interface Props {
 
 function Apology({ resetErrorBoundary }: FallbackProps): ReactElement {
     return (
-        <EmptyState icon="help-buoy-outline" text="Something went wrong on this screen. Your worksheets are kept.">
+        <EmptyState icon="help-buoy-outline" text={CRASH_APOLOGY}>
             <Button kind="primary" title="Back to the Converter" onPress={resetErrorBoundary} />
         </EmptyState>
     );

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsCorrecting } from '../../store/selection/selectors';
 import { swimmerChosen } from '../../store/selection/slice';
@@ -39,15 +40,16 @@ function SwimmerDialog({ onClose }: { onClose: () => void }): ReactElement {
 
 /** Says whose name Save will store, and chooses another. */
 export function SwimmerKey(): ReactElement {
-    const name = useAppSelector((state) => state.selection.swimmer?.name);
     const isCorrecting = useAppSelector(selectIsCorrecting);
+    const name = useAppSelector((state) => (isCorrecting ? undefined : state.selection.swimmer?.name));
+    const hasIcon = useWindow().fontScale === 1;
     const [isOpen, setIsOpen] = useState(false);
     return (
         <>
             <Button
-                icon={name ? 'person' : 'person-outline'}
-                title={(!isCorrecting && name) || 'Swimmer'}
-                isClipped
+                icon={hasIcon ? 'person' : undefined}
+                title={name ?? 'Swimmer'}
+                isClipped={name !== undefined}
                 label={`Swimmer: ${name ?? 'no one'}`}
                 disabled={isCorrecting}
                 onPress={() => setIsOpen(true)}

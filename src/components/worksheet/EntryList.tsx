@@ -3,13 +3,22 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useWindow } from '../../hooks/useWindow';
 import { useAppSelector } from '../../store/hooks';
+import { selectSeparator } from '../../store/settings';
+import type { RootState } from '../../store/store';
 import { selectActiveId, selectEntry, selectReadStatus } from '../../store/worksheets/selectors';
+import { deleted } from '../../wording/worksheets';
+import { Announcement } from '../shared/Announcement';
 import { RowList } from '../shared/RowList';
 import { SwimDialog } from '../swimmers/SwimDialog';
 
 import { EntryRow } from './EntryRow';
 import { NothingListed } from './NothingListed';
 import { WaitingSwims } from './WaitingSwims';
+
+function selectLastDeletion(state: RootState, worksheetId: string): string | null {
+    const entry = selectEntry(state, worksheetId, state.worksheets.contents[worksheetId]?.deletedIds.at(-1) ?? '');
+    return entry ? deleted(entry, selectSeparator(state)) : null;
+}
 
 /** The swims, newest first, with an Undo line in the place of each that was deleted. */
 export function EntryList({ worksheetId }: { worksheetId: string }): ReactElement {
@@ -24,6 +33,7 @@ export function EntryList({ worksheetId }: { worksheetId: string }): ReactElemen
 
     return (
         <GestureHandlerRootView>
+            <Announcement select={(state) => selectLastDeletion(state, worksheetId)} testID="spoken-deletion" />
             {isActive && <WaitingSwims />}
             {newestFirst.length === 0 ? (
                 <NothingListed status={status} worksheetId={worksheetId} />

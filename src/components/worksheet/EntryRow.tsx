@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
-import { formatTime } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { entryOpened } from '../../store/selection/slice';
 import { selectSeparator } from '../../store/settings';
@@ -11,7 +10,8 @@ import { selectEntry, selectIsDeleted, selectIsUnsaved } from '../../store/works
 import { entryDeleted, type EntryPlace, entryToggled } from '../../store/worksheets/slice';
 import { undoDeletion } from '../../store/worksheets/thunks';
 import { space, themedStyles } from '../../theme';
-import { dotted, eventName, inPhrases, spokenEvent } from '../../wording/names';
+import { inPhrases, spokenEvent } from '../../wording/names';
+import { deleted } from '../../wording/worksheets';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Icon } from '../shared/Icon';
@@ -88,11 +88,11 @@ function UndoLine({ worksheetId, id, height }: Props): ReactElement | null {
     const entry = useAppSelector((state) => selectEntry(state, worksheetId, id));
     const separator = useAppSelector(selectSeparator);
     if (!entry) return null;
-    const swim = dotted(eventName(entry), formatTime(entry.timeHundredths, separator), entry.name);
+    const swim = deleted(entry, separator);
     return (
         <View testID="undo-line" style={[styles.row, styles.deleted, { height }]}>
             <AppText variant="label" tone="secondary" clipped numberOfLines={2}>
-                {`Deleted ${entry.isTarget ? 'target ' : ''}${swim}`}
+                {swim}
             </AppText>
             <Button title="Undo" label={`Undo: ${swim}`} onPress={() => dispatch(undoDeletion(entry))} testID="undo" />
         </View>

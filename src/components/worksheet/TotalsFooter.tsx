@@ -20,7 +20,7 @@ const LEAST_TOTALS_WIDTH = 130;
 
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();
-    const { isCompact, isShort, isStacked, fontScale } = useWindow();
+    const { isCompact, isShort, isLow, isStacked, fontScale } = useWindow();
     const { ticked, unnamedTicked } = useAppSelector((state) => selectTotals(state, worksheetId));
     const { count, points, targets, mixesSources } = ticked;
     const [unnamed, ...moreUnnamed] = unnamedTicked;
@@ -36,13 +36,32 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
     const time = formatTime(ticked.hundredths, useAppSelector(selectSeparator));
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
 
+    // A low window has no height to spare for larger text.
+    const words = {
+        variant: isLow ? 'caption' : 'label',
+        tone: 'onFill',
+        maxFontSizeMultiplier: isLow ? 1 : fontScale
+    } as const;
+    // Wherever it comes in, the other two buttons stay under the thumb.
+    const naming = unnamed && (
+        <Button
+            icon="person"
+            title={isShort ? 'Name' : `Name ${swimsAndTargets(unnamedTicked)}`}
+            onPress={() => setIsNaming(true)}
+            testID="name-ticked"
+            style={isStacked && styles.ownRow}
+        />
+    );
+
     return (
         <View style={[styles.footer, isLeftHanded && styles.mirrored]}>
+            {' '}
+            {isStacked && naming}
             <LiveRegion
                 text={`${count} selected, ${points} ${unit}, ${time} in all`}
                 aria-atomic
                 style={[styles.totals, { flexBasis: LEAST_TOTALS_WIDTH * fontScale }, isShort && styles.oneLine]}>
-                <AppText variant="label" tone="onFill" fitted testID="selected-count">
+                <AppText {...words} testID="selected-count">
                     {`${count} selected`}
                 </AppText>
                 <View style={styles.sum}>
@@ -54,14 +73,13 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                         style={!isCompact && styles.large}>
                         {points}
                     </AppText>
-                    <AppText variant="label" tone="onFill" capped>
-                        {unit}
-                    </AppText>
+                    <AppText {...words}>{unit}</AppText>
                 </View>
-                <AppText variant="label" tone="onFill" capped testID="selected-time">
+                <AppText {...words} testID="selected-time">
                     {`Total time ${time}`}
                 </AppText>
-            </LiveRegion>
+            </LiveRegion>{' '}
+            {!isStacked && naming}
             <Button
                 title="Clear"
                 label="Clear selection"
@@ -71,15 +89,6 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                 testID="clear-selection"
             />
             <Button title="Select all" disabled={isEmpty} repeats onPress={() => select(true)} testID="select-all" />
-            {unnamed && (
-                <Button
-                    icon="person-outline"
-                    title={`Name ${swimsAndTargets(unnamedTicked)}`}
-                    onPress={() => setIsNaming(true)}
-                    testID="name-ticked"
-                    style={isStacked && styles.ownRow}
-                />
-            )}
             {unnamed && isNaming && (
                 <SwimDialog subject={[unnamed, ...moreUnnamed]} onClose={() => setIsNaming(false)} />
             )}

@@ -24,7 +24,7 @@ import { WorksheetSummary } from './WorksheetSummary';
 export function WorksheetBar({ worksheet }: { worksheet: Worksheet }): ReactElement {
     const { id, name, day } = worksheet;
     const dispatch = useAppDispatch();
-    const { isStacked } = useWindow();
+    const { isStacked, isLow } = useWindow();
     const isActive = useAppSelector((state) => selectActiveId(state) === id);
     // What could not be read must not be changed unseen.
     const disabled = useAppSelector((state) => selectReadStatus(state, id) !== 'ready');
@@ -76,11 +76,16 @@ export function WorksheetBar({ worksheet }: { worksheet: Worksheet }): ReactElem
             </TitleBar>
             <View style={styles.summary}>
                 {day && (
-                    <AppText variant="label" bold capped testID="worksheet-date">
+                    <AppText variant={isLow ? 'caption' : 'label'} bold capped testID="worksheet-date">
                         {dateName(day)}
                     </AppText>
                 )}
-                <WorksheetSummary id={id} testID="worksheet-total" style={styles.total} />
+                <WorksheetSummary
+                    id={id}
+                    testID="worksheet-total"
+                    variant={isLow ? 'caption' : 'label'}
+                    style={styles.total}
+                />
             </View>
             {isStacked && actions}
             {question === 'rename' && <WorksheetDialog worksheet={worksheet} onClose={close} />}

@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import type { RootState } from '../../store/store';
 import { selectReadStatus, selectTotals } from '../../store/worksheets/selectors';
 import { counted, dotted, MIXED_SOURCES } from '../../wording/names';
+import { NOT_READ } from '../../wording/worksheets';
 import type { AppTextProps } from '../shared/AppText';
 import { StoreText } from '../shared/StoreText';
-
-const NOT_READY = { loading: 'Reading…', failed: 'Could not be read', newer: 'Saved by a newer version' };
 
 function selectSummary(state: RootState, id: string): string {
     const status = selectReadStatus(state, id);
     const { swims, targets, offScale, unsaved } = selectTotals(state, id);
     const total = dotted(counted(swims.count, 'swim'), `${counted(swims.points, 'point')} in all`);
-    const stored = status === 'ready' ? total : NOT_READY[status];
+    const stored = status === 'ready' ? total : NOT_READ[status];
     return dotted(
         stored,
         swims.mixesSources && MIXED_SOURCES,

@@ -1,17 +1,7 @@
-import {
-    categoryOf,
-    formatTime,
-    isOnScale,
-    isOverScale,
-    isSameGroup,
-    MAX_POINTS,
-    MIN_POINTS,
-    pointsIn,
-    powerPointsIn
-} from '../../scoring';
+import { categoryOf, formatTime, isOnScale, isOverScale, isSameGroup, pointsIn, powerPointsIn } from '../../scoring';
+import { CLAMPED, OVER_SCALE_HINT, PASSES_AN_HOUR, UNDER_SCALE_HINT } from '../../wording/converter';
 import { dotted, eventName, groupName, SOURCE_NAMES } from '../../wording/names';
 import { caveatOf, whyNoTable } from '../../wording/provenance';
-import { OVER_SCALE_HINT } from '../../wording/worksheets';
 import { selectSeparator } from '../settings';
 import type { RootState } from '../store';
 
@@ -24,10 +14,10 @@ import type { Field } from './state';
 /** What there is to say of points at or past the ends of the scale. */
 function selectPointsHint(state: RootState): string | null {
     const { clamped, points } = selectConversion(state);
-    if (clamped) return `Points run from ${MIN_POINTS} to ${MAX_POINTS}`;
+    if (clamped) return CLAMPED;
     if (selectIsTyping(state)) return null;
     if (isOverScale(points)) return OVER_SCALE_HINT;
-    return points === 0 ? 'Under 1 point: check the time and event' : null;
+    return points === 0 ? UNDER_SCALE_HINT : null;
 }
 
 /** What is wrong with a field, if anything. */
@@ -38,7 +28,7 @@ export function selectMessage(state: RootState, field: Field): string | null {
         return selectProblem(state) ?? hint ?? (base ? null : whyNoTable(selectRace(state)));
     }
     const passesAnHour = base && points !== null && hundredths === null;
-    return passesAnHour && !selectIsTyping(state) ? 'This time would pass an hour' : hint;
+    return passesAnHour && !selectIsTyping(state) ? PASSES_AN_HOUR : hint;
 }
 
 /** Names the swim that was typed, by what sets it apart, while the Converter shows something worked out from it. */
@@ -73,6 +63,9 @@ export function selectCaption(state: RootState, field: Field, isInFull: boolean)
     if (field === 'points') return selectOtherScores(state, isInFull);
     const { base } = selectConversion(state);
     return base
-        ? dotted(`1000 points = ${formatTime(base.hundredths, selectSeparator(state))}`, caveatOf(base)?.phrase)
+        ? dotted(
+              `1000 points = ${formatTime(base.hundredths, selectSeparator(state))}`,
+              caveatOf(base)?.[isInFull ? 'phrase' : 'word']
+          )
         : '';
 }

@@ -1,12 +1,19 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
-import { categoryOf, COMMON_GROUND, formatPoints } from '../../scoring';
-import { SOURCE_NAMES, SPOKEN_POOLS } from '../../wording/names';
-import { lacksCategory } from '../../wording/provenance';
+import { categoryOf } from '../../scoring';
+import {
+    poolFromLetter,
+    switchedForAge,
+    switchedForSwim,
+    switchedLevel,
+    switchedToOpen
+} from '../../wording/converter';
+import type { Score } from '../../wording/explanation';
 import { type Notice, noticeRaised, noticeWithdrawn } from '../notices';
+import { selectSeparator } from '../settings';
 import type { Listen, RootState } from '../store';
 
-import { selectAnchor, selectConversion, selectFieldText, selectRace } from './selectors';
+import { selectAnchor, selectConversion, selectRace } from './selectors';
 import {
     categoryChosen,
     compareSourceChosen,
@@ -23,29 +30,26 @@ const isTyping = isAnyOf(keyTyped, textEdited, textReplaced);
 const showsSwim = isAnyOf(entryOpened, swimRecalled);
 const choosesAge = isAnyOf(categoryChosen, levelLoaded);
 
-/** What a change of source did to the field that is not locked. */
-function effectOnLevel(before: RootState, after: RootState): string {
-    const [was, is] = [selectConversion(before), selectConversion(after)];
-    const [oldTime, time] = [selectFieldText(before, 'time'), selectFieldText(after, 'time')];
-    if (is.points === null || is.hundredths === null) return '';
-    const inPool = `${time} in ${selectRace(after).pool}`;
-    if (selectAnchor(after) === 'points') return `: ${is.points} points is ${inPool}${oldTime && `, not ${oldTime}`}`;
-    return `: ${inPool} is ${formatPoints(is.points)} points${was.points === null ? '' : `, not ${formatPoints(was.points)}`}`;
-}
+const selectScore = (state: RootState): Score => ({ ...selectConversion(state), race: selectRace(state) });
 
 function noticeOfChange(action: UnknownAction, before: RootState, after: RootState): Omit<Notice, 'tone'> | null {
     const [was, is] = [selectRace(before), selectRace(after)];
-    if (isTyping(action)) return { text: `Pool set to ${is.pool} (${SPOKEN_POOLS[is.pool]}) from the course letter` };
+    if (isTyping(action)) return { text: poolFromLetter(is.pool) };
     if (is.source === was.source) return null;
 
-    const switched = `Switched to ${SOURCE_NAMES[is.source]}`;
     if (compareSourceChosen.match(action)) {
-        return { text: switched + effectOnLevel(before, after), undo: compareSourceChosen(was.source) };
+        const text = switchedLevel(
+            selectScore(before),
+            selectScore(after),
+            selectAnchor(after) === 'points',
+            selectSeparator(after)
+        );
+        return { text, undo: compareSourceChosen(was.source) };
     }
-    if (showsSwim(action)) return { text: `${switched} for this swim` };
-    if (choosesAge(action)) return { text: `${switched}: ${lacksCategory(was, is)}` };
+    if (showsSwim(action)) return { text: switchedForSwim(is) };
+    if (choosesAge(action)) return { text: switchedForAge(was, is) };
     const losesYouth = sourceChosen.match(action) && categoryOf(was.ageKey) === 'Youth';
-    return losesYouth ? { text: `Switched to ${COMMON_GROUND.category}: ${lacksCategory(is, was)}` } : null;
+    return losesYouth ? { text: switchedToOpen(was, is) } : null;
 }
 
 /** Tells of a change of race that the user did not ask for in so many words, until the race changes again. */

@@ -10,12 +10,11 @@ import {
     gradeOf,
     isOverScale,
     type Level,
-    MAX_SHOWN_POINTS,
     pointsOf,
     type Race
 } from '../../scoring';
+import { NOT_VALID, NOTHING_TYPED, whyNoEquals } from '../../wording/events';
 import { DASH } from '../../wording/names';
-import { whyNoTable } from '../../wording/provenance';
 import { selectSeparator } from '../settings';
 import type { RootState } from '../store';
 import type { Result } from '../worksheets/model';
@@ -89,12 +88,6 @@ export function selectResult(state: RootState): Result | null {
 export function selectWhyNoLevel(state: RootState): string | null {
     const { reading, points } = selectConversion(state);
     if (selectLevelPoints(state) !== null) return null;
-    if (reading === 'empty') return 'Type a time or points on the Converter to compare it.';
-    if (reading !== 'valid') return 'What is typed on the Converter is not valid.';
-    if (points === null) {
-        const race = selectRace(state);
-        return `${whyNoTable(race)}, so ${selectFieldText(state, 'time')} in ${race.pool} has no equal times.`;
-    }
-    const score = points === 0 ? 'under 1 point' : `over ${MAX_SHOWN_POINTS} points`;
-    return `This time scores ${score}. Check the time and event.`;
+    if (reading === 'valid') return whyNoEquals(selectRace(state), selectFieldText(state, 'time'), points);
+    return reading === 'empty' ? NOTHING_TYPED : NOT_VALID;
 }

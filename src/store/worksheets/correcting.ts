@@ -1,5 +1,4 @@
-import { swimName } from '../../wording/names';
-import { NOT_REPLACED } from '../../wording/worksheets';
+import { NOT_REPLACED, replaced } from '../../wording/worksheets';
 import { lossRaised } from '../notices';
 import { selectResult } from '../selection/selectors';
 import { correctionEnded } from '../selection/slice';
@@ -28,7 +27,7 @@ export function replaceSwim(): AppThunk {
             toldOnceStored({
                 tone: 'info',
                 topic: 'worksheets',
-                text: `Replaced ${swimName(entry, selectSeparator(getState()))}`,
+                text: replaced(entry, selectSeparator(getState())),
                 undo: entryCorrected({ ...entry, ...result, result: resultOf(entry) })
             })
         );

@@ -1,5 +1,6 @@
 import { isOverScale } from '../../scoring';
-import { FIRST_WORKSHEET_NAME, OVER_SCALE_HINT, savedTo } from '../../wording/worksheets';
+import { OVER_SCALE_HINT } from '../../wording/converter';
+import { FIRST_WORKSHEET_NAME, savedTo } from '../../wording/worksheets';
 import { newId } from '../newId';
 import { noticeRaised } from '../notices';
 import { dayOf, now } from '../now';
@@ -36,7 +37,7 @@ export function fileWaitingSwims(): AppThunk<boolean> {
     };
 }
 
-/** Takes the marks off what has just been written. Only now is a swim called saved, however late that is. */
+/** What has just been written is no longer unsaved. Only now is a swim called saved, however late that is. */
 export function confirmWrite(worksheetId: string, entries: Entry[]): AppThunk {
     return (dispatch, getState) => {
         const { unsavedIds, lastFiledId } = getState().worksheets;

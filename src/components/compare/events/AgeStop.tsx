@@ -6,7 +6,8 @@ import { useAppDispatch } from '../../../store/hooks';
 import { columnToggled } from '../../../store/selection/slice';
 import { explain } from '../../../store/selection/thunks';
 import { radius, space, themedStyles } from '../../../theme';
-import { ageName, groupName, spokenGroup } from '../../../wording/names';
+import { ownAge } from '../../../wording/events';
+import { ageName, spokenGroup } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import { snapping } from '../../shared/snapping';
 import { Tap } from '../../shared/Tap';
@@ -34,11 +35,11 @@ export function AgeStop(props: Props): ReactElement {
     const dispatch = useAppDispatch();
     const group = { gender, ageKey };
     const isChosen = props.isChosen && !isOwn;
-    const fitted = { fitted: true, maxFontSizeMultiplier: fontScale };
+    const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: fontScale };
     const restingTone = isOwn ? 'link' : 'text';
 
     function press(): void {
-        if (isOwn) dispatch(explain(`${groupName(group)} is the swimmer’s own age, and always the first column.`));
+        if (isOwn) dispatch(explain(ownAge(group)));
         else dispatch(columnToggled(group));
     }
 
@@ -53,7 +54,11 @@ export function AgeStop(props: Props): ReactElement {
                 testID={`compare-age-${ageKey}`}
                 style={styles.stop}>
                 <View testID={`curve-stop-${ageKey}`} style={[styles.figure, { marginBottom: rise }]}>
-                    <AppText variant="caption" bold={isOwn || isChosen} {...fitted} testID={`curve-time-${ageKey}`}>
+                    <AppText
+                        variant={(text + sign).length > 8 ? 'note' : 'caption'}
+                        bold={isOwn || isChosen}
+                        {...oneLine}
+                        testID={`curve-time-${ageKey}`}>
                         {text + sign}
                     </AppText>
                     {letter && (
@@ -62,7 +67,7 @@ export function AgeStop(props: Props): ReactElement {
                                 variant="note"
                                 tone="Youth"
                                 bold={isOwn}
-                                {...fitted}
+                                {...oneLine}
                                 testID={`compare-letter-${ageKey}`}>
                                 {letter}
                             </AppText>
@@ -80,7 +85,7 @@ export function AgeStop(props: Props): ReactElement {
                         variant={ageKey.length > 5 ? 'caption' : 'label'}
                         tone={isChosen ? 'onInverse' : restingTone}
                         bold
-                        {...fitted}>
+                        {...oneLine}>
                         {ageName(ageKey)}
                     </AppText>
                 </View>

@@ -15,6 +15,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectAnchor, selectLevel, selectLevelPoints } from '../../../store/selection/selectors';
 import { selectSeparator } from '../../../store/settings';
 import { MIN_TARGET } from '../../../theme';
+import { GRID_LABEL } from '../../../wording/events';
 import { counted, eventName, spokenEvent, spokenGroup } from '../../../wording/names';
 import { snapping } from '../../shared/snapping';
 import type { Span } from '../../shared/span';
@@ -137,7 +138,7 @@ export function CompareGrid({ width, ages }: { width: number; ages: Span }): Rea
         <>
             <PinnedGrid
                 ref={scroller}
-                label="The same level in every event"
+                label={GRID_LABEL}
                 header={header}
                 rows={events.map(layOutRow)}
                 metrics={metrics}

@@ -6,6 +6,7 @@ import { selectCompareGender, selectComparePool, selectGridColumns } from '../..
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import { space } from '../../../theme';
+import { ADD_AGE_HINT, GENDER_LABEL } from '../../../wording/events';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
 import { GenderAndPool } from '../../shared/GenderAndPool';
@@ -31,7 +32,7 @@ export function EventsView(): ReactElement {
             switches={
                 <GenderAndPool
                     idPrefix="compare-"
-                    genderLabel="Gender of the curve and of the next column"
+                    genderLabel={GENDER_LABEL}
                     gender={gender}
                     pool={pool}
                     onGender={(value) => dispatch(compareChanged({ gender: value }))}
@@ -48,7 +49,7 @@ export function EventsView(): ReactElement {
                     />
                 ) : (
                     <AppText variant="caption" tone="secondary" capped style={styles.hint}>
-                        Tap an age to add it
+                        {ADD_AGE_HINT}
                     </AppText>
                 )
             }>

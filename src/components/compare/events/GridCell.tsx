@@ -5,9 +5,11 @@ import type { Letter, SwimEvent } from '../../../scoring';
 import type { GridColumn } from '../../../store/compare/columns';
 import { openCell } from '../../../store/compare/openCell';
 import { useAppDispatch } from '../../../store/hooks';
-import { MIN_TARGET, space } from '../../../theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TARGET, space } from '../../../theme';
 import { AppText } from '../../shared/AppText';
 import { Tap } from '../../shared/Tap';
+
+import { narrowestColumn } from './gridMetrics';
 
 interface Props extends SwimEvent {
     text: string;
@@ -38,7 +40,13 @@ export function GridCell(props: Props): ReactElement {
                     style={isCompact && styles.compact}
                     tone={isMuted ? 'secondary' : 'text'}
                     bold={isBold}
-                    fitted
+                    fitted={isEvent}
+                    numberOfLines={1}
+                    // Figures grow only as far as their column has, and so they all keep one size.
+                    maxFontSizeMultiplier={Math.min(
+                        MAX_CONTROL_FONT_SCALE,
+                        Math.max(1, width / narrowestColumn(isCompact))
+                    )}
                     testID={testID}>
                     {text}
                 </AppText>
@@ -46,7 +54,7 @@ export function GridCell(props: Props): ReactElement {
                     <AppText
                         variant="caption"
                         tone="secondary"
-                        fitted
+                        capped
                         style={[styles.sign, { left: width - margin + 2 }]}>
                         {sign}
                     </AppText>
@@ -55,7 +63,7 @@ export function GridCell(props: Props): ReactElement {
                     <AppText
                         variant="note"
                         tone="secondary"
-                        fitted
+                        capped
                         style={!isCompact && [styles.letter, { left: width - margin + 10 }]}>
                         {letter}
                     </AppText>

@@ -48,7 +48,7 @@ function Footnotes({ span, rows, ages }: Props): ReactElement {
                 testID="compare-notes"
                 style={[styles.notes, { height: MIN_TARGET * fontScale }]}>
                 <Icon name="information-circle-outline" size={18} tone="link" />
-                <AppText variant="caption" tone="secondary" clipped numberOfLines={2}>
+                <AppText variant="caption" tone="secondary" capped numberOfLines={2} style={styles.preview}>
                     {notes.join('\u2003') || 'How this is scored'}
                 </AppText>
             </Tap>
@@ -94,5 +94,6 @@ export function GridFooter(props: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
     notes: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    preview: { flexShrink: 1, overflow: 'hidden' },
     pager: { paddingHorizontal: space.xs }
 });

@@ -6,6 +6,9 @@ import { type Span, spanFrom } from '../../shared/span';
 
 export const ROW_HEIGHT = MIN_TARGET + 1;
 
+/** At the normal text size. */
+export const narrowestColumn = (isCompact: boolean): number => (isCompact ? 80 : 128);
+
 export interface GridMetrics {
     eventWidth: number;
     /** The width of every column of figures. */
@@ -21,7 +24,7 @@ export interface GridMetrics {
  * as 1:01.87. `count` leaves out the swimmer's own column, which is pinned with the events.
  */
 export function measureGrid(width: number, count: number, { isCompact, fontScale }: Window): GridMetrics {
-    const [event, narrowest] = isCompact ? [92, 80] : [124, 128];
+    const [event, narrowest] = [isCompact ? 92 : 124, narrowestColumn(isCompact)];
     const room = width - event * Math.min(fontScale, 1.2);
     const shown = Math.max(1, Math.min(count, Math.floor(room / (narrowest * fontScale)) - 1));
     const columnWidth = Math.floor(room / (shown + 1));

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { useWindow } from '../../../hooks/useWindow';
 import { MIN_TARGET, radius, space, themedStyles } from '../../../theme';
 import { AppText } from '../../shared/AppText';
 import { Icon } from '../../shared/Icon';
@@ -26,6 +27,7 @@ export function SheetPicker<Value extends string>({
     onChange
 }: Props<Value>): ReactElement {
     const styles = useStyles();
+    const { isShort, fontScale } = useWindow();
     const [isOpen, setIsOpen] = useState(false);
     const chosen = options.find((option) => option.value === value) ?? options[0];
 
@@ -41,7 +43,12 @@ export function SheetPicker<Value extends string>({
                 onPress={() => setIsOpen(true)}
                 testID={testID}
                 style={[styles.row, styles.button]}>
-                <AppText variant="label" tone="link" bold capped style={styles.chosen}>
+                <AppText
+                    variant="label"
+                    tone="link"
+                    bold
+                    maxFontSizeMultiplier={isShort ? 1 : fontScale}
+                    style={styles.chosen}>
                     {chosen?.title}
                 </AppText>
                 <Icon name="chevron-down" size={16} tone="link" />

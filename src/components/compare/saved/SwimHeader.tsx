@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import type { RootState } from '../../../store/store';
 import { selectSpelling } from '../../../store/swimmers/selectors';
-import { MIN_TARGET, space, themedStyles } from '../../../theme';
+import { MIN_TARGET, radius, space, themedStyles } from '../../../theme';
 import { dotted, SCALE_NAMES } from '../../../wording/names';
 import { equalTimesIn, whyOtherScale } from '../../../wording/savedSwims';
 import { swimsAndTargets } from '../../../wording/worksheets';
@@ -77,6 +77,7 @@ export function SwimHeader({
             {SCALE_NAMES[source]}
         </AppText>
     );
+    const measure = yardstick && <Yardstick swim={yardstick} separator={separator} />;
     const title = (text: string): ReactElement => (
         <AppText variant="label" bold fitted>
             {text}
@@ -89,11 +90,17 @@ export function SwimHeader({
                 <View style={[rowStyles.row, styles.titles]}>
                     <View style={columns.swim}>{count}</View>
                     <View style={columns.time}>{title(yardstick ? 'Time' : 'Time, progress')}</View>
-                    <View style={columns.points}>
-                        {title('Points')}
-                        {scale}
+                    <View
+                        style={[
+                            rowStyles.apart,
+                            { width: Number(columns.points.width) + Number(columns.end.width) + space.md }
+                        ]}>
+                        <View>
+                            {title('Points')}
+                            {scale}
+                        </View>
+                        {measure ? <View style={rowStyles.fill}>{measure}</View> : title('Next mark')}
                     </View>
-                    <View style={columns.end}>{title(yardstick ? 'Equal time' : 'Next mark')}</View>
                 </View>
             ) : (
                 <View style={[rowStyles.row, rowStyles.apart, styles.slim]}>
@@ -106,7 +113,7 @@ export function SwimHeader({
                     {whyOtherScale(lacking, source)}
                 </AppText>
             )}
-            {yardstick && <Yardstick swim={yardstick} separator={separator} />}
+            {!hasColumns && measure}
         </View>
     );
 }
@@ -115,7 +122,12 @@ const useStyles = themedStyles((colors) => ({
     header: { borderBottomWidth: 1, borderColor: colors.separator },
     titles: { minHeight: 52 },
     slim: { paddingTop: 6, paddingBottom: 3 },
-    yardstick: { minHeight: MIN_TARGET, paddingHorizontal: space.md, backgroundColor: colors.highlight },
+    yardstick: {
+        minHeight: MIN_TARGET,
+        paddingHorizontal: space.md,
+        borderRadius: radius.control,
+        backgroundColor: colors.highlight
+    },
     words: { flexShrink: 1 },
     reason: { paddingHorizontal: space.md, paddingBottom: 3 }
 }));

@@ -97,7 +97,7 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
     const score = (
         <View style={rowStyles.line}>
             <View>{part(row.points, { ...strong, testID: 'swim-points' })}</View>
-            {part(row.letter, { testID: 'swim-letter' })}
+            {part(row.letter, { testID: 'swim-letter', style: styles.shrinks })}
         </View>
     );
     const progress = (
@@ -180,7 +180,8 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
     row: { borderBottomWidth: 1, borderColor: colors.separator },
     current: { backgroundColor: colors.highlight },
-    time: { width: '33%', marginRight: space.xs, alignItems: 'flex-end' },
+    time: { width: '35%', marginRight: space.xs, alignItems: 'flex-end' },
+    shrinks: { flexShrink: 1 },
     right: { textAlign: 'right' },
     track: { marginVertical: 1, borderRadius: 4, backgroundColor: colors.control },
     bar: { height: 4, borderWidth: 1, borderRadius: 4 },

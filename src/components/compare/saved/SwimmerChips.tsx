@@ -15,7 +15,7 @@ import { Tap } from '../../shared/Tap';
 import { useIsFirstFrame } from '../useIsFirstFrame';
 
 /** Wide enough for `F 12 · average 1000`, and on a tablet for a whole name. */
-const LEAST_CHIP_WIDTHS = { compact: 128, roomy: 170 };
+const LEAST_CHIP_WIDTHS = { compact: 128, roomy: 150 };
 /** There may be thousands, so only this many are drawn on each side of those in view. */
 const DRAWN_BEYOND = 24;
 

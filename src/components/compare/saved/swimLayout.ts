@@ -40,7 +40,7 @@ export function layOutSwims(window: Window, namesWorksheets: boolean): SwimLayou
         height: Math.ceil((hasColumns ? HEIGHTS.columns : lines) * fontScale),
         columns: {
             swim: { flex: 1, minWidth: 0 },
-            time: { width: (isWide ? 230 : 124) * fontScale },
+            time: { width: (isWide ? 240 : 124) * fontScale },
             points: { width: (isWide ? 300 : 172) * fontScale },
             end: { width: (isWide ? 230 : 186) * fontScale, alignItems: 'flex-end' }
         }
