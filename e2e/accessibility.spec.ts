@@ -32,6 +32,7 @@ test('a keyboard alone converts, compares, saves, ticks and deletes', async ({ a
     for (const id of ['tab-worksheet', 'worksheet-row', 'entry-checkbox']) await reach(id);
     await expect(app.id('selected-total')).toHaveText(pointsFor({ ...MAN, stroke: 'BK' }, '1:00.00'));
     await reach('entry-edit');
+    await expect(app.id('dialog-field')).toBeFocused();
     await reach('dialog-delete');
     await expect(app.id('entry-row')).toHaveCount(0);
 });
