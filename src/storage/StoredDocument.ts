@@ -125,7 +125,8 @@ export class StoredDocument<Value extends object> {
                 const merged = merge(this.wasIncomplete ? this.empty : this.stored, current(), decoded.value);
                 if (!isEqual(merged, current())) adopt(merged);
             }
-            this.stored = decoded.value;
+            // Memory's own objects where they are equal, so that comparing with them at each key takes no time.
+            this.stored = isEqual(current(), decoded.value) ? current() : decoded.value;
             this.damage = decoded.isDamaged ? 'found' : null;
             if (decoded.isDamaged) onDamage(text ?? '', current());
         }

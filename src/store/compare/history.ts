@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { type AgeKey, atAge, categoryOf, gradeOf, type NextMark, type Race } from '../../scoring';
-import type { Swimmer } from '../swimmers/selectors';
+import type { BySwimmer, Swimmer } from '../swimmers/selectors';
 
 import { oldestFirst, type ScoredSwim } from './scoredSwim';
 
@@ -21,19 +21,8 @@ export interface Aim {
 }
 
 export interface History {
-    progress: Map<ScoredSwim, Progress>;
-    aimOf: (swim: ScoredSwim) => Aim | null;
-}
-
-/** Each series in the order swum. */
-function seriesIn(swims: ScoredSwim[]): Map<string, ScoredSwim[]> {
-    const all = new Map<string, ScoredSwim[]>();
-    for (const swim of swims.filter(({ series }) => series)) {
-        if (all.has(swim.series)) all.get(swim.series)?.push(swim);
-        else all.set(swim.series, [swim]);
-    }
-    for (const series of all.values()) series.sort(oldestFirst);
-    return all;
+    progress: (swim: ScoredSwim) => Progress | null;
+    aim: (swim: ScoredSwim) => Aim | null;
 }
 
 /** The first, in a tie. */
@@ -44,36 +33,42 @@ function fastestOf(swims: ScoredSwim[]): ScoredSwim | undefined {
     );
 }
 
-export function historyOf(swims: ScoredSwim[], swimmers: Map<string, Swimmer>, worksheetsOnView: string[]): History {
-    const everySeries = seriesIn(swims);
-    const onView = new Set(worksheetsOnView);
-
-    const progress = new Map<ScoredSwim, Progress>();
-    for (const series of everySeries.values()) {
-        const best = fastestOf(series);
-        let earlierBest: number | null = null;
-        for (const swim of series) {
-            progress.set(swim, { earlierBest, isBest: swim === best });
-            earlierBest = Math.min(earlierBest ?? Infinity, swim.hundredths);
-        }
-    }
+/** It looks only at the swimmers that it is asked about. */
+export function historyOf(
+    swimsOf: BySwimmer<ScoredSwim[]>,
+    swimmerOf: BySwimmer<Swimmer | undefined>,
+    worksheetsOnView: string[]
+): History {
+    const seriesOf = weakMapMemoize((swimmerKey: string, eventRank: number) =>
+        swimsOf(swimmerKey)
+            .filter((swim) => swim.counts && swim.eventRank === eventRank)
+            .sort(oldestFirst)
+    );
 
     /** Her best, and her fastest on view. A Masters swimmer's bests begin again in each band. */
-    const bestsOf = weakMapMemoize((series: string, ageKey: AgeKey) => {
-        const hers = (everySeries.get(series) ?? []).filter(
-            ({ race }) => race.ageKey === ageKey || categoryOf(ageKey) !== 'Masters'
-        );
-        return [fastestOf(hers), fastestOf(hers.filter(({ entry }) => onView.has(entry.worksheetId)))];
+    const bestsIn = weakMapMemoize((series: ScoredSwim[], ageKey: AgeKey) => {
+        const hers = series.filter(({ race }) => race.ageKey === ageKey || categoryOf(ageKey) !== 'Masters');
+        return [fastestOf(hers), fastestOf(hers.filter(({ entry }) => worksheetsOnView.includes(entry.worksheetId)))];
     });
 
-    const aimOf = weakMapMemoize((swim: ScoredSwim): Aim | null => {
-        const { ageKey } = swimmers.get(swim.swimmerKey) ?? swim.race;
-        const [best, shownOn] = swim.series ? bestsOf(swim.series, ageKey) : [swim, swim];
-        if (!best || !swim.counts || shownOn !== swim) return null;
-        const race = atAge(swim.race, { ...swim.race, ageKey });
-        const { next } = gradeOf(race, best.hundredths);
-        return next && { best, race, next };
-    });
-
-    return { progress, aimOf };
+    return {
+        progress(swim) {
+            const series = seriesOf(swim.swimmerKey, swim.eventRank);
+            const index = series.indexOf(swim);
+            if (index < 0) return null;
+            return {
+                earlierBest: fastestOf(series.slice(0, index))?.hundredths ?? null,
+                isBest: fastestOf(series) === swim
+            };
+        },
+        aim(swim) {
+            const { swimmerKey, eventRank } = swim;
+            const { gender, ageKey } = swimmerOf(swimmerKey) ?? swim.race;
+            const [best, shownOn] = swimmerKey ? bestsIn(seriesOf(swimmerKey, eventRank), ageKey) : [swim, swim];
+            if (!best || !swim.counts || shownOn !== swim) return null;
+            const race = atAge(swim.race, { gender, ageKey });
+            const { next } = gradeOf(race, best.hundredths);
+            return next && { best, race, next };
+        }
+    };
 }

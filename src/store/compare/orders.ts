@@ -24,12 +24,12 @@ const ORDERS: Record<CompareState['order'], (swims: ScoredSwim[], history: Histo
     },
     drop: (swims, { progress }) =>
         byShare(swims, (swim) => {
-            const earlierBest = progress.get(swim)?.earlierBest;
+            const earlierBest = progress(swim)?.earlierBest;
             return earlierBest ? swim.hundredths / earlierBest : null;
         }),
-    mark: (swims, { aimOf }) =>
+    mark: (swims, history) =>
         byShare(swims, (swim) => {
-            const aim = aimOf(swim);
+            const aim = history.aim(swim);
             return aim && aim.next.gap / aim.best.hundredths;
         })
 };

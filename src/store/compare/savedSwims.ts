@@ -1,17 +1,19 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source } from '../../scoring';
 import type { CompareState } from '../selection/state';
 import type { RootState } from '../store';
-import { alphabetical, swimmerKeyOf } from '../swimmers/names';
-import { selectSwimmers, type Swimmer } from '../swimmers/selectors';
-import type { Entry } from '../worksheets/model';
+import { alphabetical } from '../swimmers/names';
+import { selectEntriesOf, selectSwimmerOf, type Swimmer } from '../swimmers/selectors';
+import { type Entry, MAX_ENTRIES } from '../worksheets/model';
 import {
     selectActiveId,
+    selectEntry,
     selectorOfEach,
     selectReadStatus,
     selectSavedEntries,
-    selectWorksheet,
+    selectUnsavedIds,
     selectWorksheetIds
 } from '../worksheets/selectors';
 
@@ -23,21 +25,19 @@ import { type ScoredSwim, scoreEntry } from './scoredSwim';
 const selectCompare = (state: RootState): CompareState => state.selection.compare;
 
 /** Until all on view are read, only the active one shows, so that the rest are sorted once and not as each arrives. */
-function selectShownIds(state: RootState): string[] {
-    return selectIsScopeLoading(state)
-        ? selectScopeIds(state).filter((id) => id === selectActiveId(state))
-        : selectScopeIds(state);
+function selectShownIds(state: RootState, isPartial = selectIsScopeLoading(state)): string[] {
+    return selectScopeIds(state).filter((id) => !isPartial || id === selectActiveId(state));
 }
 
-/** None until every worksheet has been read, since any of them may hold a faster swim. */
-function selectIdsOnceRead(state: RootState): string[] {
-    const ids = selectWorksheetIds(state);
-    return ids.every((id) => selectReadStatus(state, id) === 'ready') ? ids : [];
+function selectAreAllRead(state: RootState): boolean {
+    return selectWorksheetIds(state).every((id) => selectReadStatus(state, id) === 'ready');
 }
+
+const selectEntriesOnView = selectorOfEach(selectShownIds, selectSavedEntries);
 
 /** The one source that every row is scored under. `lacking` is a race that kept it from being the Converter's. */
 export const selectScale = createSelector(
-    [selectorOfEach(selectShownIds, selectSavedEntries), (state: RootState) => state.selection.race.source],
+    [selectEntriesOnView, (state: RootState) => state.selection.race.source],
     (worksheets, chosen): { source: Source; lacking: Race | null } => {
         const under = (entry: Entry): Race => ({ ...raceOf(entry), source: chosen });
         const odd = chosen !== FALLBACK_SOURCE && worksheets.flat().find((entry) => otherSourceWithTable(under(entry)));
@@ -45,21 +45,24 @@ export const selectScale = createSelector(
     }
 );
 
-const scoreAll = weakMapMemoize((entries: Entry[], source: Source, day: string | null) =>
-    entries.map((each) => scoreEntry(each, source, day))
+const selectScorer = createSelector(
+    [(state: RootState) => selectScale(state).source, (state: RootState) => state.worksheets.list.entities],
+    (source, worksheets) => (entry: Entry) => scoreEntry(source, worksheets[entry.worksheetId]?.day ?? null, entry)
 );
 
-function selectScored(state: RootState, id: string): ScoredSwim[] {
-    return scoreAll(selectSavedEntries(state, id), selectScale(state).source, selectWorksheet(state, id)?.day ?? null);
-}
-
-const selectSwimsOnView = createSelector([selectorOfEach(selectShownIds, selectScored)], (worksheets) =>
-    worksheets.flat()
+const selectSwimsOnView = createSelector([selectEntriesOnView, selectScorer], (worksheets, score) =>
+    worksheets.flat().map(score)
 );
 
+/** No swimmer has one until every worksheet has been read, since any of them may hold a faster swim. */
 export const selectHistory = createSelector(
-    [selectorOfEach(selectIdsOnceRead, selectScored), selectSwimmers, selectScopeIds],
-    (worksheets, swimmers, onView) => historyOf(worksheets.flat(), swimmers, onView)
+    [selectAreAllRead, selectEntriesOf, selectUnsavedIds, selectScorer, selectSwimmerOf, selectScopeIds],
+    (areAllRead, entriesOf, unsavedIds, score, swimmerOf, onView) => {
+        const swimsOf = weakMapMemoize((key: string) =>
+            (areAllRead ? entriesOf(key) : []).filter(({ id }) => !unsavedIds.includes(id)).map(score)
+        );
+        return historyOf(swimsOf, swimmerOf, onView);
+    }
 );
 
 export interface SwimmerChip extends Swimmer {
@@ -67,8 +70,8 @@ export interface SwimmerChip extends Swimmer {
 }
 
 export const selectSwimmerChips = createSelector(
-    [selectSwimsOnView, selectSwimmers],
-    (swims, swimmers): SwimmerChip[] => {
+    [selectSwimsOnView, selectSwimmerOf],
+    (swims, swimmerOf): SwimmerChip[] => {
         const sums = new Map<string, { points: number; count: number }>();
         for (const { swimmerKey, points, counts } of swims) {
             const sum = sums.get(swimmerKey) ?? { points: 0, count: 0 };
@@ -76,7 +79,7 @@ export const selectSwimmerChips = createSelector(
         }
         return alphabetical(
             [...sums].flatMap(([key, { points, count }]) => {
-                const swimmer = swimmers.get(key);
+                const swimmer = swimmerOf(key);
                 return swimmer ? { ...swimmer, average: count ? Math.round(points / count) : null } : [];
             })
         );
@@ -89,15 +92,45 @@ export function selectChosenChip(state: RootState): SwimmerChip | undefined {
     return compare.nameKey ? selectSwimmerChips(state).find((chip) => isNarrowedTo(compare, chip)) : undefined;
 }
 
-export const selectSwimRows = createSelector(
-    [selectSwimsOnView, selectChosenChip, (state: RootState) => selectCompare(state).order, selectHistory],
-    (swims, chip, order, history) => {
-        const key = chip && swimmerKeyOf(chip);
-        return inOrder(key ? swims.filter(({ swimmerKey }) => swimmerKey === key) : swims, order, history);
-    }
+function selectorOfRows(selectWorksheets: (state: RootState) => Entry[][]): (state: RootState) => ScoredSwim[] {
+    const selectNarrowing = lruMemoize(
+        (state: RootState) => {
+            const { order, nameKey, nameGender } = selectCompare(state);
+            return { order, nameKey, nameGender };
+        },
+        { resultEqualityCheck: shallowEqual }
+    );
+    return createSelector(
+        [selectWorksheets, selectNarrowing, selectScorer, selectHistory],
+        (worksheets, view, score, history) =>
+            inOrder(
+                worksheets
+                    .flat()
+                    .filter((entry) => !view.nameKey || isNarrowedTo(view, entry))
+                    .map(score),
+                view.order,
+                history
+            )
+    );
+}
+
+export const selectSwimRows = selectorOfRows(selectEntriesOnView);
+export const selectActiveRows = selectorOfRows(
+    selectorOfEach((state) => selectShownIds(state, true), selectSavedEntries)
 );
 
-export const selectYardstick = createSelector(
-    [selectSwimsOnView, (state: RootState) => selectCompare(state).yardstickId],
-    (swims, id): ScoredSwim | null => (id && swims.find((swim) => swim.entry.id === id && !swim.isOffScale)) || null
-);
+/** So many swims take several frames to score, and the active worksheet's rows need not wait for that. */
+export function selectHasManyRows(state: RootState): boolean {
+    return (
+        selectEntriesOnView(state).reduce((sum, { length }) => sum + length, 0) > MAX_ENTRIES &&
+        selectActiveRows(state).length > 0
+    );
+}
+
+export function selectYardstick(state: RootState): ScoredSwim | null {
+    const [entry] = selectScopeIds(state).flatMap(
+        (id) => selectEntry(state, id, selectCompare(state).yardstickId ?? '') ?? []
+    );
+    const swim = entry && selectScorer(state)(entry);
+    return swim && !swim.isOffScale ? swim : null;
+}

@@ -28,7 +28,10 @@ export function selectIsScopeLoading(state: RootState): boolean {
     return selectIsLoading(state, selectScopeIds(state));
 }
 
-export function isNarrowedTo({ nameKey, nameGender }: CompareState, { name, gender }: Swimmer): boolean {
+export function isNarrowedTo(
+    { nameKey, nameGender }: Pick<CompareState, 'nameKey' | 'nameGender'>,
+    { name, gender }: Swimmer
+): boolean {
     return nameKeyOf(name) === nameKey && gender === (nameGender ?? gender);
 }
 

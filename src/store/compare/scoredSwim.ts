@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import {
     type BaseTime,
     baseTimeOf,
@@ -28,18 +30,14 @@ export interface ScoredSwim extends Swim {
     counts: boolean;
     day: string;
     swimmerKey: string;
-    /** The same for one swimmer's swims in one event and pool. It is empty for an unnamed swim, or one that does not count. */
-    series: string;
-    /** Sorts by stroke, then by distance with the pools' paired, then by pool. */
+    /** Stands for the event and pool. It sorts by stroke, then by distance with the pools' paired, then by pool. */
     eventRank: number;
 }
 
-export function scoreEntry(entry: Entry, source: Source, worksheetDay: string | null): ScoredSwim {
-    const { stroke, distance, pool, timeHundredths: hundredths } = entry;
+export const scoreEntry = weakMapMemoize((source: Source, worksheetDay: string | null, entry: Entry): ScoredSwim => {
+    const { stroke, pool, timeHundredths: hundredths } = entry;
     const race = scoredUnder(entry, source);
     const points = pointsIn(race, hundredths);
-    const counts = !entry.isTarget && isOnScale(points);
-    const swimmerKey = swimmerKeyOf(entry);
     return {
         race,
         hundredths,
@@ -47,13 +45,12 @@ export function scoreEntry(entry: Entry, source: Source, worksheetDay: string | 
         base: baseTimeOf(race),
         points,
         isOffScale: isOffScale(entry, points),
-        counts,
+        counts: !entry.isTarget && isOnScale(points),
         day: worksheetDay ?? dayOf(entry.createdAt),
-        swimmerKey,
-        series: swimmerKey && counts ? `${stroke} ${distance} ${pool} ${swimmerKey}` : '',
+        swimmerKey: swimmerKeyOf(entry),
         eventRank: STROKES.indexOf(stroke) * 1e5 + pairedDistance(race, pool, 'SCM') * 10 + POOLS.indexOf(pool)
     };
-}
+});
 
 const byText = (one: string, other: string): number => Number(one > other) - Number(one < other);
 

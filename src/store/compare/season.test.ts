@@ -4,12 +4,12 @@ import { readChecks } from '../../../test/checks';
 import { launch } from '../../../test/launch';
 import { run } from '../../../test/steps';
 import { formatTime } from '../../scoring';
-import { raceChosen, sourceChosen } from '../selection/slice';
+import { compareChanged, raceChosen, sourceChosen } from '../selection/slice';
 import { chooseSwimmer } from '../swimmers/chosen';
 import { selectSavedSwim } from '../worksheets/selectors';
 import { createWorksheet } from '../worksheets/thunks';
 
-import { selectHistory } from './savedSwims';
+import { selectHistory, selectSwimRows } from './savedSwims';
 
 jest.unmock('../../scoring/tables.json');
 jest.useFakeTimers();
@@ -37,7 +37,8 @@ test('each of a team’s 559 swims has its progress against its earlier best, in
         }
     }
 
-    const found = [...selectHistory(app.getState()).progress];
+    const { state } = run(app.store, compareChanged({ scope: 'all' }));
+    const found = selectSwimRows(state).map((swim) => [swim, selectHistory(state).progress(swim)]);
     const misses = found.filter(
         ([{ entry }, { earlierBest }]) =>
             (earlierBest ? formatTime(earlierBest) : '') !== rowsById.get(entry.id).earlier_best

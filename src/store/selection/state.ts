@@ -51,7 +51,7 @@ export interface CompareState {
     /** A worksheet's id, `ALL_WORKSHEETS`, or `null` for the active one. */
     scope: string | null;
     order: (typeof SWIM_ORDERS)[number];
-    /** The swimmer that the swims are narrowed to, if there is a name. With no gender, it is the first of that name. */
+    /** The swimmer that the swims are narrowed to, if there is a name. With no gender, it is anyone of that name. */
     nameKey: string;
     nameGender: Gender | null;
     /** The entry that the others are measured against. */

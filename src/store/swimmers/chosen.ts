@@ -10,7 +10,7 @@ import type { Entry } from '../worksheets/model';
 import { selectIsLoading, selectSavedSwim } from '../worksheets/selectors';
 
 import { swimmerKeyOf } from './names';
-import { selectSwimmer, type Swimmer } from './selectors';
+import { selectEntriesOf, selectSwimmer, type Swimmer } from './selectors';
 
 /** What to ask before a name goes on a swim, if anything. `known` is her gender and age, or `null` for a new name. */
 function questionBefore(name: string, known: AgeGroup | null, swim: Race): string | null {
@@ -58,6 +58,8 @@ export function followChosenSwimmer(listen: Listen): void {
             after.worksheets.contents !== before.worksheets.contents ||
             after.worksheets.statuses !== before.worksheets.statuses,
         effect(_, { dispatch, getState }) {
+            // Each worksheet is sorted by swimmer as it is read, and not all of them at the tap that first needs it.
+            selectEntriesOf(getState());
             const { swimmer, race } = getState().selection;
             if (!swimmer || selectIsLoading(getState())) return;
             const latest = chosenAs(

@@ -3,13 +3,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { type AgeGroup, type AgeKey, AGES, type Gender, GENDERS, offersCategory } from '../../scoring';
 import type { RootState } from '../store';
 import type { Entry, WaitingEntry } from '../worksheets/model';
-import {
-    selectActiveId,
-    selectEntries,
-    selectIsLoading,
-    selectorOfEach,
-    selectWorksheetIds
-} from '../worksheets/selectors';
+import { selectEntries, selectIsLoading, selectorOfEach, selectWorksheetIds } from '../worksheets/selectors';
 
 import { alphabetical, swimmerKeyOf } from './names';
 
@@ -20,19 +14,17 @@ export interface Swimmer extends AgeGroup {
     name: string;
 }
 
-/** Each swimmer's entries, without those that say nothing new of her age. */
-const samplesOf = weakMapMemoize((entries: Entry[]) => {
-    const samples = new Map<string, Entry[]>();
+/** Gives what is known of the swimmer with a `swimmerKeyOf`. Each is worked out when first asked for. */
+export type BySwimmer<Value> = (key: string) => Value;
+
+const bySwimmer = weakMapMemoize((entries: Entry[]) => {
+    const all = new Map<string, Entry[]>();
     for (const entry of entries) {
         const key = swimmerKeyOf(entry);
-        const hers = samples.get(key) ?? [];
-        const isNew = !hers.some(
-            ({ ageKey, source, isTarget }) =>
-                ageKey === entry.ageKey && source === entry.source && isTarget === entry.isTarget
-        );
-        if (key && isNew) samples.set(key, [...hers, entry]);
+        if (all.has(key)) all.get(key)?.push(entry);
+        else if (key) all.set(key, [entry]);
     }
-    return samples;
+    return all;
 });
 
 /** Open counts only after 18, and not under a source that calls every child Open. */
@@ -44,36 +36,39 @@ function presentAge(entries: Entry[]): AgeKey {
     return AGES.findLast((age) => ages.includes(age) && (age !== 'open' || ages.includes('18'))) ?? 'open';
 }
 
-/** Until all are read, only the active worksheet counts, so that no name moves as each arrives. */
-const selectEveryEntry = selectorOfEach(
-    (state) => (selectIsLoading(state) ? [selectActiveId(state) ?? ''] : selectWorksheetIds(state)),
-    selectEntries
+const selectEachBySwimmer = selectorOfEach(selectWorksheetIds, (state, id) => bySwimmer(selectEntries(state, id)));
+
+/** Her entries in every worksheet that has been read. */
+export const selectEntriesOf = createSelector(
+    [selectEachBySwimmer],
+    (worksheets): BySwimmer<Entry[]> =>
+        (key) =>
+            worksheets.flatMap((all) => all.get(key) ?? [])
 );
 
-/** By `swimmerKeyOf`. */
-export const selectSwimmers = createSelector([selectEveryEntry], (worksheets) => {
-    const samples = new Map<string, Entry[]>();
-    for (const [key, hers] of worksheets.flatMap((entries) => [...samplesOf(entries)]))
-        samples.set(key, [...(samples.get(key) ?? []), ...hers]);
-    const swimmers = new Map<string, Swimmer>();
-    for (const [key, hers] of samples) {
-        const { name, gender } = hers[0] as Entry;
-        swimmers.set(key, { name, gender, ageKey: presentAge(hers) });
-    }
-    return swimmers;
-});
+export const selectSwimmerOf = createSelector([selectEntriesOf], (entriesOf): BySwimmer<Swimmer | undefined> =>
+    weakMapMemoize((key: string) => {
+        const hers = entriesOf(key);
+        return hers[0] && { name: hers[0].name, gender: hers[0].gender, ageKey: presentAge(hers) };
+    })
+);
 
-export const selectSwimmersByName = createSelector([selectSwimmers], (swimmers) =>
-    alphabetical([...swimmers.values()])
+/** There are none until every worksheet is read, so that no name moves under the thumb. */
+export const selectSwimmersByName = createSelector(
+    [selectEachBySwimmer, selectSwimmerOf, (state: RootState) => selectIsLoading(state)],
+    (worksheets, swimmerOf, isLoading) => {
+        const keys = new Set(isLoading ? [] : worksheets.flatMap((all) => [...all.keys()]));
+        return alphabetical([...keys].flatMap((key) => swimmerOf(key) ?? []));
+    }
 );
 
 /** The swimmer with this name and gender, or else with this name. */
 export function selectSwimmer(state: RootState, name: string, gender: Gender): Swimmer | undefined {
-    const swimmers = selectSwimmers(state);
-    return [gender, ...GENDERS].map((each) => swimmers.get(swimmerKeyOf({ name, gender: each }))).find(Boolean);
+    const find = (each: Gender): Swimmer | undefined => selectSwimmerOf(state)(swimmerKeyOf({ name, gender: each }));
+    return find(gender) ?? GENDERS.map(find).find(Boolean);
 }
 
 /** An entry's name, as every screen spells it. */
 export function selectSpelling(state: RootState, entry: WaitingEntry): string {
-    return selectSwimmers(state).get(swimmerKeyOf(entry))?.name ?? entry.name;
+    return selectSwimmerOf(state)(swimmerKeyOf(entry))?.name ?? entry.name;
 }

@@ -15,7 +15,7 @@ export const { selectAll: selectWorksheets } = listAdapter.getSelectors((state: 
 
 export const selectWorksheetIds = (state: RootState): string[] => state.worksheets.list.ids;
 export const selectActiveId = (state: RootState): string | null => state.worksheets.activeId;
-const selectUnsavedIds = (state: RootState): string[] => state.worksheets.unsavedIds;
+export const selectUnsavedIds = (state: RootState): string[] => state.worksheets.unsavedIds;
 export const selectIsUnsaved = (state: RootState, id: string): boolean => selectUnsavedIds(state).includes(id);
 
 /** The stored list cannot name a worksheet that is not stored. */
@@ -82,10 +82,7 @@ const entriesOf = weakMapMemoize((contents?: Contents): Entry[] => {
 export const selectEntries = (state: RootState, id: string): Entry[] => entriesOf(state.worksheets.contents[id]);
 
 export const selectSavedEntries = createSelector([selectEntries, selectUnsavedIds], (entries, unsavedIds) =>
-    // The same array where it can be, or a Save would have every worksheet scored again.
-    unsavedIds.length > 0 && entries.some(({ id }) => unsavedIds.includes(id))
-        ? entries.filter(({ id }) => !unsavedIds.includes(id))
-        : entries
+    entries.filter(({ id }) => !unsavedIds.includes(id))
 );
 
 export interface Sum {

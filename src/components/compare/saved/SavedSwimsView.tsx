@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { selectScope } from '../../../store/compare/scope';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -9,8 +9,10 @@ import { ALL_WORKSHEETS, type CompareState } from '../../../store/selection/stat
 import type { RootState } from '../../../store/store';
 import { worksheetsWanted } from '../../../store/worksheets/requests';
 import { selectWorksheetDate, selectWorksheets } from '../../../store/worksheets/selectors';
+import { MIN_TARGET } from '../../../theme';
 import type { Option } from '../../shared/Segmented';
 import { CompareFrame } from '../CompareFrame';
+import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { SheetPicker } from './SheetPicker';
 import { rowStyles } from './swimLayout';
@@ -39,6 +41,7 @@ export function SavedSwimsView(): ReactElement {
     const scopes = useAppSelector(selectScopeOptions, isEqual);
     const scope = useAppSelector(selectScope);
     const order = useAppSelector((state) => state.selection.compare.order);
+    const isFirstFrame = useIsFirstFrame();
     useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
 
     return (
@@ -64,7 +67,9 @@ export function SavedSwimsView(): ReactElement {
                     onChange={(chosen) => dispatch(compareChanged({ order: chosen }))}
                 />
             }>
-            <SwimmerChips />
+            <View style={styles.chips}>{!isFirstFrame && <SwimmerChips />}</View>
         </CompareFrame>
     );
 }
+
+const styles = StyleSheet.create({ chips: { minHeight: MIN_TARGET, justifyContent: 'center' } });

@@ -1,32 +1,21 @@
-import { createSelector } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type DecimalSeparator, formatTime } from '../../../scoring';
-import { selectScale, selectSwimRows } from '../../../store/compare/savedSwims';
-import { selectIsScopeLoading } from '../../../store/compare/scope';
+import { selectScale } from '../../../store/compare/savedSwims';
 import type { ScoredSwim } from '../../../store/compare/scoredSwim';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
-import type { RootState } from '../../../store/store';
 import { selectSpelling } from '../../../store/swimmers/selectors';
 import { MIN_TARGET, radius, space, themedStyles } from '../../../theme';
 import { dotted, SCALE_NAMES } from '../../../wording/names';
 import { equalTimesIn, whyOtherScale } from '../../../wording/savedSwims';
-import { swimsAndTargets } from '../../../wording/worksheets';
 import { AppText } from '../../shared/AppText';
 import { Icon } from '../../shared/Icon';
-import { StoreText } from '../../shared/StoreText';
 import { Tap } from '../../shared/Tap';
 
 import type { RowContext } from './describeSwim';
 import { rowStyles, type SwimLayout } from './swimLayout';
-
-function selectCount(state: RootState): string {
-    return selectRowCount(state) + (selectIsScopeLoading(state) ? ' so far…' : '');
-}
-
-const selectRowCount = createSelector([selectSwimRows], (rows) => swimsAndTargets(rows.map(({ entry }) => entry)));
 
 function Yardstick({ swim, separator }: { swim: ScoredSwim; separator: DecimalSeparator }): ReactElement {
     const styles = useStyles();
@@ -53,24 +42,20 @@ function Yardstick({ swim, separator }: { swim: ScoredSwim; separator: DecimalSe
     );
 }
 
-export function SwimHeader({
-    context: { yardstick, separator },
-    layout: { hasColumns, columns }
-}: {
+interface Props {
+    counted: string;
     context: RowContext;
     layout: SwimLayout;
-}): ReactElement {
+}
+
+export function SwimHeader({ counted, context, layout: { hasColumns, columns } }: Props): ReactElement {
+    const { yardstick, separator } = context;
     const styles = useStyles();
     const { source, lacking } = useAppSelector(selectScale);
     const count = (
-        <StoreText
-            select={selectCount}
-            variant={hasColumns ? 'label' : 'caption'}
-            bold
-            capped
-            testID="swim-count"
-            style={styles.words}
-        />
+        <AppText variant={hasColumns ? 'label' : 'caption'} bold capped testID="swim-count" style={styles.words}>
+            {counted}
+        </AppText>
     );
     const scale = (
         <AppText variant="caption" tone="secondary" fitted>

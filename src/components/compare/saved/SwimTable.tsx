@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { selectSwimRows } from '../../../store/compare/savedSwims';
-import { selectScope, selectScopeIds } from '../../../store/compare/scope';
+import { selectActiveRows, selectHasManyRows, selectSwimRows } from '../../../store/compare/savedSwims';
+import { selectIsScopeLoading, selectScope, selectScopeIds } from '../../../store/compare/scope';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import { ALL_WORKSHEETS } from '../../../store/selection/state';
@@ -17,13 +17,15 @@ import {
 } from '../../../store/worksheets/selectors';
 import type { ReadStatus } from '../../../store/worksheets/slice';
 import { caveatNotes } from '../../../wording/footnotes';
-import { NEEDS_NAME, noSwimsIn, unreadWorksheets, YARDSTICK_HINT } from '../../../wording/savedSwims';
+import { noSwimsIn, unreadWorksheets, YARDSTICK_HINT } from '../../../wording/savedSwims';
+import { swimsAndTargets } from '../../../wording/worksheets';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
 import { EmptyState } from '../../shared/EmptyState';
 import { RowList } from '../../shared/RowList';
 import { NothingListed } from '../../worksheet/NothingListed';
 import { TableFooter } from '../TableFooter';
+import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { selectRowContext } from './describeSwim';
 import { SwimHeader } from './SwimHeader';
@@ -80,7 +82,11 @@ function Unread(): ReactElement | null {
 
 export function SwimTable(): ReactElement {
     const window = useWindow();
-    const rows = useAppSelector(selectSwimRows);
+    const isFirstFrame = useIsFirstFrame();
+    const isPartial = useAppSelector(
+        (state) => selectIsScopeLoading(state) || (isFirstFrame && selectHasManyRows(state))
+    );
+    const rows = useAppSelector(isPartial ? selectActiveRows : selectSwimRows);
     const context = useAppSelector(selectRowContext);
     const scope = useAppSelector(selectScope);
     const subject = useAppSelector(({ selection: { compare } }) =>
@@ -89,11 +95,8 @@ export function SwimTable(): ReactElement {
     const layout = layOutSwims(window, scope === ALL_WORKSHEETS);
     if (rows.length === 0) return <NoRows />;
 
-    const notes = [
-        ...new Set(caveatNotes(rows)),
-        ...(context.yardstick ? [] : [YARDSTICK_HINT]),
-        ...(rows.some(({ counts, series }) => counts && !series) ? [NEEDS_NAME] : [])
-    ];
+    const counted = swimsAndTargets(rows.map(({ entry }) => entry)) + (isPartial ? ' so far…' : '');
+    const notes = [...new Set(caveatNotes(rows)), ...(context.yardstick ? [] : [YARDSTICK_HINT])];
     const footer =
         notes.length === 0 ? null : (
             <TableFooter isSlim>
@@ -105,7 +108,7 @@ export function SwimTable(): ReactElement {
 
     return (
         <>
-            <SwimHeader context={context} layout={layout} />
+            <SwimHeader counted={counted} context={context} layout={layout} />
             <RowList
                 testID="swim-list"
                 subject={subject}

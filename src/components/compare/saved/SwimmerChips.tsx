@@ -8,11 +8,11 @@ import { compareChanged } from '../../../store/selection/slice';
 import { nameKeyOf, swimmerKeyOf } from '../../../store/swimmers/names';
 import { MIN_TARGET, radius, space, themedStyles } from '../../../theme';
 import { DASH, dotted, groupName } from '../../../wording/names';
+import { NEEDS_NAME } from '../../../wording/savedSwims';
 import { AppText } from '../../shared/AppText';
 import { type RowView, ScrollRow } from '../../shared/ScrollRow';
 import { snapping } from '../../shared/snapping';
 import { Tap } from '../../shared/Tap';
-import { useIsFirstFrame } from '../useIsFirstFrame';
 
 /** Wide enough for `F 12 · average 1000`, and on a tablet for a whole name. */
 const LEAST_CHIP_WIDTHS = { compact: 128, roomy: 150 };
@@ -50,17 +50,21 @@ export function SwimmerChips(): ReactElement | null {
     const { isCompact, gap } = useWindow();
     const chips = [undefined, ...useAppSelector(selectSwimmerChips)];
     const chosen = useAppSelector(selectChosenChip);
-    const beyond = useIsFirstFrame() ? 0 : DRAWN_BEYOND;
-    if (chips.length < 2) return null;
+    if (chips.length < 2)
+        return (
+            <AppText variant="caption" tone="secondary" capped style={styles.words}>
+                {NEEDS_NAME}
+            </AppText>
+        );
 
     function draw({ first, end, itemWidth }: RowView): ReactElement {
-        const start = Math.max(0, first - beyond);
+        const start = Math.max(0, first - DRAWN_BEYOND);
         return (
             <View
                 role="radiogroup"
                 aria-label="swimmers"
                 style={[styles.chips, { width: chips.length * itemWidth, paddingLeft: start * itemWidth }]}>
-                {chips.slice(start, end + beyond).map((chip) => (
+                {chips.slice(start, end + DRAWN_BEYOND).map((chip) => (
                     <Chip key={chip ? swimmerKeyOf(chip) : ''} chip={chip} isOn={chip === chosen} width={itemWidth} />
                 ))}
             </View>

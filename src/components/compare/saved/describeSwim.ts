@@ -5,7 +5,7 @@ import type { History } from '../../../store/compare/history';
 import { selectHistory, selectYardstick } from '../../../store/compare/savedSwims';
 import { measureAgainst, type ScoredSwim } from '../../../store/compare/scoredSwim';
 import { selectSeparator } from '../../../store/settings';
-import { selectSwimmers, type Swimmer } from '../../../store/swimmers/selectors';
+import { type BySwimmer, selectSwimmerOf, type Swimmer } from '../../../store/swimmers/selectors';
 import { dateName } from '../../../wording/dates';
 import { letterWithGroup, nextMarkLine, standardsName } from '../../../wording/marks';
 import { counted, DASH, eventName, groupName, inPhrases, spokenRace, timeOrDash } from '../../../wording/names';
@@ -16,7 +16,7 @@ import { CHECK_SWIM } from '../../../wording/worksheets';
 /** What a row is measured against, and how it is written. */
 export interface RowContext {
     history: History;
-    swimmers: Map<string, Swimmer>;
+    swimmerOf: BySwimmer<Swimmer | undefined>;
     yardstick: ScoredSwim | null;
     separator: DecimalSeparator;
 }
@@ -28,8 +28,8 @@ type Compared = 'progress' | 'nextMark' | 'markTime' | 'equalTime' | 'equalLette
 export type DescribedSwim = Record<Swum | Compared, string> & { isBest: boolean };
 
 export const selectRowContext = createSelector(
-    [selectHistory, selectSwimmers, selectYardstick, selectSeparator],
-    (history, swimmers, yardstick, separator): RowContext => ({ history, swimmers, yardstick, separator })
+    [selectHistory, selectSwimmerOf, selectYardstick, selectSeparator],
+    (history, swimmerOf, yardstick, separator): RowContext => ({ history, swimmerOf, yardstick, separator })
 );
 
 function remarkOn({ race, points, isOffScale, entry }: ScoredSwim): string {
@@ -40,7 +40,7 @@ function remarkOn({ race, points, isOffScale, entry }: ScoredSwim): string {
 }
 
 function describeAim(swim: ScoredSwim, { history, separator }: RowContext): Record<'nextMark' | 'markTime', string> {
-    const aim = history.aimOf(swim);
+    const aim = history.aim(swim);
     if (!aim) return { nextMark: '', markTime: '' };
     const standards = typeof aim.next.name === 'string' && standardsOf(aim.race);
     const best = aim.best === swim ? '' : `Best ${formatTime(aim.best.hundredths, separator)}: `;
@@ -51,13 +51,13 @@ function describeAim(swim: ScoredSwim, { history, separator }: RowContext): Reco
 }
 
 export function describeSwim(swim: ScoredSwim, context: RowContext, worksheet?: string): DescribedSwim {
-    const { history, swimmers, yardstick, separator } = context;
+    const { history, swimmerOf, yardstick, separator } = context;
     const { race, hundredths, points, entry } = swim;
     const caveat = caveatOf(swim.base);
-    const progress = history.progress.get(swim);
+    const progress = history.progress(swim);
     const measured = yardstick && measureAgainst(swim, yardstick);
     const row = {
-        name: swimmers.get(swim.swimmerKey)?.name ?? entry.name,
+        name: swimmerOf(swim.swimmerKey)?.name ?? entry.name,
         group: groupName(race),
         event: `${eventName(race)} ${race.pool}`,
         date: dateName(swim.day),
