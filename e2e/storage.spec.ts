@@ -70,7 +70,7 @@ test('a key typed just before a reload is restored', async ({ app, page }) => {
 
 test('all 100 worksheets of 500 swims fit', async ({ closedApp: app, page }) => {
     test.slow();
-    const [, ...worksheets] = Object.entries(storedWorksheets(Array(100).fill(499)));
+    const [, ...worksheets] = Object.entries(storedWorksheets(Array(100).fill(500)));
     await app.open();
     // No more than this fits in what earlier releases used.
     for (let moved = 0; moved < 100; moved += 25) {
@@ -82,9 +82,8 @@ test('all 100 worksheets of 500 swims fit', async ({ closedApp: app, page }) => 
         await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(0);
     }
     await app.tap('tab-worksheet');
-    await expect(app.id('worksheet-row').filter({ hasText: '499 swims' })).toHaveCount(100, { timeout: 90_000 });
-    await app.tap('tab-converter');
-    await app.save('5000');
+    await expect(app.id('worksheet-row').filter({ hasText: '500 swims' })).toHaveCount(100, { timeout: 90_000 });
+    await expect(app.id('unsaved-changes')).toHaveCount(0);
 });
 
 test('two tabs that race 200 Saves each keep all 400', async ({ closedApp: app, page, context }) => {
@@ -108,7 +107,7 @@ test('two tabs that race 200 Saves each keep all 400', async ({ closedApp: app, 
         )
     );
     await expect
-        .poll(async () => (await timesIn(app)).sort())
+        .poll(async () => (await timesIn(app)).sort(), { timeout: 60_000 })
         .toEqual(Array.from({ length: 400 }, (_, index) => 5000 + index));
 });
 

@@ -39,6 +39,7 @@ import { createWorksheet, undoDeletion } from '../store/worksheets/thunks';
 import sample from './samples/format-1.json';
 import secondSample from './samples/format-2.json';
 import thirdSample from './samples/release-1.2.json';
+import fourthSample from './samples/release-1.3.json';
 
 jest.useFakeTimers();
 
@@ -102,6 +103,17 @@ test('the sample of release 1.2, whose new fields took no new format, opens whol
     expect(app.getState().selection).toMatchObject({
         input: { isDerived: true, swim: { hundredths: 6500 } },
         compare: { nameKey: 'lane4', yardstickId: savedId }
+    });
+    expect([app.notices, app.storage.writes]).toEqual([[], []]);
+});
+
+test('the sample of release 1.3 opens whole', async () => {
+    const app = await launch(storageOf(fourthSample));
+    const [{ id, day }] = selectWorksheets(app.getState());
+    expect([day, selectSavedSwim(app.getState())]).toEqual(['2026-06-01', fourthSample[`worksheets/${id}`].entries[0]]);
+    expect(app.getState().selection).toMatchObject({
+        swimmer: { name: 'Lane 4', group: { gender: 'F', ageKey: '12' } },
+        compare: { curve: 'time', order: 'drop', nameKey: 'lane4', nameGender: 'F' }
     });
     expect([app.notices, app.storage.writes]).toEqual([[], []]);
 });

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import { correctionBegun, entryOpened, placeChanged } from './selection/slice';
+import { correctionBegun, entryOpened, keyTyped, placeChanged, textReplaced } from './selection/slice';
 import {
     entryDeleted,
     worksheetActivated,
@@ -48,6 +48,8 @@ export const noticeSlice = createSlice({
     // An Undo or a confirmation belongs to its screen, and a notice of a worksheet to that worksheet.
     extraReducers: (builder) =>
         builder
+            // On the Converter an Undo lies on the Time tile, where a tap meant for the next swim could reach it.
+            .addMatcher(isAnyOf(keyTyped, textReplaced), (state) => withdraw(state, ({ undo }) => undo))
             .addMatcher(isAnyOf(placeChanged, worksheetClosed, entryOpened, correctionBegun), (state) =>
                 withdraw(state, ({ undo, tone }) => undo || tone === 'success')
             )

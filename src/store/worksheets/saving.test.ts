@@ -97,6 +97,15 @@ describe('a correction', () => {
         expect([app.getState().selection, entriesOf(app)]).toEqual([before, entries]);
     });
 
+    test('loses its Undo once the next swim is begun', async () => {
+        const { app } = await begin();
+        await app.act(replaceSwim());
+        expect([run(app.store).notice, run(app.store, '5').notice]).toEqual([
+            expect.stringMatching(/^Replaced/),
+            undefined
+        ]);
+    });
+
     test('never turns a swim into a target', async () => {
         const { app } = await begin();
         run(app.store, SWAP, '600', replaceSwim());

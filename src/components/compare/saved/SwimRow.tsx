@@ -113,6 +113,7 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
     const end = context.yardstick ? (
         <View style={endStyle}>
             <View style={rowStyles.line}>
+                {part('equals', quiet)}
                 {part(row.equalTime, { ...figure, bold: true, testID: 'swim-equal-time' })}
                 {part(row.equalLetter, quiet)}
             </View>
