@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindow } from '../../../hooks/useWindow';
 import { selectScope } from '../../../store/compare/scope';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
@@ -41,6 +42,7 @@ export function SavedSwimsView(): ReactElement {
     const scopes = useAppSelector(selectScopeOptions, isEqual);
     const scope = useAppSelector(selectScope);
     const order = useAppSelector((state) => state.selection.compare.order);
+    const { isCompact, gap } = useWindow();
     const isFirstFrame = useIsFirstFrame();
     useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
 
@@ -67,7 +69,10 @@ export function SavedSwimsView(): ReactElement {
                     onChange={(chosen) => dispatch(compareChanged({ order: chosen }))}
                 />
             }>
-            <View style={styles.chips}>{!isFirstFrame && <SwimmerChips />}</View>
+            {/* On a phone the arrows reach into the card's padding, which leaves room for a second chip. */}
+            <View style={[styles.chips, isCompact && { marginHorizontal: -gap }]}>
+                {!isFirstFrame && <SwimmerChips />}
+            </View>
         </CompareFrame>
     );
 }

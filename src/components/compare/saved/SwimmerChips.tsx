@@ -47,7 +47,7 @@ function Chip({ chip, isOn, width }: { chip?: SwimmerChip; isOn: boolean; width:
 /** Each swimmer's average on view. A tap narrows the rows to her. */
 export function SwimmerChips(): ReactElement | null {
     const styles = useStyles();
-    const { isCompact, gap } = useWindow();
+    const { isCompact } = useWindow();
     const chips = [undefined, ...useAppSelector(selectSwimmerChips)];
     const chosen = useAppSelector(selectChosenChip);
     if (chips.length < 2)
@@ -76,8 +76,7 @@ export function SwimmerChips(): ReactElement | null {
             label="swimmers"
             count={chips.length}
             leastItemWidth={LEAST_CHIP_WIDTHS[isCompact ? 'compact' : 'roomy']}
-            current={chips.indexOf(chosen)}
-            style={isCompact && chips.length > 2 && { marginHorizontal: -gap }}>
+            current={chips.indexOf(chosen)}>
             {draw}
         </ScrollRow>
     );
