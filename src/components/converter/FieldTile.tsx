@@ -96,7 +96,7 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
                         form={form}
                         back={isBackBeside ? null : back}
                         onExplain={onExplain}
-                        style={besideActions}
+                        style={besideActions && styles.underActions}
                     />
                 )}
                 {!isBrief && <TileActions field={field} form={form} onExplain={onExplain} />}
@@ -125,5 +125,6 @@ const useStyles = themedStyles((colors) => ({
     points: { backgroundColor: colors.pointsTile },
     invalid: { backgroundColor: colors.invalidTile },
     besideActions: { marginRight: MIN_TARGET },
+    underActions: { marginRight: MIN_TARGET - space.xs },
     value: { flex: 1, justifyContent: 'center' }
 }));

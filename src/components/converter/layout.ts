@@ -12,7 +12,7 @@ export function placePickers({ isLandscape, isNarrow, isShort, isLow, isTall, is
 
 /** The panel's width where it stands beside the results. */
 export function panelWidthOf({ width }: Window, pickers: PickersPlace): number {
-    return pickers === 'aside' ? 660 : Math.min(440, Math.max(320, Math.round(width * 0.42)));
+    return pickers === 'aside' ? 660 : Math.min(440, Math.floor(width / 2), Math.max(320, Math.round(width * 0.42)));
 }
 
 /** The measured size from which the results show each part, at normal text size. */

@@ -42,7 +42,8 @@ function SwimmerDialog({ onClose }: { onClose: () => void }): ReactElement {
 export function SwimmerKey(): ReactElement {
     const isCorrecting = useAppSelector(selectIsCorrecting);
     const name = useAppSelector((state) => (isCorrecting ? undefined : state.selection.swimmer?.name));
-    const hasIcon = useWindow().fontScale === 1;
+    const { fontScale, isShort } = useWindow();
+    const hasIcon = fontScale === 1 && !isShort;
     const [isOpen, setIsOpen] = useState(false);
     return (
         <>

@@ -82,10 +82,10 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
     const who = (
         <View style={rowStyles.line}>
             {part(row.name, { ...strong, clipped: true, testID: 'swim-name' }) ?? part(row.event, strong)}
-            <View>{part(row.group, quiet)}</View>
+            {!isCramped && <View>{part(row.group, quiet)}</View>}
         </View>
     );
-    const what = part(dotted(row.name && row.event, !hasDateLine && row.date));
+    const what = part(dotted(row.name && row.event, isCramped && row.group, !hasDateLine && row.date));
     const when = hasDateLine && (
         <View style={rowStyles.line}>
             <View>{part(row.date, quiet)}</View>
