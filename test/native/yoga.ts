@@ -103,6 +103,8 @@ export async function layOut(tree, { width, height, fontScale }, flatten) {
             });
             return box;
         }
+        if (element.children?.some((child) => typeof child === 'string'))
+            throw new Error(`Text outside a Text, in ${element.type}`);
         const inner = (element.children ?? []).filter((child) => child.type && child.type !== 'Modal');
         box.children = [...inner, ...(parent ? [] : modalsIn(element))].map((child) => build(child, element));
         box.children.forEach((child, index) => node.insertChild(child.node, index));

@@ -55,7 +55,6 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
 
     return (
         <View style={[styles.footer, isLeftHanded && styles.mirrored]}>
-            {' '}
             {isStacked && naming}
             <LiveRegion
                 text={`${count} selected, ${points} ${unit}, ${time} in all`}
@@ -78,7 +77,7 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
                 <AppText {...words} testID="selected-time">
                     {`Total time ${time}`}
                 </AppText>
-            </LiveRegion>{' '}
+            </LiveRegion>
             {!isStacked && naming}
             <Button
                 title="Clear"

@@ -85,7 +85,9 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
             {!isCramped && <View>{part(row.group, quiet)}</View>}
         </View>
     );
-    const what = part(dotted(row.name && row.event, isCramped && row.group, !hasDateLine && row.date));
+    const what = part(dotted(row.name && row.event, isCramped && row.group, !hasDateLine && row.date), {
+        style: styles.shrinks
+    });
     const when = hasDateLine && (
         <View style={rowStyles.line}>
             <View>{part(row.date, quiet)}</View>
@@ -103,7 +105,7 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
     const progress = (
         <View style={rowStyles.line}>
             {part(isTarget ? 'Target' : '', { ...figure, tone: 'link', bold: true, testID: 'target-badge' })}
-            {!context.yardstick && part(row.progress, { ...figure, testID: 'swim-progress' })}
+            {!context.yardstick && part(row.progress, { ...figure, testID: 'swim-progress', style: styles.shrinks })}
             {!context.yardstick &&
                 row.isBest &&
                 part('Best', { ...figure, tone: 'good', bold: true, testID: 'swim-best' })}
