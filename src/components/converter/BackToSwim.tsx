@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
 import { swimRecalled } from '../../store/selection/slice';
-import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
+import { radius, themedStyles } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { Tap } from '../shared/Tap';
 
+import { footStyles } from './footStyles';
 import type { TileForm } from './layout';
 
 interface Props {
@@ -27,7 +28,7 @@ export function BackToSwim({ text, form }: Props): ReactElement {
         <Tap
             onPress={() => dispatch(swimRecalled())}
             testID="back-to-swim"
-            style={[styles.back, isBeside && styles.beside]}>
+            style={[footStyles.button, isBeside && styles.beside]}>
             {!isBeside && <Icon name="arrow-undo" size={form === 'large' ? 18 : 15} tone="onFill" />}
             <AppText
                 variant={isBeside ? 'note' : variant}
@@ -35,7 +36,7 @@ export function BackToSwim({ text, form }: Props): ReactElement {
                 bold={!isBeside}
                 capped
                 allowFontScaling={!isBeside}
-                style={styles.text}>
+                style={footStyles.text}>
                 {text}
             </AppText>
         </Tap>
@@ -43,14 +44,6 @@ export function BackToSwim({ text, form }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-    back: {
-        maxWidth: '100%',
-        minHeight: MIN_TARGET,
-        alignSelf: 'flex-start',
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.xs
-    },
     beside: {
         position: 'absolute',
         right: 0,
@@ -59,6 +52,5 @@ const useStyles = themedStyles((colors) => ({
         borderWidth: 1,
         borderColor: colors.onFillFaint,
         borderRadius: radius.control
-    },
-    text: { flexShrink: 1 }
+    }
 }));

@@ -5,13 +5,14 @@ import { useAppSelector } from '../../store/hooks';
 import { selectCaption, selectMessage } from '../../store/selection/captions';
 import { selectConversion } from '../../store/selection/selectors';
 import type { Field } from '../../store/selection/state';
-import { MIN_TARGET, space } from '../../theme';
+import { MIN_TARGET } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { LiveRegion } from '../shared/LiveRegion';
 import { StoreText } from '../shared/StoreText';
 import { Tap } from '../shared/Tap';
 
+import { footStyles } from './footStyles';
 import type { TileForm } from './layout';
 
 interface Props {
@@ -30,7 +31,7 @@ export function TileCaption({ field, form, back, onExplain, style }: Props): Rea
     const message = useAppSelector((state) => selectMessage(state, field));
     const hasTable = useAppSelector((state) => selectConversion(state).base !== null);
     const isLarge = form === 'large';
-    const text = { variant: isLarge ? 'label' : 'caption', tone: 'onFill', style: styles.text } as const;
+    const text = { variant: isLarge ? 'label' : 'caption', tone: 'onFill', style: footStyles.text } as const;
     const prompt = form === 'tight' ? '' : 'What this score means';
     const caption = <StoreText {...text} fitted select={(state) => selectCaption(state, field, isLarge) || prompt} />;
     const hasCaption = hasTable && message === null && back === null;
@@ -47,7 +48,7 @@ export function TileCaption({ field, form, back, onExplain, style }: Props): Rea
             {back}
             {hasCaption && form === 'tight' && <View testID={`${field}-caption`}>{caption}</View>}
             {hasCaption && form !== 'tight' && (
-                <Tap onPress={onExplain} testID={`${field}-caption`} style={styles.button}>
+                <Tap onPress={onExplain} testID={`${field}-caption`} style={footStyles.button}>
                     <Icon name="information-circle-outline" size={isLarge ? 18 : 15} tone="onFill" />
                     {caption}
                 </Tap>
@@ -57,14 +58,5 @@ export function TileCaption({ field, form, back, onExplain, style }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-    foot: { justifyContent: 'center' },
-    button: {
-        maxWidth: '100%',
-        minHeight: MIN_TARGET,
-        alignSelf: 'flex-start',
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.xs
-    },
-    text: { flexShrink: 1 }
+    foot: { justifyContent: 'center' }
 });

@@ -27,7 +27,7 @@ interface Props {
 function Outlet({ isSmall, floatsIn }: Props): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
-    const notice = useAppSelector((state) => selectNotice(state));
+    const notice = useAppSelector(selectNotice);
     const [size, measured] = useSize();
     useLayoutEffect(() => {
         if (!notice) return;

@@ -33,6 +33,17 @@ function fastestOf(swims: ScoredSwim[]): ScoredSwim | undefined {
     );
 }
 
+const progressIn = weakMapMemoize((series: ScoredSwim[]) => {
+    const best = fastestOf(series);
+    const progress = new Map<ScoredSwim, Progress>();
+    let earlierBest: number | null = null;
+    for (const swim of series) {
+        progress.set(swim, { earlierBest, isBest: swim === best });
+        earlierBest = Math.min(earlierBest ?? Infinity, swim.hundredths);
+    }
+    return progress;
+});
+
 /** It looks only at the swimmers that it is asked about. */
 export function historyOf(
     swimsOf: BySwimmer<ScoredSwim[]>,
@@ -52,15 +63,7 @@ export function historyOf(
     });
 
     return {
-        progress(swim) {
-            const series = seriesOf(swim.swimmerKey, swim.eventRank);
-            const index = series.indexOf(swim);
-            if (index < 0) return null;
-            return {
-                earlierBest: fastestOf(series.slice(0, index))?.hundredths ?? null,
-                isBest: fastestOf(series) === swim
-            };
-        },
+        progress: (swim) => progressIn(seriesOf(swim.swimmerKey, swim.eventRank)).get(swim) ?? null,
         aim(swim) {
             const { swimmerKey, eventRank } = swim;
             const { gender, ageKey } = swimmerOf(swimmerKey) ?? swim.race;

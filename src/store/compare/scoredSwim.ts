@@ -4,7 +4,6 @@ import {
     type BaseTime,
     baseTimeOf,
     equivalentIn,
-    isOnScale,
     isSameRace,
     pairedDistance,
     pointsIn,
@@ -16,7 +15,7 @@ import {
 } from '../../scoring';
 import { dayOf } from '../now';
 import { swimmerKeyOf } from '../swimmers/names';
-import { type Entry, isOffScale } from '../worksheets/model';
+import { counts, type Entry, isOffScale } from '../worksheets/model';
 
 /** A saved swim, scored afresh on today's tables. */
 export interface ScoredSwim extends Swim {
@@ -26,7 +25,6 @@ export interface ScoredSwim extends Swim {
     points: number | null;
     /** It comes last, and compares with nothing. */
     isOffScale: boolean;
-    /** It was really swum and is on the scale, and so it is in bests and averages. */
     counts: boolean;
     day: string;
     swimmerKey: string;
@@ -45,7 +43,7 @@ export const scoreEntry = weakMapMemoize((source: Source, worksheetDay: string |
         base: baseTimeOf(race),
         points,
         isOffScale: isOffScale(entry, points),
-        counts: !entry.isTarget && isOnScale(points),
+        counts: counts(entry, points),
         day: worksheetDay ?? dayOf(entry.createdAt),
         swimmerKey: swimmerKeyOf(entry),
         eventRank: STROKES.indexOf(stroke) * 1e5 + pairedDistance(race, pool, 'SCM') * 10 + POOLS.indexOf(pool)

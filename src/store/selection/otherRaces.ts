@@ -1,19 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import {
-    type AgeKey,
-    AGES,
-    atAge,
-    categoryOf,
-    equivalentIn,
-    inPool,
-    isSameGroup,
-    letterIn,
-    type Level,
-    offersPool,
-    POOLS,
-    type Race
-} from '../../scoring';
+import { type AgeKey, AGES, atAge, categoryOf, inPool, isSameGroup, offersPool, POOLS, type Race } from '../../scoring';
+import { type Cell, equalCell } from '../compare/columns';
 import type { RootState } from '../store';
 
 import { selectColumns, selectLevel, selectRace } from './selectors';
@@ -52,11 +40,8 @@ export const selectPoolsAndNextAge = createSelector([selectOtherPools, selectOth
 ]);
 
 // Every action asks for each figure again, and few change the level.
-const figureOnce = weakMapMemoize((level: Level | null, race: Race) => {
-    const { hundredths } = equivalentIn(level, race);
-    return { hundredths, letter: letterIn(race, hundredths) };
-});
+const figureOnce = weakMapMemoize(equalCell);
 
-export function selectEqualTime(state: RootState, race: Race): ReturnType<typeof figureOnce> {
+export function selectEqualTime(state: RootState, race: Race): Cell {
     return figureOnce(selectLevel(state), race);
 }

@@ -49,6 +49,11 @@ export function resultOf(entry: Result): Result {
     return { ...raceOf(entry), category, timeHundredths, points, tableVersion, isTarget };
 }
 
+/** It was really swum and is on the scale, and so it is in totals, bests and averages. */
+export function counts({ isTarget }: Pick<Entry, 'isTarget'>, points: number | null): boolean {
+    return !isTarget && isOnScale(points);
+}
+
 /** A typed time that scores off the scale is most likely a mistake. */
 export function isOffScale({ isTarget }: Pick<Entry, 'isTarget'>, points: number | null): boolean {
     return !isTarget && !isOnScale(points);

@@ -1,14 +1,13 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { isOnScale } from '../../scoring';
 import { dateName } from '../../wording/dates';
 import { inPhrases } from '../../wording/names';
 import { dayOf } from '../now';
 import { showsEntry } from '../selection/entryRules';
 import type { RootState } from '../store';
 
-import { type Entry, isOffScale, type WaitingEntry, type Worksheet } from './model';
+import { counts, type Entry, isOffScale, type WaitingEntry, type Worksheet } from './model';
 import { type Contents, listAdapter, type ReadStatus } from './slice';
 
 export const { selectAll: selectWorksheets } = listAdapter.getSelectors((state: RootState) => state.worksheets.list);
@@ -105,7 +104,7 @@ function sumOf(entries: Entry[]): Sum {
 
 /** A swim that is not saved counts towards no total, and a target or one off the scale only where it is ticked. */
 export const selectTotals = createSelector([selectEntries, selectSavedEntries], (entries, saved) => ({
-    swims: sumOf(saved.filter(({ isTarget, points }) => !isTarget && isOnScale(points))),
+    swims: sumOf(saved.filter((entry) => counts(entry, entry.points))),
     ticked: sumOf(saved.filter(({ selected }) => selected)),
     unnamedTicked: saved.filter(({ selected, name }) => selected && !name),
     targets: saved.filter(({ isTarget }) => isTarget).length,

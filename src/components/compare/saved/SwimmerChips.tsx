@@ -45,7 +45,7 @@ function Chip({ chip, isOn, width }: { chip?: SwimmerChip; isOn: boolean; width:
 }
 
 /** Each swimmer's average on view. A tap narrows the rows to her. */
-export function SwimmerChips(): ReactElement | null {
+export function SwimmerChips(): ReactElement {
     const styles = useStyles();
     const { isCompact } = useWindow();
     const chips = [undefined, ...useAppSelector(selectSwimmerChips)];
