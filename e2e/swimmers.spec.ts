@@ -63,7 +63,7 @@ test('a typo is corrected from its row or from the Converter, and Undo brings it
 });
 
 test('ticked swims are named at once, and those with a name keep it', async ({ closedApp: app }) => {
-    await app.open(storedWorksheets([3], (index) => ({ note: index ? '' : 'A.B.' })));
+    await app.open(storedWorksheets([3], (index) => ({ name: index ? '' : 'A.B.' })));
     await app.tap(...OPEN_SHEET, 'select-all', 'name-ticked');
     await app.fill('dialog-field', 'C.D.');
     await app.tap('dialog-confirm');

@@ -212,7 +212,7 @@ test('each deletion leaves an Undo line in its place, until the list is shown', 
 test('a long worksheet reaches its oldest swim, and returns to the one opened or to a new one @phone', async ({
     closedApp: app
 }) => {
-    await app.open(storedWorksheets([499], (index) => ({ note: `Swim ${index}.` })));
+    await app.open(storedWorksheets([499], (index) => ({ name: `Swim ${index}.` })));
     await app.tap(...OPEN_SHEET);
     const rowOf = (index) => app.id('entry-row').filter({ hasText: `Swim ${index}.` });
     await expect(rowOf(498)).toBeInViewport();

@@ -6,9 +6,9 @@ const YARDS = { source: 'USA', category: 'Youth', pool: 'SCY', stroke: 'FR', tab
 
 /** An entry in yards, from `'Sister F 13 IM 200'` and its time in hundredths. A name of `-` is none. */
 export function yards(swim, timeHundredths, changes = {}) {
-    const [distance, stroke, ageKey, gender, ...name] = swim.split(' ').reverse();
-    const note = name.reverse().join(' ').replace(/^-$/, '');
-    const entry = { ...YARDS, note, gender, ageKey, stroke, distance: Number(distance), timeHundredths, ...changes };
+    const [distance, stroke, ageKey, gender, ...words] = swim.split(' ').reverse();
+    const name = words.reverse().join(' ').replace(/^-$/, '');
+    const entry = { ...YARDS, name, gender, ageKey, stroke, distance: Number(distance), timeHundredths, ...changes };
     return { points: pointsIn(entry, timeHundredths) ?? 0, ...entry };
 }
 

@@ -11,11 +11,13 @@ export function storedWorksheets(sizes: number[], changes: Changes = {}): Record
     const worksheets = sizes.map((_, sheet) => ({
         id: worksheetIdOf(sheet),
         name: `Meet ${sheet}`,
+        day: null,
         createdAt: CREATED
     }));
     const contents = worksheets.map(({ id, ...header }, sheet) => {
         const entries = Array.from({ length: sizes[sheet] ?? 0 }, (_, index) => ({
-            id: `${id.slice(0, -4)}${String(index).padStart(4, '0')}`,
+            // As with real ids, no one changed character makes another.
+            id: `${id.slice(0, -8)}${String(index).padStart(4, '0').repeat(2)}`,
             worksheetId: id,
             source: 'WA',
             category: 'Open',
@@ -27,15 +29,28 @@ export function storedWorksheets(sizes: number[], changes: Changes = {}): Record
             timeHundredths: 5000,
             points: 799,
             tableVersion: 'wa-lcm-2026',
+            isTarget: false,
             selected: false,
+            name: '',
             note: '',
             createdAt: CREATED,
             ...(typeof changes === 'function' ? changes(index, sheet) : changes)
         }));
-        return [`worksheets/${id}`, JSON.stringify({ format: 1, ...header, updatedAt: CREATED, entries })];
+        return [`worksheets/${id}`, JSON.stringify({ format: 2, ...header, updatedAt: CREATED, entries })];
     });
     const list = worksheets.map((worksheet, sheet) => ({ ...worksheet, activeFlag: sheet === 0 }));
-    return { worksheets: JSON.stringify({ format: 1, worksheets: list }), ...Object.fromEntries(contents) };
+    return { worksheets: JSON.stringify({ format: 2, worksheets: list }), ...Object.fromEntries(contents) };
+}
+
+/** The same keys as releases up to 1.2 stored them, for the tests of upgrading. */
+export function inFirstFormat(stored: Record<string, string>): Record<string, string> {
+    function asItWas(this: object, field: string, value: unknown): unknown {
+        if (field === 'format') return 1;
+        return field === 'day' || (field === 'name' && 'note' in this) ? undefined : value;
+    }
+    return Object.fromEntries(
+        Object.entries(stored).map(([key, text]) => [key, JSON.stringify(JSON.parse(text), asItWas)])
+    );
 }
 
 const LANES = [
@@ -58,7 +73,7 @@ const SQUAD_EVENTS = [
     { stroke: 'BK', distance: 100, timeHundredths: 7300 }
 ];
 
-/** Changes that make a squad of twelve, named by their notes, who swim three yards events in turn. */
+/** Changes that make a squad of twelve, who swim three yards events in turn. */
 export function squad(index: number, sheet: number): object {
     const event = SQUAD_EVENTS[Math.floor(index / LANES.length) % SQUAD_EVENTS.length];
     return {
@@ -71,6 +86,6 @@ export function squad(index: number, sheet: number): object {
         timeHundredths: Math.round((event?.timeHundredths ?? 0) * (0.92 + ((index * 7 + sheet * 3) % 25) / 100)),
         points: 400,
         tableVersion: 'usa-youth-2026',
-        note: LANES[index % LANES.length]
+        name: LANES[index % LANES.length]
     };
 }

@@ -21,7 +21,7 @@ function hardest(index, sheet) {
         source: 'WA',
         createdAt: `2026-12-2${2 - sheet}T10:00:00.000Z`
     });
-    return index === 12 || sheet ? mile : { ...squad(index, sheet), ...(index === 13 && { note: 'W'.repeat(80) }) };
+    return index === 12 || sheet ? mile : { ...squad(index, sheet), ...(index === 13 && { name: 'W'.repeat(80) }) };
 }
 
 function storedForTour() {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
+import { inFirstFormat, storedWorksheets, worksheetIdOf } from '../../test/storedWorksheets';
 import { choice } from '../store/fields';
 
 import { decode, encode, migration } from './codec';
@@ -8,7 +8,7 @@ import { CRASHES_FORMAT, LIST_FORMAT, SELECTION_FORMAT, SETTINGS_FORMAT, WORKSHE
 import sample from './samples/format-1.json';
 
 const SETTINGS = JSON.stringify(sample.settings);
-const WORKSHEET = storedWorksheets([2], { note: 'Lane 1' })[`worksheets/${worksheetIdOf(0)}`];
+const WORKSHEET = inFirstFormat(storedWorksheets([2], { note: 'Lane 1' }))[`worksheets/${worksheetIdOf(0)}`];
 
 test('a new field takes its default, and its absence is not damage', () => {
     const schema = v.object({ ...SETTINGS_FORMAT.schema.entries, theme: choice(['light', 'dark'], 'dark') });

@@ -182,8 +182,8 @@ describe('a worksheet', () => {
     });
 
     test('keeps its date when a note or its name is saved unchanged', async () => {
-        const app = await launch(new MemoryStorage(storedWorksheets([1], { note: 'Lane 1' })));
-        await app.act(named(selectEntries(app.getState(), FIRST)[0], 'Lane 1', 'Lane 1'));
+        const app = await launch(new MemoryStorage(storedWorksheets([1], { name: 'Lane 1', note: 'Final' })));
+        await app.act(named(selectEntries(app.getState(), FIRST)[0], 'Lane 1', 'Final'));
         await app.act(worksheetEdited({ worksheetId: FIRST, name: 'Meet 0' }));
         expect(app.storage.writes).toEqual([]);
     });

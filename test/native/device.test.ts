@@ -223,7 +223,7 @@ describe('13 swims on an upright Android tablet', () => {
     test('are 13 rows, newest first', async () => {
         const app = await openWorksheet({
             ...options,
-            stored: storedWorksheets([13], (index) => ({ note: `${index}` }))
+            stored: storedWorksheets([13], (index) => ({ name: `${index}` }))
         });
         expect([app.texts('entry-name').join(' '), findFaults(await app.settle())]).toEqual([
             '12 11 10 9 8 7 6 5 4 3 2 1 0',

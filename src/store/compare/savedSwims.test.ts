@@ -92,7 +92,7 @@ describe('the rows', () => {
         ];
         const { rows } = await open(storedMeets(inOrder.toReversed()));
         expect(column(rows(compareChanged({ order: 'event' })), 'name', 'event')).toEqual(
-            inOrder.map((swim) => `${swim.note} | ${eventName(swim)} ${swim.pool}`)
+            inOrder.map((swim) => `${swim.name} | ${eventName(swim)} ${swim.pool}`)
         );
     });
 
