@@ -29,6 +29,12 @@ export default {
         'USA:Youth:12:F:LCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2651, 'FR-100': 5833, 'FR-400': 26732, 'BK-100': 6730, 'IM-200': 14342}},
         'USA:Youth:12:M:LCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2547, 'FR-100': 5587, 'FR-400': 25930, 'BK-100': 6500, 'IM-200': 13826}},
         'USA:Youth:13:F:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2270, 'FR-100': 4929, 'FR-500': 28613, 'FR-1000': 59583, 'FR-1650': 99109, 'BK-100': 5397, 'IM-200': 12016, 'IM-100': 5527}, derivations: {'IM-100': ['im100']}},
+        'USA:Youth:10:F:LCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-100': 6508}},
+        'USA:Youth:13:F:LCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-100': 5635}},
+        'USA:Youth:14:M:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-100': 4429}},
+        'USA:Youth:15:F:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-100': 4770}},
+        'USA:Open:open:M:SCM': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-100': 4563, 'IM-100': 5115}},
+        'USA:Masters:50-54:F:SCY': {version: 'usms-curve-2026-08-28', standing: 'curve', times: {'FR-100': 5163}},
         'USA:Youth:18:F:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2143, 'FR-100': 4651, 'BK-100': 5064}},
         'USA:Open:open:F:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 2143, 'FR-100': 4651, 'BK-100': 5064}, derivations: {'FR-50': ['fastest'], 'FR-100': ['fastest'], 'BK-100': ['fastest']}},
         'USA:Open:open:M:SCY': {version: 'usa-2024-2028', standing: 'standard', times: {'FR-50': 1881, 'FR-100': 4127, 'FR-500': 24819, 'FR-1000': 52146, 'FR-1650': 86910, 'BK-100': 4460, 'IM-200': 10064, 'IM-100': 4629}, derivations: {'FR-50': ['fastest'], 'FR-100': ['fastest'], 'FR-500': ['fastest'], 'FR-1000': ['fastest'], 'FR-1650': ['fastest'], 'BK-100': ['fastest'], 'IM-200': ['fastest'], 'IM-100': ['im100', 'fastest']}},
@@ -39,6 +45,7 @@ export default {
     standards: {
         '12:F:SCY': {'FR-100': [7469, 6939, 6409, 6139, 5869, 5609]},
         '11-12:F:SCY': {'FR-50': [3399, 3169, 2929, 2809, 2699, 2579], 'FR-100': [7469, 6939, 6399, 6139, 5869, 5599]},
+        '11-12:F:LCM': {'FR-100': [8559, 7949, 7339, 7029, 6719, 6419]},
         '10-under:F:SCY': {'FR-100': [9079, 8109, 7149, 6829, 6499, 6179]},
         '13-14:F:SCY': {'FR-50': [3249, 3019, 2789, 2669, 2559, 2439], 'FR-100': [7099, 6589, 6089, 5829, 5579, 5329], 'IM-200': [17179, 15949, 14719, 14109, 13499, 12879]},
         '10-under:M:SCY': {'FR-50': [3819, 3459, 3109, 2989, 2869, 2749]}

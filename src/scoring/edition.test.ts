@@ -182,3 +182,8 @@ test('each figure across ages has the letter of its own swim', () => {
     expect(stopsOf('10395').slice(1)).toEqual(['1:03.95 A', '1:01.97 BB']);
     expect(nextAgeLine(gradeOf(GIRL, 6500), '.')).toBe('At 13: BB, 4.11 to A');
 });
+
+test('the LCM table says that it has ended, and is no longer called official', () => {
+    const { label, origin } = bundled.editions.find(({ version }) => version === baseTimeOf(MAN).version);
+    for (const text of [label, origin]) expect(text).toMatch(/^(?!.*official).*ended (on )?31 December 2026/i);
+});

@@ -99,6 +99,21 @@ describe('times', () => {
         expect(parseTime(text).reason).toBe(reason);
     });
 
+    // prettier-ignore
+    test.each([
+        'disqualified', 'Disqualification', 'DQ’d', 'DQed', 'dqd', 'D.Q.', 'D. Q', 'D/Q', 'disq.', '(D.N.F.)', 'N.T.', 'final.DQ',
+        'no time', 'no-show', 'did not finish', 'didn’t start', 'scratched', 'withdrawn', 'withdrew', 'declared false start'
+    ])('1:02.50 %s is void', (code) => {
+        expect(parseTime(`1:02.50 ${code}`).reason).toBe('There is no time to score');
+    });
+
+    test.each(['N.S.W.', 'sprint finish', 'U.S. Open', 'Wed', 'qualified', 'Ann’s', 'nats', 'W.R.'])(
+        '1:02.50 %s is not void',
+        (words) => {
+            expect(parseTime(`1:02.50 ${words}`).hundredths).toBe(6250);
+        }
+    );
+
     test('a formatted time parses to itself, and no key on the way to it is invalid', () => {
         fc.assert(
             fc.property(fc.integer({ min: 100, max: MAX_HUNDREDTHS }), fc.constantFrom('.', ','), (time, separator) => {

@@ -27,7 +27,14 @@ const COURSE = '(SCY|SCM|LCM|Y(?:AR)?DS?|[YSL])';
 // A qualifier, a relay's lead-off, an exhibition swim or a judge's decision.
 const FLAGS = '[QRXJ]*';
 const RECORD = '[PS]B|[WNCM]R';
-const VOID_WORD = new RegExp(`^${FLAGS}${COURSE}?(NT|NS|DQ|DSQ|DISQ|DNF|DNS|DFS|SCR|WDR?)${COURSE}?${FLAGS}$`, 'i');
+// A void result's code may be dotted (D.Q.), inflected (DQ'd) or spelt out.
+const VOID_CODES = 'NT|NS|DQ|DSQ|DISQ|DNF|DNS|DFS|SCR|WDR|WD'.replace(/\B/g, '(?:[./] ?)?');
+const VOID_CODE = new RegExp(
+    `(^|\\P{L})${FLAGS}${COURSE}?(${VOID_CODES})(\\.?E?D|S)?${COURSE}?${FLAGS}(?!\\p{L}|\\.\\p{L}\\b)`,
+    'iu'
+);
+const VOID_PHRASE =
+    /disqual|scratch|withdr[ae]w|\b(no|not|did\W*no?'?t|false)\W*(time|show|sw[iau]m|start|finish|compete)/i;
 const PLAIN_WORD = new RegExp(`^(${FLAGS}|${RECORD})$`, 'i');
 // Run on to the time, a course may have any cuts and flags around it.
 const COURSE_RUN_ON = new RegExp(`^[ABCFJPQRX]*${COURSE}(?:[ABCFJLMPQRX]|SB|[WN]R)*$`, 'i');
@@ -53,7 +60,7 @@ export function splitSuffix(text: string): SuffixedTime {
             .replace(/\s*(''|")\s*|,/g, '.')
             .replace(/\s*[:;']\s*/g, ':')
             .replace(/^(\d\d?) (\d\d) (\d\d)$/, '$1:$2.$3'),
-        isVoid: words.some(({ word }) => VOID_WORD.test(word)),
+        isVoid: VOID_CODE.test(suffix) || VOID_PHRASE.test(suffix),
         unit: (SECONDS.test(tail) && 'seconds') || (MINUTES.test(tail) && 'minutes') || null,
         pool: words.find(({ pool }) => pool)?.pool,
         suffix,

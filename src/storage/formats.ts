@@ -44,7 +44,7 @@ const selection = v.object({
     swim: v.fallback(v.nullable(v.object({ ...raceFields, hundredths: count })), null),
     isDerived: flag,
     savedIds: listOf(id, String),
-    swimmer: v.fallback(v.nullable(v.object({ name: words, group: v.nullable(ageGroup) })), null),
+    swimmer: v.fallback(v.nullable(v.object({ name: words, group: v.nullable(ageGroup), isTyped: flag })), null),
     compareView: choice(COMPARE_VIEWS, compare.view),
     curve: choice(CURVES, compare.curve),
     comparePool: choice(POOLS, compare.pool),

@@ -3,6 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@r
 import { correctionBegun, entryOpened, keyTyped, placeChanged, textReplaced } from './selection/slice';
 import {
     entryDeleted,
+    swimSaved,
     worksheetActivated,
     worksheetClosed,
     worksheetCreated,
@@ -49,7 +50,7 @@ export const noticeSlice = createSlice({
     extraReducers: (builder) =>
         builder
             // On the Converter an Undo lies on the Time tile, where a tap meant for the next swim could reach it.
-            .addMatcher(isAnyOf(keyTyped, textReplaced), (state) => withdraw(state, ({ undo }) => undo))
+            .addMatcher(isAnyOf(keyTyped, textReplaced, swimSaved), (state) => withdraw(state, ({ undo }) => undo))
             .addMatcher(isAnyOf(placeChanged, worksheetClosed, entryOpened, correctionBegun), (state) =>
                 withdraw(state, ({ undo, tone }) => undo || tone === 'success')
             )

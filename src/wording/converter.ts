@@ -1,15 +1,6 @@
-import {
-    type DecimalSeparator,
-    formatPoints,
-    formatTime,
-    MAX_POINTS,
-    MIN_POINTS,
-    type Pool,
-    type Race
-} from '../scoring';
+import { MAX_POINTS, MIN_POINTS, type Pool, type Race } from '../scoring';
 
-import type { Score } from './explanation';
-import { inPhrases, SOURCE_NAMES, SPOKEN_POOLS } from './names';
+import { SOURCE_NAMES, SPOKEN_POOLS } from './names';
 import { lacksCategory } from './provenance';
 
 export const NO_AGES = 'One table for all ages';
@@ -32,14 +23,5 @@ const switched = ({ source }: Race): string => `Switched to ${SOURCE_NAMES[sourc
 export const switchedForSwim = (is: Race): string => `${switched(is)} for this swim`;
 export const switchedForAge = (was: Race, is: Race): string => `${switched(is)}: ${lacksCategory(was, is)}`;
 export const switchedToOpen = (was: Race, is: Race): string => `Switched to Open: ${lacksCategory(is, was)}`;
-
-/** Says what a change of source did to the field that is not locked. */
-export function switchedLevel(was: Score, is: Score, arePointsLocked: boolean, separator: DecimalSeparator): string {
-    if (is.points === null || is.hundredths === null) return switched(is.race);
-    const time = `${formatTime(is.hundredths, separator)} in ${is.race.pool}`;
-    const points = `${formatPoints(is.points)} points`;
-    const effect = arePointsLocked
-        ? inPhrases(`${points} is ${time}`, was.hundredths !== null && `not ${formatTime(was.hundredths, separator)}`)
-        : inPhrases(`${time} is ${points}`, was.points !== null && `not ${formatPoints(was.points)}`);
-    return `${switched(is.race)}: ${effect}`;
-}
+export const switchedLevel = (was: Race, is: Race, from: number, to: number): string =>
+    `${switched(is)}: ${to} here is the level of ${from} ${was.source} points`;

@@ -4,6 +4,7 @@ import {
     type DecimalSeparator,
     formatTime,
     type Gender,
+    isSameGroup,
     type Pool,
     type Race,
     type Source,
@@ -73,6 +74,16 @@ export function groupName({ gender, ageKey }: AgeGroup): string {
 
 export function raceName(race: Race): string {
     return dotted(eventName(race), race.pool, groupName(race));
+}
+
+/** What sets a race's table apart from another's. */
+export function tableApart(race: Race, other: Race): string {
+    const { pool, source } = race;
+    return dotted(
+        pool !== other.pool && pool,
+        !isSameGroup(race, other) && groupName(race),
+        source !== other.source && source
+    );
 }
 
 export function swimName(swim: Race & { timeHundredths: number }, separator: DecimalSeparator): string {

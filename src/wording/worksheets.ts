@@ -1,7 +1,7 @@
-import { type AgeGroup, type DecimalSeparator, formatTime, type Race } from '../scoring';
+import { type DecimalSeparator, formatTime, isOverScale, isSameEvent, type Race } from '../scoring';
 
-import { dateName } from './dates';
-import { counted, dotted, eventName, groupName, swimName } from './names';
+import { OVER_SCALE_HINT } from './converter';
+import { counted, dotted, eventName, swimName, tableApart } from './names';
 
 export const FIRST_WORKSHEET_NAME = 'My swims';
 export const CHECK_SWIM = 'Check the time and event';
@@ -37,10 +37,13 @@ export function worksheetFull(name: string, limit: number, leftOut: number, want
     return `${wanted > 1 ? `${counted(leftOut, 'swim')} not` : 'Not'} saved: ${name} has reached the limit of ${limit} swims.`;
 }
 
-/** `day` is the one that the swim will bear, where that is not today. */
-export function savedTo(name: string, day: string | null, isTarget: boolean): string {
-    return `Saved to ${name}${day ? ` (${dateName(day)})` : ''}${isTarget ? ' as a target' : ''}`;
-}
+type Saved = Race & { timeHundredths: number; points: number; isTarget: boolean };
+
+const withHint = (text: string, { points }: Saved): string =>
+    isOverScale(points) ? `${text}. ${OVER_SCALE_HINT}` : text;
+
+export const savedTo = (name: string, date: string | null, swim: Saved): string =>
+    withHint(`Saved to ${name}${date ? ` (${date})` : ''}${swim.isTarget ? ' as a target' : ''}`, swim);
 
 /** `entries` is `null` where they could not be read. */
 export function deletionWarning(name: string, entries: { isTarget: boolean }[] | null): string {
@@ -48,17 +51,17 @@ export function deletionWarning(name: string, entries: { isTarget: boolean }[] |
     return `“${name}”${entries?.length === 0 ? '' : contents} will be deleted. This cannot be undone.`;
 }
 
-/** `known` is the gender and age that the name has so far. */
-export function nameQuestion(name: string, known: AgeGroup | null, swim: AgeGroup): string {
-    if (!known) return `Save it as ${name}, ${groupName(swim)}?`;
-    return `${name} is ${groupName(known)}, and this swim is ${groupName(swim)}. Save it as ${name}?\n\nFor another swimmer, add an initial to the name.`;
+/** The swim as it was, and then its time and whatever else has changed. */
+export function replaced(was: Saved, is: Saved, separator: DecimalSeparator): string {
+    const swim = dotted(
+        formatTime(is.timeHundredths, separator),
+        !isSameEvent(is, was) && eventName(is),
+        tableApart(is, was)
+    );
+    return withHint(`Replaced ${swimName(was, separator)} with ${swim}`, is);
 }
 
-type Saved = Race & { timeHundredths: number; isTarget: boolean; name: string };
-
-export const replaced = (entry: Saved, separator: DecimalSeparator): string => `Replaced ${swimName(entry, separator)}`;
-
-export function deleted(entry: Saved, separator: DecimalSeparator): string {
+export function deleted(entry: Saved & { name: string }, separator: DecimalSeparator): string {
     return dotted(
         `Deleted ${entry.isTarget ? 'target ' : ''}${eventName(entry)}`,
         formatTime(entry.timeHundredths, separator),

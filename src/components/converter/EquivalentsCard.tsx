@@ -9,7 +9,7 @@ import {
     selectOtherPools,
     selectPoolsAndNextAge
 } from '../../store/selection/otherRaces';
-import { selectConversion, selectLevelPoints, selectRace } from '../../store/selection/selectors';
+import { selectConversion, selectLevelPoints, selectRace, selectTakesOnlyTime } from '../../store/selection/selectors';
 import { openEquivalent } from '../../store/selection/thunks';
 import { selectSeparator } from '../../store/settings';
 import type { RootState } from '../../store/store';
@@ -68,6 +68,7 @@ export function EquivalentsCard(props: Props): ReactElement {
     const races = useAppSelector(RACES[kind]);
     const own = useAppSelector(selectRace);
     const isEmpty = useAppSelector((state) => selectConversion(state).reading === 'empty');
+    const isFixed = useAppSelector(selectTakesOnlyTime);
     const isSlim = kind === 'slim';
 
     function selectTitle(state: RootState): string {
@@ -85,7 +86,7 @@ export function EquivalentsCard(props: Props): ReactElement {
                     {races.map((race, index) => (
                         <View key={index} role="listitem" style={styles.item}>
                             <Tap
-                                disabled={isEmpty}
+                                disabled={isEmpty || isFixed}
                                 onPress={() => dispatch(openEquivalent(race))}
                                 style={styles.figure}>
                                 <EqualTime

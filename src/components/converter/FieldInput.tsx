@@ -27,6 +27,7 @@ interface Props {
     inputRef: RefObject<TextInput | null>;
     hasFocus: boolean;
     isInvalid: boolean;
+    disabled: boolean;
     width: number;
     /** Text too long for the width shrinks from this. */
     fontSize: number;
@@ -38,7 +39,7 @@ const LINE_HEIGHT = 1.2;
 const LEAST_FONT_SIZE = 14;
 
 export function FieldInput(props: Props): ReactElement {
-    const { field, label, inputRef, hasFocus, isInvalid, width, fontSize, onPress } = props;
+    const { field, label, inputRef, hasFocus, isInvalid, disabled, width, fontSize, onPress } = props;
     const styles = useStyles();
     const colors = useColors();
     const store = useAppStore();
@@ -69,6 +70,8 @@ export function FieldInput(props: Props): ReactElement {
             testID={`${field}-field`}
             aria-label={label}
             aria-invalid={isInvalid}
+            aria-disabled={disabled}
+            readOnly={disabled}
             value={text}
             placeholder={placeholder}
             placeholderTextColor={colors.onFillFaint}

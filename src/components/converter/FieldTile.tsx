@@ -4,7 +4,13 @@ import { Pressable, type TextInput, View } from 'react-native';
 import { useSize } from '../../hooks/useSize';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectBackToSwim } from '../../store/selection/captions';
-import { selectAnchor, selectConversion, selectFocus, selectProblem } from '../../store/selection/selectors';
+import {
+    selectAnchor,
+    selectConversion,
+    selectFocus,
+    selectProblem,
+    selectTakesOnlyTime
+} from '../../store/selection/selectors';
 import { fieldFocused, inputSettled } from '../../store/selection/slice';
 import type { Field } from '../../store/selection/state';
 import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
@@ -38,10 +44,12 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
     const isInvalid = useAppSelector((state) => isAnchor && selectProblem(state) !== null);
     const hasTable = useAppSelector((state) => selectConversion(state).base !== null);
     const backText = useAppSelector((state) => (field === 'time' ? selectBackToSwim(state) : null));
+    const disabled = useAppSelector((state) => field === 'points' && selectTakesOnlyTime(state));
     const [box, measured] = useSize();
     const inputRef = useRef<TextInput>(null);
 
     function startAnew(): void {
+        if (disabled) return;
         dispatch(fieldFocused(field));
         dispatch(inputSettled());
         inputRef.current?.focus();
@@ -80,6 +88,7 @@ export function FieldTile({ field, form, hasLadder, onExplain }: Props): ReactEl
                             inputRef={inputRef}
                             hasFocus={hasFocus}
                             isInvalid={isInvalid}
+                            disabled={disabled}
                             onPress={startAnew}
                         />
                     )}

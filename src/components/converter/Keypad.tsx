@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectFocus, selectIsCorrecting } from '../../store/selection/selectors';
+import { selectFocus, selectIsCorrecting, selectTakesOnlyTime } from '../../store/selection/selectors';
 import { focusSwapped, keyDeleted, keyTyped, placeChanged, textReplaced } from '../../store/selection/slice';
 import { selectSeparator } from '../../store/settings';
 
@@ -35,8 +35,15 @@ function SeparatorKey({ kind }: { kind: 'colon' | 'point' }): ReactElement {
 function SwapKey(): ReactElement {
     const dispatch = useAppDispatch();
     const other = useAppSelector((state) => (selectFocus(state) === 'time' ? 'points' : 'time'));
+    const disabled = useAppSelector(selectTakesOnlyTime);
     return (
-        <Key testID="key-swap" icon="swap-vertical" detail={`Type ${other}`} onPress={() => dispatch(focusSwapped())} />
+        <Key
+            disabled={disabled}
+            testID="key-swap"
+            icon="swap-vertical"
+            detail={`Type ${other}`}
+            onPress={() => dispatch(focusSwapped())}
+        />
     );
 }
 

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectActiveId, selectWorksheet, selectWorksheetIds } from '../../store/worksheets/selectors';
+import { selectActiveId, selectOtherDay, selectWorksheet, selectWorksheetIds } from '../../store/worksheets/selectors';
 import { space } from '../../theme';
-import { dateName } from '../../wording/dates';
 import { dotted } from '../../wording/names';
 import { FIRST_WORKSHEET_NAME } from '../../wording/worksheets';
 import { AppText } from '../shared/AppText';
@@ -15,6 +14,7 @@ export function SavingRow({ isLeftHanded }: { isLeftHanded: boolean }): ReactEle
     const worksheet = useAppSelector((state) =>
         selectWorksheet(state, state.selection.correction?.entry.worksheetId ?? selectActiveId(state) ?? '')
     );
+    const date = useAppSelector((state) => selectOtherDay(state, worksheet?.id));
     const isFirst = useAppSelector(
         (state) => state.worksheets.listStatus === 'ready' && selectWorksheetIds(state).length === 0
     );
@@ -22,7 +22,7 @@ export function SavingRow({ isLeftHanded }: { isLeftHanded: boolean }): ReactEle
         <View style={[styles.row, isLeftHanded && styles.mirrored]}>
             <View testID="saving-to" style={styles.words}>
                 <AppText variant="caption" tone="secondary" fitted>
-                    {dotted('Saving to', worksheet?.day && dateName(worksheet.day))}
+                    {dotted('Saving to', date)}
                 </AppText>
                 <AppText variant="label" bold clipped>
                     {worksheet?.name ?? (isFirst ? FIRST_WORKSHEET_NAME : '…')}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectAnchor } from '../../store/selection/selectors';
+import { selectAnchor, selectTakesOnlyTime } from '../../store/selection/selectors';
 import { fieldFocused, fieldLocked, textReplaced } from '../../store/selection/slice';
 import type { Field } from '../../store/selection/state';
 import { MIN_TARGET, space } from '../../theme';
@@ -23,6 +23,8 @@ export function TileActions({ field, form, onExplain }: Props): ReactElement {
     const isLarge = form === 'large';
     const dispatch = useAppDispatch();
     const isAnchor = useAppSelector((state) => selectAnchor(state) === field);
+    const isFixed = useAppSelector(selectTakesOnlyTime);
+    const openTone = isFixed ? 'onFillFaint' : 'onFillMuted';
     const hasText = useAppSelector((state) => isAnchor && state.selection.input.text !== '');
 
     function clear(): void {
@@ -36,14 +38,12 @@ export function TileActions({ field, form, onExplain }: Props): ReactElement {
                 role="switch"
                 label={`Lock ${field}`}
                 isOn={isAnchor}
+                disabled={isFixed}
                 isKey
                 onPress={() => dispatch(fieldLocked(field))}
                 testID={`${field}-lock`}
                 style={styles.action}>
-                <Icon
-                    name={isAnchor ? 'lock-closed' : 'lock-open-outline'}
-                    tone={isAnchor ? 'onFill' : 'onFillMuted'}
-                />
+                <Icon name={isAnchor ? 'lock-closed' : 'lock-open-outline'} tone={isAnchor ? 'onFill' : openTone} />
             </Tap>
             {isAnchor && (
                 <Tap isKey disabled={!hasText} onPress={clear} testID="clear" style={styles.action}>

@@ -17,6 +17,7 @@ interface Props {
     confirmTitle: string;
     isDestructive?: boolean;
     onConfirm: () => void;
+    otherAnswer?: { title: string; onPress: () => void; testID: string } | null;
     onCancel: () => void;
     /** Other things to do, beside the title and well away from the two buttons. */
     actions?: ReactNode;
@@ -31,7 +32,7 @@ export const DialogContext = createContext({ isShown: false, keepInView: (_top: 
  * to a slip.
  */
 export function Dialog(props: Props): ReactElement {
-    const { title, confirmTitle, isDestructive, onConfirm, onCancel, actions, children } = props;
+    const { title, confirmTitle, isDestructive, onConfirm, otherAnswer, onCancel, actions, children } = props;
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { gutter, gap, isCompact } = useWindow();
@@ -80,6 +81,7 @@ export function Dialog(props: Props): ReactElement {
                         <DialogContext value={{ isShown, keepInView }}>{children}</DialogContext>
                         <View style={styles.buttons}>
                             <Button title="Cancel" onPress={onCancel} testID="dialog-cancel" style={styles.button} />
+                            {otherAnswer && <Button {...otherAnswer} kind="primary" style={styles.button} />}
                             <Button
                                 title={confirmTitle}
                                 kind={isDestructive ? 'destructive' : 'primary'}
@@ -102,6 +104,6 @@ const useStyles = themedStyles((colors) => ({
     card: { width: '100%', maxWidth: 560, outlineWidth: 0, outlineStyle: 'solid' },
     head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     title: { flex: 1, minWidth: 0 },
-    buttons: { flexDirection: 'row', gap: space.sm },
-    button: { flex: 1 }
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    button: { flexGrow: 1 }
 }));

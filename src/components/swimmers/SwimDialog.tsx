@@ -1,13 +1,13 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
 import { type ReactElement, useState } from 'react';
 
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { correctionBegun } from '../../store/selection/slice';
 import { selectSeparator } from '../../store/settings';
-import { selectNamingQuestion } from '../../store/swimmers/chosen';
+import type { AppThunk } from '../../store/store';
+import { type NameQuestion, selectNamingQuestion } from '../../store/swimmers/questions';
 import { selectSpelling, type Swimmer } from '../../store/swimmers/selectors';
-import { type Entry, isBlank, lengthProblem } from '../../store/worksheets/model';
-import { entriesNamed, entryDeleted } from '../../store/worksheets/slice';
+import { beginCorrection, deleteSwim } from '../../store/worksheets/correcting';
+import { type Entry, isBlank, lengthProblem, type Result } from '../../store/worksheets/model';
+import { entriesNamed, entryCorrected } from '../../store/worksheets/slice';
 import { dotted, groupName, swimName } from '../../wording/names';
 import { kindOf, swimsAndTargets } from '../../wording/worksheets';
 import { Button } from '../shared/Button';
@@ -29,35 +29,33 @@ export function SwimDialog({ subject, onClose }: Props): ReactElement {
     const [first, entry] = Array.isArray(subject) ? [subject[0], null] : [subject, subject];
     const store = useAppStore();
     const separator = useAppSelector(selectSeparator);
-    const initialName = useAppSelector((state) => selectSpelling(state, first));
-    const [text, setText] = useState(initialName);
-    const [note, setNote] = useState(entry?.note ?? '');
-    const [asked, setAsked] = useState<{ question: string; save: () => void } | null>(null);
+    // Only what differs from this is written, since another window may change the rest meanwhile.
+    const [opened] = useState(() => ({ name: selectSpelling(store.getState(), first), note: first.note }));
+    const [text, setText] = useState(opened.name);
+    const [note, setNote] = useState(opened.note);
+    const [asked, setAsked] = useState<{ question: NameQuestion; save: (atHerAge?: Result) => void } | null>(null);
     const noteProblem = lengthProblem('note', note);
 
-    function submit(tapped?: Swimmer, next?: UnknownAction): void {
+    function submit(tapped?: Swimmer, next?: AppThunk): void {
         const name = tapped?.name ?? (isBlank(text) ? '' : text.trim());
         if (noteProblem ?? lengthProblem('swimmer', name)) return;
+        const isRenamed = tapped !== undefined || text !== opened.name;
 
-        function save(): void {
+        function save(atHerAge?: Result): void {
             onClose();
-            store.dispatch(
-                entriesNamed({
-                    worksheetId: first.worksheetId,
-                    ids: entries.map(({ id }) => id),
-                    words: entry ? { name, note: note.trim() } : { name }
-                })
-            );
+            const words = { ...(isRenamed && { name }), ...(note !== opened.note && { note: note.trim() }) };
+            store.dispatch(entriesNamed({ worksheetId: first.worksheetId, ids: entries.map(({ id }) => id), words }));
+            if (atHerAge) store.dispatch(entryCorrected({ ...first, result: atHerAge }));
             if (next) store.dispatch(next);
         }
-        const question = selectNamingQuestion(store.getState(), entries, name, tapped);
+        const question = isRenamed && selectNamingQuestion(store.getState(), entries, name, tapped);
         if (question) setAsked({ question, save });
         else save();
     }
 
     function remove(): void {
         onClose();
-        store.dispatch(entryDeleted(first));
+        store.dispatch(deleteSwim(first));
     }
 
     if (asked) return nameQuestionDialog(asked.question, asked.save, () => setAsked(null));
@@ -81,7 +79,7 @@ export function SwimDialog({ subject, onClose }: Props): ReactElement {
                     />
                 )
             }>
-            <NameList text={text} initialText={initialName} onChangeText={setText} onSubmit={submit} />
+            <NameList text={text} initialText={opened.name} onChangeText={setText} onSubmit={submit} />
             {entry && (
                 <>
                     <TextField
@@ -95,7 +93,7 @@ export function SwimDialog({ subject, onClose }: Props): ReactElement {
                     <Button
                         icon="calculator-outline"
                         title={`Correct ${kindOf(entry)}`}
-                        onPress={() => submit(undefined, correctionBegun(entry))}
+                        onPress={() => submit(undefined, beginCorrection(entry))}
                         testID="dialog-correct"
                     />
                 </>

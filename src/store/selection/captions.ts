@@ -1,6 +1,6 @@
-import { categoryOf, formatTime, isOnScale, isOverScale, isSameGroup, pointsIn, powerPointsIn } from '../../scoring';
+import { categoryOf, formatTime, isOnScale, isOverScale, pointsIn, powerPointsIn } from '../../scoring';
 import { CLAMPED, OVER_SCALE_HINT, PASSES_AN_HOUR, UNDER_SCALE_HINT } from '../../wording/converter';
-import { dotted, eventName, groupName, SOURCE_NAMES } from '../../wording/names';
+import { dotted, eventName, SOURCE_NAMES, tableApart } from '../../wording/names';
 import { caveatOf, whyNoTable } from '../../wording/provenance';
 import { selectSeparator } from '../settings';
 import type { RootState } from '../store';
@@ -39,9 +39,7 @@ export function selectBackToSwim(state: RootState): string | null {
     return dotted(
         `Back to ${formatTime(hundredths, selectSeparator(state))}`,
         eventName(race),
-        race.pool !== shown.pool && race.pool,
-        !isSameGroup(race, shown) && groupName(race),
-        race.source !== shown.source && race.source
+        tableApart(race, shown)
     );
 }
 

@@ -4,7 +4,7 @@ import { formatTime, formatTypedTime, MAX_SHOWN_POINTS, MAX_TEXT_LENGTH } from '
 
 import { conversionOf } from './conversion';
 import { changeRace, resetCompareView } from './raceRules';
-import { type Field, INITIAL_SELECTION, isComplete, type Phase, type SelectionState } from './state';
+import { type Field, INITIAL_SELECTION, isComplete, type Phase, type SelectionState, takesOnlyTime } from './state';
 
 /** The keys that would type what a field shows. */
 export function keysOf(state: SelectionState, field: Field): string {
@@ -30,8 +30,8 @@ export function replaceText(state: SelectionState, text: string, phase: Phase = 
     resetCompareView(state);
 }
 
-export function moveFocus({ input }: SelectionState, field: Field): void {
-    if (field === input.focus) return;
-    input.focus = field;
-    input.phase = 'settled';
+export function moveFocus(state: SelectionState, field: Field): void {
+    if (field === state.input.focus || takesOnlyTime(state)) return;
+    state.input.focus = field;
+    state.input.phase = 'settled';
 }

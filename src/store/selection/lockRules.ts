@@ -3,10 +3,10 @@ import { equivalentIn, formatTime, isOverScale, isSameRace, pointsOf, type Race,
 import { conversionOf, showsTypedTime } from './conversion';
 import { keysOf, moveFocus } from './inputRules';
 import { changeRace, resetCompareView } from './raceRules';
-import type { Field, SelectionState } from './state';
+import { type Field, type SelectionState, takesOnlyTime } from './state';
 
 /** Locks a value that was worked out. The time that was typed is kept, since several times share one score. */
-function lockDerived(state: SelectionState, anchor: Field, text: string): void {
+export function lockDerived(state: SelectionState, anchor: Field, text: string): void {
     const { race, input } = state;
     const { hundredths } = conversionOf(state);
     if (hundredths !== null && showsTypedTime(state)) input.swim = { race: { ...race }, hundredths };
@@ -40,12 +40,14 @@ function lockField(state: SelectionState, field: Field): void {
 
 /** Makes a field the anchor and the focus, at the value that it shows. */
 export function lockAndFocus(state: SelectionState, field: Field): void {
+    if (takesOnlyTime(state)) return;
     lockField(state, field);
     if (state.input.anchor === field) moveFocus(state, field);
 }
 
 /** Moves to another race at the same level, so that the Converter shows the time that was tapped. */
 export function changeRaceAtLevel(state: SelectionState, race: Race): void {
+    if (takesOnlyTime(state)) return;
     const { level } = conversionOf(state);
     const points = pointsOf(level);
     if (points !== null && !isSameRace(state.race, race)) {

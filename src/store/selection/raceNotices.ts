@@ -8,15 +8,13 @@ import {
     switchedLevel,
     switchedToOpen
 } from '../../wording/converter';
-import type { Score } from '../../wording/explanation';
-import { type Notice, noticeRaised, noticeWithdrawn } from '../notices';
-import { selectSeparator } from '../settings';
+import { noticeWithdrawn } from '../notices';
 import type { Listen, RootState } from '../store';
 
 import { selectAnchor, selectConversion, selectRace } from './selectors';
 import {
     categoryChosen,
-    compareSourceChosen,
+    defaultsApplied,
     entryOpened,
     keyTyped,
     levelLoaded,
@@ -25,31 +23,28 @@ import {
     textEdited,
     textReplaced
 } from './slice';
+import { explain } from './thunks';
 
 const isTyping = isAnyOf(keyTyped, textEdited, textReplaced);
 const showsSwim = isAnyOf(entryOpened, swimRecalled);
 const choosesAge = isAnyOf(categoryChosen, levelLoaded);
+const choosesSource = isAnyOf(sourceChosen, defaultsApplied);
 
-const selectScore = (state: RootState): Score => ({ ...selectConversion(state), race: selectRace(state) });
+const selectLockedPoints = (state: RootState): number | null =>
+    selectAnchor(state) === 'points' ? selectConversion(state).points : null;
 
-function noticeOfChange(action: UnknownAction, before: RootState, after: RootState): Omit<Notice, 'tone'> | null {
+function noticeOfChange(action: UnknownAction, before: RootState, after: RootState): string | null {
     const [was, is] = [selectRace(before), selectRace(after)];
-    if (isTyping(action)) return { text: poolFromLetter(is.pool) };
+    if (isTyping(action)) return poolFromLetter(is.pool);
     if (is.source === was.source) return null;
 
-    if (compareSourceChosen.match(action)) {
-        const text = switchedLevel(
-            selectScore(before),
-            selectScore(after),
-            selectAnchor(after) === 'points',
-            selectSeparator(after)
-        );
-        return { text, undo: compareSourceChosen(was.source) };
-    }
-    if (showsSwim(action)) return { text: switchedForSwim(is) };
-    if (choosesAge(action)) return { text: switchedForAge(was, is) };
-    const losesYouth = sourceChosen.match(action) && categoryOf(was.ageKey) === 'Youth';
-    return losesYouth ? { text: switchedToOpen(was, is) } : null;
+    const [from, to] = [before, after].map(selectLockedPoints);
+    const keepsLevel = from && to && from !== to && (choosesSource(action) || categoryChosen.match(action));
+    if (keepsLevel) return switchedLevel(was, is, from, to);
+    if (showsSwim(action)) return switchedForSwim(is);
+    if (choosesAge(action)) return switchedForAge(was, is);
+    const losesYouth = choosesSource(action) && categoryOf(was.ageKey) === 'Youth';
+    return losesYouth ? switchedToOpen(was, is) : null;
 }
 
 /** Tells of a change of race that the user did not ask for in so many words, until the race changes again. */
@@ -57,8 +52,8 @@ export function tellOfRaceChanges(listen: Listen): void {
     listen({
         predicate: (_, after, before) => selectRace(after) !== selectRace(before),
         effect(action, { dispatch, getState, getOriginalState }) {
-            const notice = noticeOfChange(action, getOriginalState(), getState());
-            if (notice) dispatch(noticeRaised({ ...notice, tone: 'info', topic: 'race' }));
+            const text = noticeOfChange(action, getOriginalState(), getState());
+            if (text) dispatch(explain(text));
             else if (getState().notices.queue.some(({ topic }) => topic === 'race')) dispatch(noticeWithdrawn('race'));
         }
     });

@@ -2,7 +2,6 @@ import { lruMemoize } from '@reduxjs/toolkit';
 
 import {
     type AgeGroup,
-    categoryOf,
     formatPoints,
     formatTime,
     formatTypedTime,
@@ -17,16 +16,17 @@ import { NOT_VALID, NOTHING_TYPED, whyNoEquals } from '../../wording/events';
 import { DASH } from '../../wording/names';
 import { selectSeparator } from '../settings';
 import type { RootState } from '../store';
-import type { Result } from '../worksheets/model';
+import { type Result, resultFor } from '../worksheets/model';
 
 import { type Conversion, conversionOf, showsTypedTime } from './conversion';
-import { type Field, isComplete } from './state';
+import { type Field, isComplete, takesOnlyTime } from './state';
 
 export const selectRace = (state: RootState): Race => state.selection.race;
 export const selectAnchor = (state: RootState): Field => state.selection.input.anchor;
 export const selectFocus = (state: RootState): Field => state.selection.input.focus;
 export const selectIsTyping = (state: RootState): boolean => state.selection.input.phase === 'typing';
 export const selectIsCorrecting = (state: RootState): boolean => state.selection.correction !== null;
+export const selectTakesOnlyTime = (state: RootState): boolean => takesOnlyTime(state.selection);
 export const selectColumns = (state: RootState): AgeGroup[] => state.selection.compare.columns;
 
 // Every key makes new text, so only the last of each result is worth keeping.
@@ -70,18 +70,13 @@ export function selectProblem(state: RootState): string | null {
 
 /** What Save would store, or `null` with no result. */
 export function selectResult(state: RootState): Result | null {
-    const { base, hundredths } = selectConversion(state);
-    const points = selectLevelPoints(state);
-    if (!base || hundredths === null || points === null) return null;
-    const race = selectRace(state);
-    return {
-        ...race,
-        category: categoryOf(race.ageKey),
-        timeHundredths: hundredths,
-        points,
-        tableVersion: base.version,
-        isTarget: !showsTypedTime(state.selection)
-    };
+    const { hundredths } = selectConversion(state);
+    if (hundredths === null) return null;
+    return resultFor(
+        { race: selectRace(state), hundredths },
+        selectLevelPoints(state),
+        !showsTypedTime(state.selection)
+    );
 }
 
 /** Why the Converter has no level to compare, if it has none. */

@@ -5,13 +5,15 @@ import type { Settings } from '../settings';
 import type { Entry } from '../worksheets/model';
 import { entryCorrected, swimSaved, worksheetActivated, worksheetClosed, worksheetCreated } from '../worksheets/slice';
 
-import { openEntry, showEntry, showsEntry } from './entryRules';
+import { followCorrection, openEntry } from './entryRules';
 import { moveFocus, replaceText } from './inputRules';
 import { changeRaceAtLevel, lockAndFocus, showSwim } from './lockRules';
-import { changeCategory, changeRace, changeSource, raceByDefaults } from './raceRules';
+import { changeRace } from './raceRules';
+import { applyDefaults, changeCategory, changeSource } from './sourceRules';
 import {
     type ChosenSwimmer,
     type CompareState,
+    type Correction,
     type Field,
     INITIAL_SELECTION,
     type Place,
@@ -19,39 +21,27 @@ import {
 } from './state';
 import { deleteKey, looksFinished, typeKey } from './typing';
 
-/** A change of source keeps the time, if there is one. */
-function keepTimeFor(state: SelectionState, source: Source): void {
-    if (source !== state.race.source && state.input.text) lockAndFocus(state, 'time');
-}
-
-/** Whether the user has done something other than switch the source. Pauses and the focus also come by themselves. */
+/** Whether the user has done something other than switch the source, or go to a screen where that can be done. */
 function isAnotherAct(action: UnknownAction): boolean {
     if (!action.type.startsWith('selection/')) return swimSaved.match(action);
-    return ![sourceChosen, typingPaused, typingStopped, fieldFocused, swimmerUpdated].some(
-        ({ type }) => type === action.type
-    );
+    const waysToSource = [sourceChosen, defaultsApplied, placeChanged, compareChanged, inputSettled];
+    const comeByThemselves = [typingPaused, typingStopped, fieldFocused, swimmerUpdated];
+    return ![...waysToSource, ...comeByThemselves].some(({ type }) => type === action.type);
 }
 
 export const selectionSlice = createSlice({
     name: 'selection',
     initialState: INITIAL_SELECTION,
     reducers: {
-        sourceChosen(state, { payload: source }: PayloadAction<Source>) {
-            if (source === state.race.source) return;
-            keepTimeFor(state, source);
-            changeSource(state, source);
-        },
+        sourceChosen: (state, { payload }: PayloadAction<Source>) => changeSource(state, payload),
         categoryChosen: (state, { payload }: PayloadAction<Category>) => changeCategory(state, payload),
         raceChosen: (state, { payload }: PayloadAction<Partial<Race>>) => changeRace(state, payload),
         levelLoaded: (state, { payload }: PayloadAction<Race>) => changeRaceAtLevel(state, payload),
         swimRecalled(state) {
             if (state.input.swim) showSwim(state, state.input.swim);
         },
-        defaultsApplied(state, { payload }: PayloadAction<{ defaults: Settings; before?: Settings }>) {
-            const race = raceByDefaults(state, payload.defaults, payload.before);
-            keepTimeFor(state, race.source);
-            changeRace(state, race);
-        },
+        defaultsApplied: (state, { payload }: PayloadAction<{ defaults: Settings; before?: Settings }>) =>
+            applyDefaults(state, payload.defaults, payload.before),
 
         keyTyped: {
             prepare: (key: string) => ({ payload: { key, at: Date.now() } }),
@@ -86,12 +76,6 @@ export const selectionSlice = createSlice({
             if (index < 0) compare.columns.push({ gender, ageKey });
             else compare.columns.splice(index, 1);
         },
-        /** Compare's change of source keeps the lock, and the view that asked for it. */
-        compareSourceChosen(state, { payload: source }: PayloadAction<Source>) {
-            const { pool, gender } = state.compare;
-            changeRace(state, { source });
-            Object.assign(state.compare, { pool, gender });
-        },
 
         placeChanged({ place, input }, { payload }: PayloadAction<Partial<Place>>) {
             Object.assign(place, payload);
@@ -107,10 +91,10 @@ export const selectionSlice = createSlice({
             state.swimmer = payload;
         },
         entryOpened: (state, { payload }: PayloadAction<Entry>) => openEntry(state, payload),
-        correctionBegun(state, { payload: entry }: PayloadAction<Entry>) {
+        correctionBegun(state, { payload }: PayloadAction<Omit<Correction, 'before'>>) {
             state.input.phase = 'settled';
-            state.correction = { entry, before: current(state) };
-            openEntry(state, entry);
+            state.correction = { ...payload, before: current(state) };
+            openEntry(state, payload.entry);
         },
         correctionEnded: (state): SelectionState => ({
             ...(state.correction?.before ?? state),
@@ -126,9 +110,7 @@ export const selectionSlice = createSlice({
                 input.savedIds.unshift(id);
                 if (swimmer && swimmer.group?.gender !== gender) swimmer.group = { gender, ageKey };
             })
-            .addCase(entryCorrected, (state, { payload: { result, ...entry } }) => {
-                if (showsEntry(state, entry)) showEntry(state, { ...entry, ...result });
-            })
+            .addCase(entryCorrected, (state, { payload }) => followCorrection(state, payload, payload.result))
             .addCase(worksheetClosed, ({ place }) => {
                 place.openWorksheetId = null;
             })
@@ -161,7 +143,6 @@ export const {
     inputSettled,
     compareChanged,
     columnToggled,
-    compareSourceChosen,
     placeChanged,
     swimmerChosen,
     swimmerUpdated,

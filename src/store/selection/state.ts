@@ -67,12 +67,22 @@ export interface ChosenSwimmer {
     name: string;
     /** Her gender and present age, or `null` for a name that has no swim yet. */
     group: AgeGroup | null;
+    /** A name that was typed, and not tapped, means whoever has it in the gender on screen. */
+    isTyped: boolean;
+}
+
+/** The Converter, borrowed for an entry. */
+export interface Correction {
+    entry: Entry;
+    /** What Open stands for here: the Youth age last shown, or else the age of the swimmer named on the entry. */
+    herAge?: AgeKey;
+    /** The selection to go back to. */
+    before: SelectionState;
 }
 
 export interface SelectionState {
     swimmer: ChosenSwimmer | null;
-    /** While the Converter is borrowed for an entry, the selection to go back to. */
-    correction: { entry: Entry; before: SelectionState } | null;
+    correction: Correction | null;
     race: Race;
     lastAges: { Youth: AgeKey; Masters: AgeKey };
     /** World Aquatics has just pushed Youth to Open, and switching straight back undoes that. */
@@ -115,4 +125,9 @@ export const INITIAL_SELECTION: SelectionState = {
 
 export function isComplete({ phase }: Input): boolean {
     return phase === 'finished' || phase === 'settled';
+}
+
+/** While a swim is corrected, nothing may put a time that was worked out in the place of the typed one. */
+export function takesOnlyTime({ correction }: SelectionState): boolean {
+    return correction !== null && !correction.entry.isTarget;
 }

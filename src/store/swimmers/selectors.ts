@@ -1,11 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { type AgeGroup, type AgeKey, AGES, type Gender, GENDERS, offersCategory } from '../../scoring';
+import { type AgeGroup, type AgeKey, AGES, offersCategory } from '../../scoring';
 import type { RootState } from '../store';
-import type { Entry, WaitingEntry } from '../worksheets/model';
+import type { Entry, Result } from '../worksheets/model';
 import { selectEntries, selectIsLoading, selectorOfEach, selectWorksheetIds } from '../worksheets/selectors';
 
-import { alphabetical, swimmerKeyOf } from './names';
+import { alphabetical, type Named, swimmerKeyOf } from './names';
 
 // There is no roster. Swimmers are worked out from the saved swims.
 
@@ -28,7 +28,7 @@ const bySwimmer = weakMapMemoize((entries: Entry[]) => {
 });
 
 /** Open counts only after 18, and not under a source that calls every child Open. */
-function presentAge(entries: Entry[]): AgeKey {
+export function presentAge(entries: Result[]): AgeKey {
     const swims = entries.filter(({ isTarget }) => !isTarget);
     const ages = (swims.length ? swims : entries)
         .filter(({ ageKey, source }) => ageKey !== 'open' || offersCategory(source, 'Youth'))
@@ -62,13 +62,11 @@ export const selectSwimmersByName = createSelector(
     }
 );
 
-/** The swimmer with this name and gender, or else with this name. */
-export function selectSwimmer(state: RootState, name: string, gender: Gender): Swimmer | undefined {
-    const find = (each: Gender): Swimmer | undefined => selectSwimmerOf(state)(swimmerKeyOf({ name, gender: each }));
-    return find(gender) ?? GENDERS.map(find).find(Boolean);
+export function selectSwimmer(state: RootState, named: Named): Swimmer | undefined {
+    return selectSwimmerOf(state)(swimmerKeyOf(named));
 }
 
-/** An entry's name, as every screen spells it. */
-export function selectSpelling(state: RootState, entry: WaitingEntry): string {
-    return selectSwimmerOf(state)(swimmerKeyOf(entry))?.name ?? entry.name;
+/** A name as every screen spells it. */
+export function selectSpelling(state: RootState, named: Named): string {
+    return selectSwimmer(state, named)?.name ?? named.name;
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { baseTimeOf, CATEGORIES, isOnScale, type Race, raceOf } from '../../scoring';
+import { baseTimeOf, CATEGORIES, categoryOf, isOnScale, pointsOf, type Race, raceOf, type Swim } from '../../scoring';
 import { tooLong } from '../../wording/worksheets';
 import { count, date, flag, id, raceFields, text, words } from '../fields';
 
@@ -49,7 +49,17 @@ export function resultOf(entry: Result): Result {
     return { ...raceOf(entry), category, timeHundredths, points, tableVersion, isTarget };
 }
 
-/** It was really swum and is on the scale, and so it is in totals, bests and averages. */
+export const swimOf = (result: Result): Swim => ({ race: raceOf(result), hundredths: result.timeHundredths });
+
+/** `null` where the swim has no score that can be saved. */
+export function resultFor(swim: Swim, points = pointsOf(swim), isTarget = false): Result | null {
+    const { race, hundredths: timeHundredths } = swim;
+    const tableVersion = baseTimeOf(race)?.version;
+    if (!tableVersion || points === null) return null;
+    return { ...race, category: categoryOf(race.ageKey), timeHundredths, points, tableVersion, isTarget };
+}
+
+/** It was really swum and is on the scale, and so it is in totals and bests. */
 export function counts({ isTarget }: Pick<Entry, 'isTarget'>, points: number | null): boolean {
     return !isTarget && isOnScale(points);
 }

@@ -1,15 +1,15 @@
-import { isOverScale } from '../../scoring';
-import { OVER_SCALE_HINT } from '../../wording/converter';
+import { isOverScale, type Race } from '../../scoring';
 import { FIRST_WORKSHEET_NAME, savedTo } from '../../wording/worksheets';
 import { newId } from '../newId';
 import { noticeRaised } from '../notices';
-import { dayOf, now } from '../now';
+import { now } from '../now';
 import { selectResult } from '../selection/selectors';
+import { fieldLocked, raceChosen } from '../selection/slice';
 import type { AppThunk } from '../store';
 
 import type { Entry } from './model';
 import { saveAskedAgain } from './requests';
-import { selectActiveId, selectSavedSwim, selectWorksheet } from './selectors';
+import { selectActiveId, selectOtherDay, selectSavedSwim, selectWorksheet } from './selectors';
 import { swimSaved, swimsFiled, writeLanded } from './slice';
 import { createWorksheet, roomFor } from './thunks';
 
@@ -23,6 +23,15 @@ export function saveSwim(): AppThunk {
         if (selectSavedSwim(getState())) return void dispatch(saveAskedAgain());
         const name = getState().selection.swimmer?.name ?? '';
         dispatch(swimSaved({ id: newId(), ...result, selected: false, name, note: '', createdAt: now() }));
+    };
+}
+
+/** Saves the time on show in another race, and leaves the Converter there. */
+export function saveSwimIn(race: Race): AppThunk {
+    return (dispatch) => {
+        dispatch(fieldLocked('time'));
+        dispatch(raceChosen(race));
+        dispatch(saveSwim());
     };
 }
 
@@ -47,10 +56,8 @@ export function confirmWrite(worksheetId: string, entries: Entry[]): AppThunk {
 
         const newest = swims.find(({ id }) => id === lastFiledId);
         if (!newest) return;
-        const { name = '', day = null } = selectWorksheet(getState(), worksheetId) ?? {};
-        const saved = savedTo(name, day === dayOf(now()) ? null : day, newest.isTarget);
-        const isOdd = isOverScale(newest.points);
-        const text = isOdd ? `${saved}. ${OVER_SCALE_HINT}` : saved;
-        dispatch(noticeRaised({ tone: isOdd ? 'info' : 'success', text, topic: 'worksheets' }));
+        const name = selectWorksheet(getState(), worksheetId)?.name ?? '';
+        const text = savedTo(name, selectOtherDay(getState(), worksheetId), newest);
+        dispatch(noticeRaised({ tone: isOverScale(newest.points) ? 'info' : 'success', text, topic: 'worksheets' }));
     };
 }

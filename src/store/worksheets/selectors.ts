@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { dateName } from '../../wording/dates';
 import { inPhrases } from '../../wording/names';
-import { dayOf } from '../now';
+import { dayOf, now } from '../now';
 import { showsEntry } from '../selection/entryRules';
 import type { RootState } from '../store';
 
@@ -57,6 +57,12 @@ export const selectWorksheetDate = createSelector(
         );
     }
 );
+
+/** Names the day that a swim saved to a worksheet will bear, where that is not today. */
+export function selectOtherDay(state: RootState, id = selectActiveId(state)): string | null {
+    const day = selectWorksheet(state, id ?? '')?.day;
+    return day && day !== dayOf(now()) ? dateName(day) : null;
+}
 
 export function selectChangedAt(state: RootState, { id, createdAt }: Worksheet): string {
     const updatedAt = state.worksheets.contents[id]?.updatedAt ?? createdAt;
@@ -113,7 +119,7 @@ export const selectTotals = createSelector([selectEntries, selectSavedEntries], 
 }));
 
 /** Wherever it is. It may still be waiting. */
-function selectAnyEntry(state: RootState, id: string): Entry | WaitingEntry | undefined {
+export function selectAnyEntry(state: RootState, id: string): Entry | WaitingEntry | undefined {
     const home = selectWorksheetIds(state).find(
         (each) => selectEntry(state, each, id) && !selectIsDeleted(state, each, id)
     );

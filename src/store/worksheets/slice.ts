@@ -42,7 +42,7 @@ export interface EntryPlace {
 interface Naming {
     worksheetId: string;
     ids: string[];
-    words: Pick<Entry, 'name'> | Pick<Entry, 'name' | 'note'>;
+    words: Partial<Pick<Entry, 'name' | 'note'>>;
 }
 
 export const listAdapter = createEntityAdapter<Worksheet>();

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useWindow } from '../../../hooks/useWindow';
 import type { Obstacle as Reason } from '../../../store/compare/obstacle';
 import { useAppDispatch } from '../../../store/hooks';
-import { compareSourceChosen } from '../../../store/selection/slice';
+import { sourceChosen } from '../../../store/selection/slice';
 import { goTypeATime } from '../../../store/selection/thunks';
 import { SOURCE_NAMES } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
@@ -30,7 +30,7 @@ export function Obstacle({ text, offer, needsTime }: Reason): ReactElement {
                     kind="primary"
                     title={`Use ${isCompact ? offer : SOURCE_NAMES[offer]}`}
                     label={`Use ${SOURCE_NAMES[offer]}`}
-                    onPress={() => dispatch(compareSourceChosen(offer))}
+                    onPress={() => dispatch(sourceChosen(offer))}
                     testID="compare-other-source"
                 />
             )}
