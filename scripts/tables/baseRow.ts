@@ -1,10 +1,9 @@
-import type { Derivation, Standing } from '../../src/scoring/tables';
+import type { Derivation } from '../../src/scoring/tables';
 
 import type { TimeRow } from './readRows';
 
 /** One base time, as a method makes it from a file's rows. */
 export interface BaseRow extends TimeRow {
-    standing: Standing;
     derivations?: Derivation[];
     record?: number;
 }

@@ -49,9 +49,9 @@ function readEditions(json: string): ListedEdition[] {
 }
 
 function addBaseTime(tables: ScoringTables, row: BaseRow, { source, version }: ListedEdition): void {
-    const { place, age, standing, time, derivations, record } = row;
+    const { place, age, time, derivations, record } = row;
     if (!offersCategory(source, categoryOf(age))) throw new Error(`${place}: ${source} has no age ${age}`);
-    const table = (tables[tableIdOf({ ...row, source, ageKey: age })] ??= { version, standing, times: {} });
+    const table = (tables[tableIdOf({ ...row, source, ageKey: age })] ??= { version, times: {} });
     if (table.version !== version) throw new Error(`${place}: this table is already in ${table.version}`);
     const key = eventKey(row);
     table.times[key] = time;
@@ -85,7 +85,7 @@ export function bundleTables(read: (file: string) => string): TableBundle {
             return fromStandards(rows);
         }
         const rows = readRows(timeRow, file, read(file));
-        return method === 'curve' ? fromRecords(rows) : rows.map((row) => ({ ...row, standing: method }));
+        return method === 'curve' ? fromRecords(rows) : rows;
     }
 
     for (const edition of listed) {

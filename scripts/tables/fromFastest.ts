@@ -7,11 +7,5 @@ export function fromFastest(rows: BaseRow[]): BaseRow[] {
         const event = [row.pool, row.gender, row.stroke, row.distance].join();
         if (row.time < (fastest.get(event)?.time ?? Infinity)) fastest.set(event, row);
     }
-    return [...fastest.values()].map((row) => ({
-        ...row,
-        age: 'open',
-        standing: 'derived',
-        record: undefined,
-        derivations: [...(row.derivations ?? []), 'fastest']
-    }));
+    return [...fastest.values()].map((row) => ({ ...row, age: 'open', record: undefined }));
 }

@@ -22,7 +22,6 @@ function fit(series: TimeRow[]): BaseRow[] {
     return series.map((row, index) => ({
         ...row,
         time: Math.round(Math.exp(fitted.get(index, 0))),
-        standing: 'curve',
         record: row.time
     }));
 }
@@ -35,6 +34,6 @@ export function fromRecords(rows: TimeRow[]): BaseRow[] {
         ...[...new Set(fitted.map(seriesOf))].flatMap((series) =>
             fit(fitted.filter((row) => seriesOf(row) === series))
         ),
-        ...oldest.map((row): BaseRow => ({ ...row, standing: 'record' }))
+        ...oldest
     ];
 }

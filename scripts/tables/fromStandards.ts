@@ -30,7 +30,7 @@ function scaled(row: BaseRow, percent: number, rule: Derivation): BaseRow {
 export function fromStandards(rows: StandardsRow[]): BaseRow[] {
     const published = rows.flatMap((row): BaseRow[] => {
         const age = AGES.find((single) => single === row.age);
-        return age ? [{ ...row, age, time: baseFor(row.time), standing: 'standard' }] : [];
+        return age ? [{ ...row, age, time: baseFor(row.time) }] : [];
     });
 
     const medleys = published.filter(({ stroke }) => stroke === 'IM');

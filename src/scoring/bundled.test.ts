@@ -55,7 +55,7 @@ test('every age-group standard earns its letter at each age of its group, and on
 });
 
 test('no USA Masters band on the curve is faster than a younger one', () => {
-    const curved = RACES.filter((race) => baseTimeOf(race).standing === 'curve');
+    const curved = RACES.filter((race) => baseTimeOf(race).record);
     const faster = curved.filter((race) => {
         const younger = baseTimeOf({
             ...race,

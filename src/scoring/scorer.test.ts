@@ -74,8 +74,13 @@ describe('points', () => {
     });
 
     test('a base time says whether it is derived or estimated', () => {
-        const standings = ['12', '8', 'open', '45-49'].map((ageKey) => baseTimeOf({ ...GIRL, ageKey }).standing);
-        expect(standings).toEqual(['standard', 'estimate', 'derived', 'curve']);
+        const changes = [{}, { ageKey: '8' }, { ageKey: 'open' }, { ageKey: '13', stroke: 'IM' }];
+        expect(changes.map((change) => baseTimeOf({ ...GIRL, ...change }).derivations)).toEqual([
+            [],
+            ['under10'],
+            [],
+            ['im100']
+        ]);
     });
 });
 

@@ -80,9 +80,7 @@ export function createScorer(tables: ScoringTables, standards: StandardTables = 
         const hundredths = table?.times[key];
         if (!table || !hundredths) return null;
         const derivations = table.derivations?.[key] ?? NO_DERIVATIONS;
-        const derived = derivations.includes('under10') ? 'estimate' : 'derived';
-        const standing = derivations.length ? derived : table.standing;
-        return { hundredths, version: table.version, standing, derivations, record: table.records?.[key] };
+        return { hundredths, version: table.version, derivations, record: table.records?.[key] };
     }
 
     function scoredUnder(race: Race, source: Source): Race {

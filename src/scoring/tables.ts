@@ -1,8 +1,5 @@
-/** What a base time stands on. `standard` is set from the A standard, and `curve` is fitted through records. */
-export type Standing = 'official' | 'record' | 'standard' | 'curve' | 'derived' | 'estimate';
-
 /** How a base time that has no figure of its own is made from one that has. */
-export type Derivation = 'under10' | 'fastest' | 'im100';
+export type Derivation = 'under10' | 'im100';
 
 /** The curve fitted to USA Swimming's Power Points. `time` scores 1000 on it. */
 export interface PowerCurve {
@@ -23,7 +20,6 @@ export interface Edition {
 /** Each of its records is keyed by `eventKey`. */
 export interface ScoringTable {
     version: string;
-    standing: Standing;
     times: Record<string, number>;
     derivations?: Record<string, Derivation[]>;
     /** The records that a curve was fitted through. */
@@ -47,7 +43,6 @@ export interface TableBundle {
 export interface BaseTime {
     hundredths: number;
     version: string;
-    standing: Standing;
     derivations: readonly Derivation[];
     /** The record itself, where the base time is a curve's. */
     record?: number;

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../components/shared/Button';
 import { Card } from '../components/shared/Card';
@@ -12,29 +12,42 @@ import { WorksheetDialog } from '../components/worksheet/WorksheetDialog';
 import { WorksheetRow } from '../components/worksheet/WorksheetRow';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { worksheetsWanted } from '../store/worksheets/requests';
-import { selectWorksheets } from '../store/worksheets/selectors';
+import { selectListedWorksheets } from '../store/worksheets/selectors';
 import { checkRoomForWorksheet } from '../store/worksheets/thunks';
 
 export function WorksheetsScreen(): ReactElement {
     const dispatch = useAppDispatch();
-    const worksheets = useAppSelector(selectWorksheets);
+    const worksheets = useAppSelector(selectListedWorksheets);
     const status = useAppSelector((state) => state.worksheets.listStatus);
     const [isCreating, setIsCreating] = useState(false);
     useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
+    const scroller = useRef<ScrollView>(null);
+    const known = useRef<Set<string>>(null);
+
+    function create(): void {
+        known.current = new Set(worksheets.map(({ id }) => id));
+        setIsCreating(dispatch(checkRoomForWorksheet()));
+    }
+
+    /** Its date may put a new worksheet anywhere in the list. */
+    function revealIfNew(id: string, y: number): void {
+        if (known.current?.has(id) === false) scroller.current?.scrollTo({ y, animated: false });
+        known.current?.add(id);
+    }
 
     return (
         <Page>
             <TitleBar title="Worksheets" />
             <Card clips style={styles.list}>
                 {/* Every row is drawn, since a list that draws as it goes stops a flick short of its end. */}
-                <ScrollView
-                    // A new worksheet brings the list back to its top.
-                    key={worksheets.at(-1)?.id}
-                    testID="worksheet-list"
-                    contentContainerStyle={styles.content}>
+                <ScrollView ref={scroller} testID="worksheet-list" contentContainerStyle={styles.content}>
                     <WaitingSwims />
-                    {[...worksheets].reverse().map((worksheet) => (
-                        <WorksheetRow key={worksheet.id} worksheet={worksheet} />
+                    {worksheets.map((worksheet) => (
+                        <View
+                            key={worksheet.id}
+                            onLayout={({ nativeEvent }) => revealIfNew(worksheet.id, nativeEvent.layout.y)}>
+                            <WorksheetRow {...worksheet} />
+                        </View>
                     ))}
                     {worksheets.length === 0 && <NothingListed status={status} />}
                 </ScrollView>
@@ -45,7 +58,7 @@ export function WorksheetsScreen(): ReactElement {
                 icon="add"
                 title="New worksheet"
                 disabled={status !== 'ready'}
-                onPress={() => setIsCreating(dispatch(checkRoomForWorksheet()))}
+                onPress={create}
                 testID="new-worksheet"
                 style={styles.create}
             />

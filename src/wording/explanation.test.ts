@@ -35,7 +35,7 @@ test.each([
     [
         'World Aquatics Masters',
         { ...GIRL, source: 'WA', gender: 'M', pool: 'LCM', ageKey: '40-44' },
-        /31 December.*19 to 24 use Open.*other points/s,
+        /31 December.*19 to 24 use Open.*other points.*raw records/s,
         /Power|app’s own/
     ],
     ['no table', { ...GIRL, source: 'WA', ageKey: 'open' }, /no yards table/, /1000 points/]

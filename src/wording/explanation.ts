@@ -9,6 +9,7 @@ import {
     isOnScale,
     letterOf,
     LETTERS,
+    MAX_POINTS,
     offersPool,
     powerPointsIn,
     type Race,
@@ -16,8 +17,8 @@ import {
 } from '../scoring';
 
 import { letterName, gradeSentences, standardsName, withArticle } from './marks';
-import { counted, eventName, groupName, POOL_SIZES } from './names';
-import { CAVEATS, editionOf, NO_TABLE, whyNoTable } from './provenance';
+import { counted, DASH, eventName, groupName, POOL_SIZES } from './names';
+import { CAVEATS, editionOf, NO_TABLE, RAW_RECORDS, signedNote, whyNoTable } from './provenance';
 
 export interface Passage {
     heading: string;
@@ -25,7 +26,7 @@ export interface Passage {
 }
 
 /** A race, and its time and points where there are any. */
-export interface Score {
+interface Score {
     race: Race;
     hundredths: number | null;
     points: number | null;
@@ -39,6 +40,17 @@ interface Subject {
     grade: Grade;
     separator: DecimalSeparator;
 }
+
+export const LEGEND: Passage = {
+    heading: 'Reading the comparison',
+    text: [
+        ...Object.values(CAVEATS).map(signedNote),
+        `${DASH}\u00a0There is no table, or the time would pass an hour. Tap a dash to see which.`,
+        `The last column has the locked points, or what the locked time would score in each event. ${MAX_POINTS}+ is off the scale.`,
+        'Youth ages always use the USA tables, as World Aquatics has none.',
+        RAW_RECORDS
+    ].join('\n')
+};
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'highest'];
 const LEVELS = 'USA Swimming’s six levels';
@@ -122,11 +134,12 @@ const COMPARING: Passage = {
     text: 'Equal points are the same level, not a forecast. They do not say what a swimmer will do at another age, and across pools they are not a meet’s entry-time conversion.'
 };
 
-function formula({ base, separator }: Subject): Passage {
+function formula({ race, base, separator }: Subject): Passage {
     return {
         heading: `1000 points = ${formatTime(base.hundredths, separator)}`,
         text: sentences(
             editionOf(base)?.origin,
+            race.source === 'WA' && categoryOf(race.ageKey) === 'Masters' && RAW_RECORDS,
             base.record !== undefined &&
                 `The record itself is ${formatTime(base.record, separator)}. Smoothing keeps one great swimmer from making a band harder than a younger one.`,
             ...base.derivations.map((rule) => CAVEATS[rule].note),

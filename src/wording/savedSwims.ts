@@ -1,6 +1,6 @@
-import { type DecimalSeparator, formatTime, type Race, type Source } from '../scoring';
+import { type AgeKey, type DecimalSeparator, formatTime, type Race, type Source } from '../scoring';
 
-import { counted, raceName } from './names';
+import { ageName, counted, raceName } from './names';
 import { whyNoTable } from './provenance';
 import { CHECK_SWIM } from './worksheets';
 
@@ -21,13 +21,16 @@ function gapLine(gain: number, [ahead, behind, even]: [string, string, string], 
     return gain === 0 ? even : `${formatTime(Math.abs(gain), separator)} ${gain > 0 ? ahead : behind}`;
 }
 
-export function progressLine(hundredths: number, earlierBest: number | null, separator: DecimalSeparator): string {
-    return earlierBest === null
-        ? 'First swim'
-        : gapLine(earlierBest - hundredths, ['faster', 'slower', 'No change'], separator);
+export function progressLine(
+    hundredths: number,
+    { earlierBest, firstAt }: { earlierBest: number | null; firstAt: AgeKey | null },
+    separator: DecimalSeparator
+): string {
+    if (earlierBest === null) return firstAt ? `First at ${ageName(firstAt)}` : 'First swim';
+    return gapLine(earlierBest - hundredths, ['faster', 'slower', 'No change'], separator);
 }
 
-export const verdictLine = (gain: number, separator: DecimalSeparator): string =>
-    gapLine(gain, ['better', 'worse', 'level'], separator);
+export const verdictLine = (gain: number | null, separator: DecimalSeparator): string =>
+    gain === null ? 'about level' : gapLine(gain, ['better', 'worse', 'level'], separator);
 
 export const equalTimesIn = (race: Race): string => `Equal for its age in ${raceName(race)}`;

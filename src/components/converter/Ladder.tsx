@@ -10,8 +10,8 @@ import { space, themedStyles } from '../../theme';
 import { timeOrDash } from '../../wording/names';
 import { AppText } from '../shared/AppText';
 
-const KNOB = 20;
-const TRACK = 8;
+const POINTER = 7;
+const TRACK = 4;
 
 /** How far along the track the swim is, as a percentage. Each mark stands in the middle of its share. */
 function selectReach(state: RootState): number | null {
@@ -25,7 +25,7 @@ function Reach(): ReactElement | null {
     if (reach === null) return null;
     return (
         <View style={[styles.reach, { width: `${reach}%` }]}>
-            <View style={styles.knob} />
+            <View style={styles.pointer} />
         </View>
     );
 }
@@ -57,7 +57,7 @@ export function Ladder(): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-    ladder: { marginTop: space.sm },
+    ladder: { marginTop: space.md },
     track: {
         position: 'absolute',
         width: '100%',
@@ -67,15 +67,17 @@ const useStyles = themedStyles((colors) => ({
     },
     rungs: { flexDirection: 'row' },
     rung: { flex: 1, alignItems: 'center' },
-    notch: { width: 3, height: TRACK + space.xs, marginBottom: space.xs, backgroundColor: colors.onFillMuted },
+    notch: { width: 2, height: TRACK + space.xs, marginBottom: space.xs, backgroundColor: colors.onFillMuted },
     reach: { position: 'absolute', height: TRACK, borderRadius: TRACK, backgroundColor: colors.onFill },
-    knob: {
+    // A triangle over the track, as on a gauge.
+    pointer: {
         position: 'absolute',
-        top: (TRACK - KNOB) / 2,
-        right: -KNOB / 2,
-        width: KNOB,
-        height: KNOB,
-        borderRadius: KNOB,
-        backgroundColor: colors.onFill
+        bottom: TRACK + 1,
+        right: -POINTER,
+        borderWidth: POINTER,
+        borderTopWidth: POINTER + 3,
+        borderBottomWidth: 0,
+        borderColor: 'transparent',
+        borderTopColor: colors.onFill
     }
 }));

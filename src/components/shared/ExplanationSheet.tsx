@@ -5,26 +5,23 @@ import { useAppSelector } from '../../store/hooks';
 import { selectConversion, selectRace } from '../../store/selection/selectors';
 import { selectSeparator } from '../../store/settings';
 import { space } from '../../theme';
-import { explainScore } from '../../wording/explanation';
+import { explainScore, LEGEND } from '../../wording/explanation';
 
 import { AppText } from './AppText';
 import { Sheet } from './Sheet';
 
 interface Props {
-    /** Compare's footnotes, which come first. */
-    notes?: string[];
+    /** Compare's legend comes first. */
+    hasLegend?: boolean;
     onClose: () => void;
 }
 
 /** Explains the Converter's score. */
-export function ExplanationSheet({ notes = [], onClose }: Props): ReactElement {
+export function ExplanationSheet({ hasLegend, onClose }: Props): ReactElement {
     const race = useAppSelector(selectRace);
     const { hundredths, points } = useAppSelector(selectConversion);
     const separator = useAppSelector(selectSeparator);
-    const passages = [
-        ...(notes.length ? [{ heading: 'In this comparison', text: notes.join('\n') }] : []),
-        ...explainScore({ race, hundredths, points }, separator)
-    ];
+    const passages = [...(hasLegend ? [LEGEND] : []), ...explainScore({ race, hundredths, points }, separator)];
     return (
         <Sheet title="About this score" onClose={onClose}>
             {passages.map(({ heading, text }) => (

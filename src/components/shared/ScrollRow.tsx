@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type Size, useSize } from '../../hooks/useSize';
@@ -23,14 +23,13 @@ interface Props {
     current: number;
     /** An item to have in view as well, where that fits. */
     landmark?: number;
-    onSpan?: (span: Span) => void;
     style?: StyleProp<ViewStyle>;
     /** Each item takes `itemWidth` and `snapping.item`. */
     children: (view: RowView) => ReactNode;
 }
 
 function MeasuredRow(props: Props & { size: Size }): ReactElement {
-    const { label, count, leastItemWidth, current, landmark, onSpan, children, size } = props;
+    const { label, count, leastItemWidth, current, landmark, children, size } = props;
     const { fontScale } = useWindow();
     const least = leastItemWidth * fontScale;
     const overflows = count * least > size.width;
@@ -53,7 +52,6 @@ function MeasuredRow(props: Props & { size: Size }): ReactElement {
         placedFor.current = itemWidth;
     });
     useLayoutEffect(() => reveal(), [current, itemWidth]);
-    useEffect(() => onSpan?.({ first, end }), [onSpan, first, end]);
 
     const arrow = (icon: 'chevron-back' | 'chevron-forward', name: string, hasMore: boolean, to: number): ReactNode =>
         overflows && (

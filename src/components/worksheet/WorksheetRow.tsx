@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { placeChanged } from '../../store/selection/slice';
-import type { Worksheet } from '../../store/worksheets/model';
-import { selectActiveId, selectIsUnsaved, selectWorksheetDate } from '../../store/worksheets/selectors';
+import { type ListedWorksheet, selectActiveId, selectIsUnsaved } from '../../store/worksheets/selectors';
 import { MAX_ROW_FONT_SCALE, space, themedStyles } from '../../theme';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
@@ -13,13 +12,11 @@ import { Tap } from '../shared/Tap';
 
 import { WorksheetSummary } from './WorksheetSummary';
 
-export function WorksheetRow({ worksheet }: { worksheet: Worksheet }): ReactElement {
-    const { id, name } = worksheet;
+export function WorksheetRow({ id, name, date }: ListedWorksheet): ReactElement {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const isActive = useAppSelector((state) => selectActiveId(state) === id);
     const isUnsaved = useAppSelector((state) => selectIsUnsaved(state, id));
-    const date = useAppSelector((state) => selectWorksheetDate(state, worksheet));
 
     return (
         <Tap testID="worksheet-row" onPress={() => dispatch(placeChanged({ openWorksheetId: id }))} style={styles.row}>

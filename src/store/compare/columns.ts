@@ -56,7 +56,7 @@ export const selectOwnColumn = createSelector([selectViewedRace], (race): GridCo
     race
 }));
 
-export function byAge(one: Race, other: Race): number {
+function byAge(one: Race, other: Race): number {
     return (
         AGES.indexOf(one.ageKey) - AGES.indexOf(other.ageKey) ||
         GENDERS.indexOf(one.gender) - GENDERS.indexOf(other.gender)

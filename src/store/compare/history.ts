@@ -1,6 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { type AgeKey, atAge, categoryOf, gradeOf, type NextMark, type Race } from '../../scoring';
+import { type AgeGroup, type AgeKey, atAge, categoryOf, gradeOf, type NextMark, type Race } from '../../scoring';
 import type { BySwimmer, Swimmer } from '../swimmers/selectors';
 
 import { oldestFirst, type ScoredSwim } from './scoredSwim';
@@ -8,8 +8,10 @@ import { oldestFirst, type ScoredSwim } from './scoredSwim';
 // What a swimmer's other swims in an event and pool say of one of them.
 
 export interface Progress {
-    /** Her best before this swim, or `null` for her first. */
+    /** Her best before this swim, or `null` for the first of a series. */
     earlierBest: number | null;
+    /** Its age, where it begins a series after her swims in another. */
+    firstAt: AgeKey | null;
     isBest: boolean;
 }
 
@@ -33,16 +35,20 @@ function fastestOf(swims: ScoredSwim[]): ScoredSwim | undefined {
     );
 }
 
-const progressIn = weakMapMemoize((series: ScoredSwim[]) => {
-    const best = fastestOf(series);
+/** A Masters swimmer's bests begin again in each band. Her Youth and Open swims are one series. */
+const bandOf = ({ ageKey }: AgeGroup): AgeKey | null => (categoryOf(ageKey) === 'Masters' ? ageKey : null);
+
+function progressIn(series: ScoredSwim[], herFirst: ScoredSwim | undefined): Map<ScoredSwim, Progress> {
+    const best = series.length > 1 && fastestOf(series);
     const progress = new Map<ScoredSwim, Progress>();
     let earlierBest: number | null = null;
     for (const swim of series) {
-        progress.set(swim, { earlierBest, isBest: swim === best });
+        const firstAt = earlierBest === null && swim !== herFirst ? swim.race.ageKey : null;
+        progress.set(swim, { earlierBest, firstAt, isBest: swim === best });
         earlierBest = Math.min(earlierBest ?? Infinity, swim.hundredths);
     }
     return progress;
-});
+}
 
 /** It looks only at the swimmers that it is asked about. */
 export function historyOf(
@@ -50,26 +56,24 @@ export function historyOf(
     swimmerOf: BySwimmer<Swimmer | undefined>,
     worksheetsOnView: string[]
 ): History {
-    const seriesOf = weakMapMemoize((swimmerKey: string, eventRank: number) =>
-        swimsOf(swimmerKey)
+    const seriesOf = weakMapMemoize((swimmerKey: string, eventRank: number, band: AgeKey | null) => {
+        const hers = swimsOf(swimmerKey)
             .filter((swim) => swim.counts && swim.eventRank === eventRank)
-            .sort(oldestFirst)
-    );
-
-    /** Her best, and her fastest on view. A Masters swimmer's bests begin again in each band. */
-    const bestsIn = weakMapMemoize((series: ScoredSwim[], ageKey: AgeKey) => {
-        const hers = series.filter(({ race }) => race.ageKey === ageKey || categoryOf(ageKey) !== 'Masters');
-        return [fastestOf(hers), fastestOf(hers.filter(({ entry }) => worksheetsOnView.includes(entry.worksheetId)))];
+            .sort(oldestFirst);
+        const series = hers.filter(({ race }) => bandOf(race) === band);
+        const onView = series.filter(({ entry }) => worksheetsOnView.includes(entry.worksheetId));
+        return { progress: progressIn(series, hers[0]), best: fastestOf(series), bestOnView: fastestOf(onView) };
     });
 
     return {
-        progress: (swim) => progressIn(seriesOf(swim.swimmerKey, swim.eventRank)).get(swim) ?? null,
+        progress: (swim) => seriesOf(swim.swimmerKey, swim.eventRank, bandOf(swim.race)).progress.get(swim) ?? null,
         aim(swim) {
             const { swimmerKey, eventRank } = swim;
-            const { gender, ageKey } = swimmerOf(swimmerKey) ?? swim.race;
-            const [best, shownOn] = swimmerKey ? bestsIn(seriesOf(swimmerKey, eventRank), ageKey) : [swim, swim];
-            if (!best || !swim.counts || shownOn !== swim) return null;
-            const race = atAge(swim.race, { gender, ageKey });
+            const present = swimmerOf(swimmerKey) ?? swim.race;
+            const alone = { best: swim, bestOnView: swim };
+            const { best, bestOnView } = swimmerKey ? seriesOf(swimmerKey, eventRank, bandOf(present)) : alone;
+            if (!best || !swim.counts || bestOnView !== swim) return null;
+            const race = atAge(swim.race, present);
             const { next } = gradeOf(race, best.hundredths);
             return next && { best, race, next };
         }

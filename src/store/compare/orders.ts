@@ -30,7 +30,8 @@ const ORDERS: Record<CompareState['order'], (swims: ScoredSwim[], history: Histo
     mark: (swims, history) =>
         byShare(swims, (swim) => {
             const aim = history.aim(swim);
-            return aim && aim.next.gap / aim.best.hundredths;
+            // A share is under 1, so every letter comes before every round score.
+            return aim && aim.next.gap / aim.best.hundredths + Number(typeof aim.next.name === 'number');
         })
 };
 

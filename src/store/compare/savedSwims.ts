@@ -1,14 +1,12 @@
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source } from '../../scoring';
+import { type AgeKey, FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source } from '../../scoring';
 import type { CompareState } from '../selection/state';
 import type { RootState } from '../store';
 import { alphabetical } from '../swimmers/names';
-import { selectEntriesOf, selectSwimmerOf, type Swimmer } from '../swimmers/selectors';
-import { type Entry, MAX_ENTRIES } from '../worksheets/model';
+import { selectEntriesOf, selectSwimmerOf, tellsAge } from '../swimmers/selectors';
+import type { Entry } from '../worksheets/model';
 import {
-    selectActiveId,
     selectEntry,
     selectorOfEach,
     selectReadStatus,
@@ -18,22 +16,22 @@ import {
 } from '../worksheets/selectors';
 
 import { historyOf } from './history';
+import { likelyAgeAt } from './likelyAge';
 import { inOrder } from './orders';
 import { isNarrowedTo, selectIsScopeLoading, selectScopeIds } from './scope';
 import { type ScoredSwim, scoreEntry } from './scoredSwim';
 
 const selectCompare = (state: RootState): CompareState => state.selection.compare;
 
-/** Until all on view are read, only the active one shows, so that the rest are sorted once and not as each arrives. */
-function selectShownIds(state: RootState, isPartial = selectIsScopeLoading(state)): string[] {
-    return selectScopeIds(state).filter((id) => !isPartial || id === selectActiveId(state));
-}
-
 function selectAreAllRead(state: RootState): boolean {
     return selectWorksheetIds(state).every((id) => selectReadStatus(state, id) === 'ready');
 }
 
-const selectEntriesOnView = selectorOfEach(selectShownIds, selectSavedEntries);
+/** There are none until all on view are read, so that they are sorted once and not as each arrives. */
+const selectEntriesOnView = selectorOfEach(
+    (state) => (selectIsScopeLoading(state) ? [] : selectScopeIds(state)),
+    selectSavedEntries
+);
 
 /** The one source that every row is scored under. `lacking` is a race that kept it from being the Converter's. */
 export const selectScale = createSelector(
@@ -46,8 +44,24 @@ export const selectScale = createSelector(
 );
 
 const selectScorer = createSelector(
-    [(state: RootState) => selectScale(state).source, (state: RootState) => state.worksheets.list.entities],
-    (source, worksheets) => (entry: Entry) => scoreEntry(source, worksheets[entry.worksheetId]?.day ?? null, entry)
+    [
+        (state: RootState) => selectScale(state).source,
+        (state: RootState) => state.worksheets.list.entities,
+        selectEntriesOf
+    ],
+    (source, worksheets, entriesOf) => {
+        const scoreAt = (likelyAge: AgeKey | null, entry: Entry): ScoredSwim =>
+            scoreEntry(source, worksheets[entry.worksheetId]?.day ?? null, likelyAge, entry);
+        const youthSwimsOf = weakMapMemoize((key: string) =>
+            entriesOf(key).flatMap((entry) =>
+                entry.category === 'Youth' && !entry.isTarget ? scoreAt(null, entry) : []
+            )
+        );
+        return (entry: Entry) => {
+            const swim = scoreAt(null, entry);
+            return tellsAge(entry) ? swim : scoreAt(likelyAgeAt(swim, youthSwimsOf(swim.swimmerKey)), entry);
+        };
+    }
 );
 
 const selectSwimsOnView = createSelector([selectEntriesOnView, selectScorer], (worksheets, score) =>
@@ -65,67 +79,24 @@ export const selectHistory = createSelector(
     }
 );
 
-export interface SwimmerChip extends Swimmer {
-    average: number | null;
-}
-
-export const selectSwimmerChips = createSelector(
-    [selectSwimsOnView, selectSwimmerOf],
-    (swims, swimmerOf): SwimmerChip[] => {
-        const sums = new Map<string, { points: number; count: number }>();
-        for (const { swimmerKey, points, counts } of swims) {
-            const sum = sums.get(swimmerKey) ?? { points: 0, count: 0 };
-            sums.set(swimmerKey, counts ? { points: sum.points + (points ?? 0), count: sum.count + 1 } : sum);
-        }
-        return alphabetical(
-            [...sums].flatMap(([key, { points, count }]) => {
-                const swimmer = swimmerOf(key);
-                return swimmer ? { ...swimmer, average: count ? Math.round(points / count) : null } : [];
-            })
-        );
-    }
+export const selectSwimmersOnView = createSelector([selectSwimsOnView, selectSwimmerOf], (swims, swimmerOf) =>
+    alphabetical([...new Set(swims.map(({ swimmerKey }) => swimmerKey))].flatMap((key) => swimmerOf(key) ?? []))
 );
 
-/** The swimmer that the rows are narrowed to. */
-export function selectChosenChip(state: RootState): SwimmerChip | undefined {
-    const compare = selectCompare(state);
-    return compare.nameKey ? selectSwimmerChips(state).find((chip) => isNarrowedTo(compare, chip)) : undefined;
-}
-
-function selectorOfRows(selectWorksheets: (state: RootState) => Entry[][]): (state: RootState) => ScoredSwim[] {
-    const selectNarrowing = lruMemoize(
-        (state: RootState) => {
-            const { order, nameKey, nameGender } = selectCompare(state);
-            return { order, nameKey, nameGender };
-        },
-        { resultEqualityCheck: shallowEqual }
-    );
-    return createSelector(
-        [selectWorksheets, selectNarrowing, selectScorer, selectHistory],
-        (worksheets, view, score, history) =>
-            inOrder(
-                worksheets
-                    .flat()
-                    .filter((entry) => !view.nameKey || isNarrowedTo(view, entry))
-                    .map(score),
-                view.order,
-                history
-            )
-    );
-}
-
-export const selectSwimRows = selectorOfRows(selectEntriesOnView);
-export const selectActiveRows = selectorOfRows(
-    selectorOfEach((state) => selectShownIds(state, true), selectSavedEntries)
+const selectNarrowedSwims = createSelector(
+    [
+        selectSwimsOnView,
+        (state: RootState) => selectCompare(state).nameKey,
+        (state: RootState) => selectCompare(state).nameGender
+    ],
+    (swims, nameKey, nameGender) =>
+        swims.filter(({ entry }) => !nameKey || isNarrowedTo({ nameKey, nameGender }, entry))
 );
 
-/** So many swims take several frames to score, and the active worksheet's rows need not wait for that. */
-export function selectHasManyRows(state: RootState): boolean {
-    return (
-        selectEntriesOnView(state).reduce((sum, { length }) => sum + length, 0) > MAX_ENTRIES &&
-        selectActiveRows(state).length > 0
-    );
-}
+export const selectSwimRows = createSelector(
+    [selectNarrowedSwims, (state: RootState) => selectCompare(state).order, selectHistory],
+    inOrder
+);
 
 export function selectYardstick(state: RootState): ScoredSwim | null {
     const [entry] = selectScopeIds(state).flatMap(

@@ -3,8 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { compareChanged } from '../selection/slice';
 import { ALL_WORKSHEETS, type CompareState } from '../selection/state';
 import type { Listen, RootState } from '../store';
-import { nameKeyOf } from '../swimmers/names';
-import type { Swimmer } from '../swimmers/selectors';
+import { type Named, nameKeyOf } from '../swimmers/names';
 import {
     selectActiveId,
     selectEntries,
@@ -12,6 +11,7 @@ import {
     selectWorksheet,
     selectWorksheetIds
 } from '../worksheets/selectors';
+import { readFinished } from '../worksheets/slice';
 
 /** The worksheet on view, `ALL_WORKSHEETS`, or `null` with none. A chosen one that is gone gives way to the active. */
 export function selectScope(state: RootState): string | null {
@@ -30,7 +30,7 @@ export function selectIsScopeLoading(state: RootState): boolean {
 
 export function isNarrowedTo(
     { nameKey, nameGender }: Pick<CompareState, 'nameKey' | 'nameGender'>,
-    { name, gender }: Swimmer
+    { name, gender }: Named
 ): boolean {
     return nameKeyOf(name) === nameKey && gender === (nameGender ?? gender);
 }
@@ -43,13 +43,19 @@ export function forgetWhatLeavesTheView(listen: Listen): void {
             const hasMoved = after.worksheets !== before.worksheets || scope !== before.selection.compare.scope;
             return Boolean(nameKey || yardstickId) && hasMoved && after.worksheets.listStatus === 'ready';
         },
-        effect(_, { dispatch, getState }) {
+        effect(action, { dispatch, getState }) {
             const state = getState();
             if (selectIsScopeLoading(state)) return;
             const { nameKey, yardstickId } = state.selection.compare;
             const entries = selectScopeIds(state).flatMap((id) => selectEntries(state, id));
-            if (nameKey && !entries.some((entry) => isNarrowedTo(state.selection.compare, entry)))
-                dispatch(compareChanged({ nameKey: '' }));
+            const isHers = (named: Named): boolean => isNarrowedTo(state.selection.compare, named);
+            if (nameKey && !entries.some(isHers)) {
+                // At launch it may be a name that release 1.3 stored, without its spaces.
+                const hers =
+                    readFinished.match(action) &&
+                    entries.find((each) => isHers({ ...each, name: each.name.replace(/\s/g, '') }));
+                dispatch(compareChanged({ nameKey: hers ? nameKeyOf(hers.name) : '' }));
+            }
             if (yardstickId && !entries.some(({ id }) => id === yardstickId))
                 dispatch(compareChanged({ yardstickId: null }));
         }

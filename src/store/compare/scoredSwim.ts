@@ -1,6 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import {
+    type AgeKey,
+    ageUnder,
     type BaseTime,
     baseTimeOf,
     equivalentIn,
@@ -20,6 +22,8 @@ import { counts, type Entry, isOffScale } from '../worksheets/model';
 /** A saved swim, scored afresh on today's tables. */
 export interface ScoredSwim extends Swim {
     entry: Entry;
+    /** A child's likely age, where the entry calls her Open. */
+    likelyAge: AgeKey | null;
     /** Both are `null` where there is no table. */
     base: BaseTime | null;
     points: number | null;
@@ -32,14 +36,15 @@ export interface ScoredSwim extends Swim {
     eventRank: number;
 }
 
-export const scoreEntry = weakMapMemoize((source: Source, worksheetDay: string | null, entry: Entry): ScoredSwim => {
+function score(source: Source, worksheetDay: string | null, likelyAge: AgeKey | null, entry: Entry): ScoredSwim {
     const { stroke, pool, timeHundredths: hundredths } = entry;
-    const race = scoredUnder(entry, source);
+    const race = scoredUnder(likelyAge ? { ...entry, ageKey: ageUnder(source, likelyAge) } : entry, source);
     const points = pointsIn(race, hundredths);
     return {
         race,
         hundredths,
         entry,
+        likelyAge,
         base: baseTimeOf(race),
         points,
         isOffScale: isOffScale(entry, points),
@@ -48,7 +53,9 @@ export const scoreEntry = weakMapMemoize((source: Source, worksheetDay: string |
         swimmerKey: swimmerKeyOf(entry),
         eventRank: STROKES.indexOf(stroke) * 1e5 + pairedDistance(race, pool, 'SCM') * 10 + POOLS.indexOf(pool)
     };
-});
+}
+
+export const scoreEntry = weakMapMemoize(score);
 
 const byText = (one: string, other: string): number => Number(one > other) - Number(one < other);
 
@@ -56,10 +63,14 @@ export function oldestFirst(one: ScoredSwim, other: ScoredSwim): number {
     return byText(one.day, other.day) || byText(one.entry.createdAt, other.entry.createdAt);
 }
 
-/** A swim's equal time in the yardstick's race, and by how many hundredths that is better. */
-export function measureAgainst(swim: ScoredSwim, yardstick: ScoredSwim): { equal: number; gain: number } | null {
+/** Between two races, the scale is no finer than this share of a time. */
+const LEVEL_WITHIN = 0.01;
+
+/** A swim's equal time in the yardstick's race, and by how many hundredths that is better: `null` if about level. */
+export function measureAgainst(swim: ScoredSwim, yardstick: ScoredSwim): { equal: number; gain: number | null } | null {
     const equal = swim.isOffScale ? null : equivalentIn(swim, yardstick.race).hundredths;
     if (equal === null) return null;
-    const isLevel = swim.points === yardstick.points && !isSameRace(swim.race, yardstick.race);
-    return { equal, gain: isLevel ? 0 : yardstick.hundredths - equal };
+    const gain = yardstick.hundredths - equal;
+    const isClose = swim.points === yardstick.points || Math.abs(gain) / yardstick.hundredths <= LEVEL_WITHIN;
+    return { equal, gain: isClose && !isSameRace(swim.race, yardstick.race) ? null : gain };
 }

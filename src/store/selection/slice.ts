@@ -70,6 +70,8 @@ export const selectionSlice = createSlice({
 
         compareChanged({ compare }, { payload }: PayloadAction<Partial<CompareState>>) {
             Object.assign(compare, payload);
+            // A yardstick would hide the figures that these order by.
+            if (payload.order === 'drop' || payload.order === 'mark') compare.yardstickId = null;
         },
         columnToggled({ compare }, { payload: { gender, ageKey } }: PayloadAction<AgeGroup>) {
             const index = compare.columns.findIndex((column) => isSameGroup(column, { gender, ageKey }));

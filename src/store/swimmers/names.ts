@@ -2,13 +2,14 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Gender } from '../../scoring';
 
-/** Letter case, spacing and the shape of an apostrophe or a hyphen make no other name. */
+/** Letter case, the shape of an apostrophe or a hyphen, and any space but one between two letters make no other name. */
 export const nameKeyOf = weakMapMemoize((name: string): string =>
     name
+        .replace(/\p{Cf}/gu, '')
         .normalize()
-        .replace(/[\s\u00ad\u200b-\u200f\u2060]/g, '')
         .replace(/[‘’‛ʻʼ′´`＇]/g, "'")
         .replace(/[\u2010-\u2015−－]/g, '-')
+        .replace(/([\p{L}\p{M}])\s+(?=\p{L})|\s/gu, (_, letter?: string) => (letter ? `${letter} ` : ''))
         .toLowerCase()
 );
 

@@ -9,7 +9,7 @@ import { alphabetical, type Named, swimmerKeyOf } from './names';
 
 // There is no roster. Swimmers are worked out from the saved swims.
 
-/** Her name as it was first written, and her present age. */
+/** Her name as on the swim that was saved last, and her present age. */
 export interface Swimmer extends AgeGroup {
     name: string;
 }
@@ -27,12 +27,13 @@ const bySwimmer = weakMapMemoize((entries: Entry[]) => {
     return all;
 });
 
-/** Open counts only after 18, and not under a source that calls every child Open. */
+/** A source with no Youth table calls every child Open. */
+export const tellsAge = ({ ageKey, source }: Result): boolean => ageKey !== 'open' || offersCategory(source, 'Youth');
+
+/** Open counts only after 18. */
 export function presentAge(entries: Result[]): AgeKey {
     const swims = entries.filter(({ isTarget }) => !isTarget);
-    const ages = (swims.length ? swims : entries)
-        .filter(({ ageKey, source }) => ageKey !== 'open' || offersCategory(source, 'Youth'))
-        .map(({ ageKey }) => ageKey);
+    const ages = (swims.length ? swims : entries).filter(tellsAge).map(({ ageKey }) => ageKey);
     return AGES.findLast((age) => ages.includes(age) && (age !== 'open' || ages.includes('18'))) ?? 'open';
 }
 
@@ -49,7 +50,9 @@ export const selectEntriesOf = createSelector(
 export const selectSwimmerOf = createSelector([selectEntriesOf], (entriesOf): BySwimmer<Swimmer | undefined> =>
     weakMapMemoize((key: string) => {
         const hers = entriesOf(key);
-        return hers[0] && { name: hers[0].name, gender: hers[0].gender, ageKey: presentAge(hers) };
+        if (hers.length === 0) return undefined;
+        const { name, gender } = hers.reduce((last, entry) => (entry.createdAt < last.createdAt ? last : entry));
+        return { name, gender, ageKey: presentAge(hers) };
     })
 );
 

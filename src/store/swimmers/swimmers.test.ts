@@ -46,7 +46,27 @@ test('a swimmer is a name and a gender, whatever its case, spacing, apostrophe o
             '- F 12'
         )
     );
-    expect(app.listed()).toEqual(['A. B-C F 12', 'É.F. F 12', 'lane 2 F 12', 'Lane 10 F 12', "O'B F 12", "O'B M 10"]);
+    expect(app.listed()).toEqual(['a.b‑c F 12', 'É.F. F 12', 'lane 2 F 12', 'Lane 10 F 12', "O'B M 10", 'o’b F 12']);
+});
+
+test.each([
+    ['Ann A', 'Anna', 2],
+    ['Zoe\u0308 B', 'ZoëB', 2],
+    ['Ann A', 'ann \u00a0\u200ba', 1],
+    ['An\ufeffn\u202aa', 'Anna', 1],
+    ['J. K.', 'j.k.', 1],
+    ['Lane 4', 'lane4', 1]
+])('%s and %s are %i swimmers', async (one, other, count) => {
+    expect((await open(...swims(`${one} F 12`, `${other} F 12`))).listed()).toHaveLength(count);
+});
+
+test('she is spelt as on the swim that was saved last, in whichever worksheet', async () => {
+    const app = await launch(new MemoryStorage(storedMeets(swims('j.k. F 12'), swims('J. K. F 12'))));
+    const spelling = () => selectSwimmersByName(app.getState()).map(({ name }) => name);
+    expect(spelling()).toEqual(['j.k.']);
+    run(app.store, GIRL, chooseSwimmer('J.K.'), () => jest.setSystemTime(new Date('2027-02-01')));
+    await app.save('10500');
+    expect(spelling()).toEqual(['J.K.']);
 });
 
 test.each([

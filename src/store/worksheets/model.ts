@@ -74,7 +74,7 @@ export function isOnCurrentEdition(entry: Race & { tableVersion: string }): bool
 }
 
 export function isBlank(typed: string): boolean {
-    return /^[\s\u200b-\u200f\u2060]*$/.test(typed);
+    return /^[\s\p{Cf}]*$/u.test(typed);
 }
 
 export function lengthProblem(field: keyof typeof MAX_LENGTHS, typed: string): string | null {

@@ -45,18 +45,19 @@ export function selectorOfEach<Part>(
     });
 }
 
-/** Its date, or else the day that it was made. Where a namesake has the same, the time of making tells them apart. */
-export const selectWorksheetDate = createSelector(
-    [selectWorksheets, (_: RootState, worksheet: Worksheet) => worksheet],
-    (all, worksheet) => {
-        const shownDay = ({ day, createdAt }: Worksheet): string => day ?? dayOf(createdAt);
-        const alike = all.filter((each) => each.name === worksheet.name && shownDay(each) === shownDay(worksheet));
-        return inPhrases(
-            dateName(shownDay(worksheet)),
-            alike.length > 1 && new Date(worksheet.createdAt).toLocaleTimeString()
-        );
-    }
-);
+/** With its date, or else the day that it was made. Where a namesake has the same, the time of making tells them apart. */
+export type ListedWorksheet = Worksheet & { date: string };
+
+/** The latest date first, and within a day the last made. */
+export const selectListedWorksheets = createSelector([selectWorksheets], (worksheets): ListedWorksheet[] => {
+    const all = worksheets.map((each, index) => ({ ...each, index, shownDay: each.day ?? dayOf(each.createdAt) }));
+    all.sort((one, other) => Date.parse(other.shownDay) - Date.parse(one.shownDay) || other.index - one.index);
+    return all.map((each) => {
+        const alike = all.filter(({ name, shownDay }) => name === each.name && shownDay === each.shownDay);
+        const time = alike.length > 1 && new Date(each.createdAt).toLocaleTimeString();
+        return { ...each, date: inPhrases(dateName(each.shownDay), time) };
+    });
+});
 
 /** Names the day that a swim saved to a worksheet will bear, where that is not today. */
 export function selectOtherDay(state: RootState, id = selectActiveId(state)): string | null {

@@ -19,6 +19,7 @@ export const CHIP_HEIGHT = 28;
 interface Props extends Described {
     gender: Gender;
     ageKey: AgeKey;
+    ageSign: string;
     isOwn: boolean;
     isChosen: boolean;
     width: number;
@@ -86,7 +87,7 @@ export function AgeStop(props: Props): ReactElement {
                         tone={isChosen ? 'onInverse' : restingTone}
                         bold
                         {...oneLine}>
-                        {ageName(ageKey)}
+                        {ageName(ageKey) + props.ageSign}
                     </AppText>
                 </View>
             </Tap>

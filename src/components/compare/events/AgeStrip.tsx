@@ -8,8 +8,8 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectColumns, selectRace } from '../../../store/selection/selectors';
 import { selectSeparator } from '../../../store/settings';
 import { space } from '../../../theme';
+import { signOfAge } from '../../../wording/provenance';
 import { type RowView, ScrollRow } from '../../shared/ScrollRow';
-import type { Span } from '../../shared/span';
 import { layOutFrame } from '../CompareFrame';
 import { useIsFirstFrame } from '../useIsFirstFrame';
 
@@ -62,6 +62,7 @@ function Curve({ first, end, itemWidth, height, fontScale }: RowView & { fontSca
                             {...describeCell(stop, separator)}
                             gender={stop.race.gender}
                             ageKey={stop.race.ageKey}
+                            ageSign={signOfAge(stop.race)}
                             isOwn={isSameGroup(stop.race, own)}
                             isChosen={columns.some((column) => isSameGroup(column, stop.race))}
                             width={itemWidth}
@@ -76,12 +77,12 @@ function Curve({ first, end, itemWidth, height, fontScale }: RowView & { fontSca
 }
 
 /** Every age as a chip, under a curve for the current event. */
-export function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactElement {
+export function AgeStrip(): ReactElement {
     const window = useWindow();
     const ownIndex = useAppSelector((state) => AGES.indexOf(selectRace(state).ageKey));
     // In a low window, larger text here would leave the grid no rows.
     const fontScale = window.isLow ? 1 : window.fontScale;
-    const curveHeight = window.isLow ? 52 : Math.min(200, Math.round(window.height * (window.isCompact ? 0.11 : 0.16)));
+    const curveHeight = window.isLow ? 52 : Math.round(window.height * (window.isCompact ? 0.11 : 0.24));
     return (
         <ScrollRow
             label="ages"
@@ -89,7 +90,6 @@ export function AgeStrip({ onSpan }: { onSpan: (span: Span) => void }): ReactEle
             leastItemWidth={LEAST_STOP_WIDTH}
             current={ownIndex}
             landmark={AGES.indexOf('open')}
-            onSpan={onSpan}
             style={[
                 // On a phone the arrows reach into the card's padding, which leaves room for a fourth age.
                 window.isCompact && { marginHorizontal: -window.gap },

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
 import { categoryOf } from '../../../scoring';
-import type { GridColumn } from '../../../store/compare/columns';
+import { type GridColumn, holdsEqualTimes } from '../../../store/compare/columns';
 import { useAppDispatch } from '../../../store/hooks';
 import { columnToggled } from '../../../store/selection/slice';
 import { space } from '../../../theme';
 import { dotted, groupName, SOURCE_NAMES, spokenGroup } from '../../../wording/names';
+import { signOfAge } from '../../../wording/provenance';
 import { AppText, type Tone } from '../../shared/AppText';
 import { Icon, type IconName } from '../../shared/Icon';
 import { Tap } from '../../shared/Tap';
@@ -65,10 +66,11 @@ export function ColumnHeader({ column, width, isCompact, isTimeLocked }: Props):
     const dispatch = useAppDispatch();
     const { kind, race, key } = column;
     const header = [styles.header, { paddingRight: marginOf(column, useWindow()) }];
-    const table = [groupName(race), race.source];
+    const group = groupName(race) + (holdsEqualTimes(column) ? signOfAge(race) : '');
+    const table = [group, race.source];
     const headings: Record<GridColumn['kind'], Omit<HeadingProps, 'isCompact'>> = {
         own: { title: isTimeLocked ? 'Equal time' : 'Time', details: table },
-        age: { title: groupName(race), details: [race.source], tone: categoryOf(race.ageKey), icon: 'close-circle' },
+        age: { title: group, details: [race.source], tone: categoryOf(race.ageKey), icon: 'close-circle' },
         sameTime: { title: 'Same time', details: ['locked'], tone: 'secondary', icon: 'lock-closed' },
         itsPoints: { title: isCompact ? 'Scores' : 'Would score', details: table, tone: 'secondary' },
         samePoints: { title: 'Points', details: ['locked'], tone: 'secondary', icon: 'lock-closed' }

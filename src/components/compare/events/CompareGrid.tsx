@@ -18,7 +18,6 @@ import { MIN_TARGET } from '../../../theme';
 import { GRID_LABEL } from '../../../wording/events';
 import { counted, eventName, spokenEvent, spokenGroup } from '../../../wording/names';
 import { snapping } from '../../shared/snapping';
-import type { Span } from '../../shared/span';
 import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { ColumnHeader, EventHeader } from './ColumnHeader';
@@ -31,7 +30,7 @@ import type { PinnedRow } from './pinnedGridProps';
 import { useGridScrolling } from './useGridScrolling';
 
 /** About how much of the window's height the rows get. Any that this misses are drawn a frame later. */
-const TABLE_SHARE = 0.55;
+const TABLE_SHARE = 0.5;
 
 const ID_PARTS: Record<ColumnKind, string> = {
     own: 'equal',
@@ -41,8 +40,7 @@ const ID_PARTS: Record<ColumnKind, string> = {
     samePoints: 'points'
 };
 
-/** `ages` is the stretch of the age strip that shows, which the notes also cover. */
-export function CompareGrid({ width, ages }: { width: number; ages: Span }): ReactElement {
+export function CompareGrid({ width, onExplain }: { width: number; onExplain: () => void }): ReactElement {
     const own = useAppSelector(selectOwnColumn);
     const columns = useAppSelector(selectGridColumns);
     const level = useAppSelector(selectLevel);
@@ -56,7 +54,7 @@ export function CompareGrid({ width, ages }: { width: number; ages: Span }): Rea
     const { pool } = own.race;
     const events = eventsOf(pool);
     const currentRow = events.findIndex((event) => isSameEvent(event, own.race));
-    const { scroller, span, rows, showFrom, ...handlers } = useGridScrolling(columns, currentRow, metrics);
+    const { scroller, span, showFrom, ...handlers } = useGridScrolling(columns, currentRow, metrics);
     const isFirstFrame = useIsFirstFrame();
     const firstRows = rowsAround(currentRow, window.height * TABLE_SHARE, events.length);
     const drawn = isFirstFrame ? columns.slice(0, span.end) : columns;
@@ -144,7 +142,7 @@ export function CompareGrid({ width, ages }: { width: number; ages: Span }): Rea
                 metrics={metrics}
                 {...handlers}
             />
-            <GridFooter span={span} count={columns.length} rows={rows} ages={ages} onShowFrom={showFrom} />
+            <GridFooter span={span} count={columns.length} onShowFrom={showFrom} onExplain={onExplain} />
         </>
     );
 }

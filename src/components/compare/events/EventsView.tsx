@@ -9,6 +9,7 @@ import { space } from '../../../theme';
 import { ADD_AGE_HINT, GENDER_LABEL } from '../../../wording/events';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
+import { ExplanationSheet } from '../../shared/ExplanationSheet';
 import { GenderAndPool } from '../../shared/GenderAndPool';
 import { CompareFrame, layOutFrame } from '../CompareFrame';
 
@@ -24,11 +25,11 @@ export function EventsView(): ReactElement {
     const gender = useAppSelector(selectCompareGender);
     const pool = useAppSelector(selectComparePool);
     const hasColumns = useAppSelector((state) => selectGridColumns(state).some(({ kind }) => kind === 'age'));
-    const [ages, setAges] = useState({ first: 0, end: 0 });
+    const [isExplaining, setIsExplaining] = useState(false);
 
     return (
         <CompareFrame
-            table={<CompareGrid width={tableWidth} ages={ages} />}
+            table={<CompareGrid width={tableWidth} onExplain={() => setIsExplaining(true)} />}
             switches={
                 <GenderAndPool
                     idPrefix="compare-"
@@ -54,7 +55,8 @@ export function EventsView(): ReactElement {
                 )
             }>
             <CurveTitle />
-            <AgeStrip onSpan={setAges} />
+            <AgeStrip />
+            {isExplaining && <ExplanationSheet hasLegend onClose={() => setIsExplaining(false)} />}
         </CompareFrame>
     );
 }

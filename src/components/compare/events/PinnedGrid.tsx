@@ -6,7 +6,7 @@ import type { PinnedGridProps } from './pinnedGridProps';
 
 /** The pinned columns stand outside the sideways scroller, and the header follows that on the native thread. */
 export function PinnedGrid({ ref, label, header, rows, metrics, ...on }: PinnedGridProps): ReactElement {
-    const { onScrollX, onScrollY, onBodyHeight } = on;
+    const { onScrollX, onBodyHeight } = on;
     const grid = useGridStyles();
     const vertical = useRef<ScrollView>(null);
     const horizontal = useRef<ScrollView>(null);
@@ -48,7 +48,6 @@ export function PinnedGrid({ ref, label, header, rows, metrics, ...on }: PinnedG
             <ScrollView
                 ref={vertical}
                 onLayout={({ nativeEvent }) => onBodyHeight(nativeEvent.layout.height)}
-                onScroll={({ nativeEvent }) => onScrollY(nativeEvent.contentOffset.y)}
                 testID="grid-rows"
                 contentContainerStyle={styles.body}>
                 <View testID="grid-pinned" style={metrics.overflows && grid.edge}>

@@ -10,7 +10,7 @@ const HEADER_CLEARANCE = 64;
 
 /** A browser has no native thread to keep a header in step, so it scrolls one real table and pins by itself. */
 export function PinnedGrid({ ref, label, header, rows, metrics, ...on }: PinnedGridProps): ReactElement {
-    const { onScrollX, onScrollY, onBodyHeight } = on;
+    const { onScrollX, onBodyHeight } = on;
     const grid = useGridStyles();
     const scroller = useRef<ScrollView>(null);
     // Its own `scrollTo` would move both ways at once.
@@ -30,10 +30,7 @@ export function PinnedGrid({ ref, label, header, rows, metrics, ...on }: PinnedG
         <ScrollView
             ref={scroller}
             onLayout={({ nativeEvent }) => onBodyHeight(nativeEvent.layout.height - HEADER_CLEARANCE)}
-            onScroll={({ nativeEvent: { contentOffset } }) => {
-                onScrollX(contentOffset.x);
-                onScrollY(contentOffset.y);
-            }}
+            onScroll={({ nativeEvent }) => onScrollX(nativeEvent.contentOffset.x)}
             scrollEventThrottle={16}
             testID="compare-grid"
             style={[styles.scroller, snapping.scroller, clearance as ViewStyle]}

@@ -1,19 +1,19 @@
 import { type DecimalSeparator, formatPoints, type Letter, MAX_POINTS } from '../../../scoring';
 import type { Cell } from '../../../store/compare/columns';
 import { DASH, inPhrases, timeOrDash } from '../../../wording/names';
-import { caveatOf } from '../../../wording/provenance';
+import { caveatOf, signOfAge } from '../../../wording/provenance';
 
 export interface Described {
     text: string;
     spoken: string;
-    /** Stands for a caveat about the base time. */
+    /** Stands for a caveat about the base time. One about the whole age is on that age's name instead. */
     sign: string;
     letter: Letter | null;
 }
 
 /** A figure as Compare shows and speaks it. One that was given, and not worked out, has no caveat. */
 export function describeCell(
-    { base, hundredths, points, letter }: Cell,
+    { race, base, hundredths, points, letter }: Cell,
     separator: DecimalSeparator,
     isGiven = false
 ): Described {
@@ -23,7 +23,7 @@ export function describeCell(
     return {
         text,
         spoken: inPhrases(points === null ? text : `${text} points`, letter, caveat?.phrase),
-        sign: caveat?.sign ?? '',
+        sign: caveat && caveat.sign !== signOfAge(race) ? caveat.sign : '',
         letter
     };
 }

@@ -22,7 +22,6 @@ export interface PinnedGridProps {
     rows: PinnedRow[];
     metrics: GridMetrics;
     onScrollX: (x: number) => void;
-    onScrollY: (y: number) => void;
     /** The rows' own room, without the header. */
     onBodyHeight: (height: number) => void;
 }

@@ -7,11 +7,10 @@ import { type Span, spanFrom } from '../../shared/span';
 import { type GridMetrics, ROW_HEIGHT, rowsAround } from './gridMetrics';
 import type { GridScroller, PinnedGridProps } from './pinnedGridProps';
 
-export interface GridScrolling extends Pick<PinnedGridProps, 'onScrollX' | 'onScrollY' | 'onBodyHeight'> {
+export interface GridScrolling extends Pick<PinnedGridProps, 'onScrollX' | 'onBodyHeight'> {
     scroller: RefObject<GridScroller | null>;
-    /** The columns and the rows in view. */
+    /** The columns in view. */
     span: Span;
-    rows: Span;
     showFrom: (column: number) => void;
 }
 
@@ -38,26 +37,16 @@ export function useGridScrolling(
         else showFrom(added < 0 ? span.first : Math.min(added, span.first));
     });
 
-    const [topRow, setTopRow] = useState(0);
-    const [height, setHeight] = useState(0);
     const windowHeight = useWindow().height;
-    const revealedIn = useRef(0);
+    const lastHeights = useRef({ windowHeight: 0, measured: 0 });
     function onBodyHeight(measured: number): void {
         if (measured <= 0) return;
-        setHeight(measured);
+        const before = lastHeights.current;
+        lastHeights.current = { windowHeight, measured };
         // Not as a toast takes its row, which would undo the user's scrolling.
-        if (revealedIn.current === windowHeight && Math.abs(measured - height) < 2 * ROW_HEIGHT) return;
-        revealedIn.current = windowHeight;
+        if (before.windowHeight === windowHeight && Math.abs(measured - before.measured) < 2 * ROW_HEIGHT) return;
         scroller.current?.scrollToY(rowsAround(currentRow, measured, Infinity).first * ROW_HEIGHT);
     }
 
-    return {
-        scroller,
-        span,
-        rows: { first: topRow, end: topRow + Math.round(height / ROW_HEIGHT) },
-        showFrom,
-        onScrollX: (x) => setScrolledTo(Math.round(x / columnWidth)),
-        onScrollY: (y) => setTopRow(Math.max(0, Math.round(y / ROW_HEIGHT))),
-        onBodyHeight
-    };
+    return { scroller, span, showFrom, onScrollX: (x) => setScrolledTo(Math.round(x / columnWidth)), onBodyHeight };
 }

@@ -1,80 +1,37 @@
-import isEqual from 'fast-deep-equal';
-import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { View } from 'react-native';
 
-import { useWindow } from '../../../hooks/useWindow';
-import { selectScope } from '../../../store/compare/scope';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { compareChanged } from '../../../store/selection/slice';
-import { ALL_WORKSHEETS, type CompareState } from '../../../store/selection/state';
-import type { RootState } from '../../../store/store';
 import { worksheetsWanted } from '../../../store/worksheets/requests';
-import { selectWorksheetDate, selectWorksheets } from '../../../store/worksheets/selectors';
-import { MIN_TARGET } from '../../../theme';
-import type { Option } from '../../shared/Segmented';
 import { CompareFrame } from '../CompareFrame';
-import { useIsFirstFrame } from '../useIsFirstFrame';
 
-import { SheetPicker } from './SheetPicker';
+import { type PickerName, selectPickers } from './pickers';
+import { PickerButton, PickerSheet } from './SheetPicker';
 import { rowStyles } from './swimLayout';
-import { SwimmerChips } from './SwimmerChips';
 import { SwimTable } from './SwimTable';
-
-const ORDER_OPTIONS: Option<CompareState['order']>[] = [
-    { value: 'points', title: 'By points', detail: 'Highest first' },
-    { value: 'event', title: 'By event', detail: 'Stroke, then distance' },
-    { value: 'drop', title: 'By drop', detail: 'Biggest drop first' },
-    { value: 'mark', title: 'By mark', detail: 'Nearest a mark first' }
-];
-
-function selectScopeOptions(state: RootState): Option<string>[] {
-    const worksheets = selectWorksheets(state).map((each) => ({
-        value: each.id,
-        title: each.name,
-        detail: selectWorksheetDate(state, each)
-    }));
-    return [{ value: ALL_WORKSHEETS, title: 'All worksheets' }, ...worksheets.reverse()];
-}
 
 /** Real swims on the one scale. It takes only the source from the Converter, and changes nothing there. */
 export function SavedSwimsView(): ReactElement {
     const dispatch = useAppDispatch();
-    const scopes = useAppSelector(selectScopeOptions, isEqual);
-    const scope = useAppSelector(selectScope);
-    const order = useAppSelector((state) => state.selection.compare.order);
-    const { isCompact, gap } = useWindow();
-    const isFirstFrame = useIsFirstFrame();
+    const pickers = useAppSelector(selectPickers);
+    // The sheet is held here, since its button may move when the window turns.
+    const [open, setOpen] = useState<PickerName | null>(null);
     useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
+    const button = (name: PickerName): ReactElement => (
+        <PickerButton picker={pickers[name]} onPress={() => setOpen(name)} />
+    );
 
     return (
         <CompareFrame
             table={<SwimTable />}
             switches={
                 <View style={rowStyles.apart}>
-                    <SheetPicker
-                        title="Show swims from"
-                        testID="swim-scope"
-                        options={scopes}
-                        value={scope}
-                        onChange={(chosen) => dispatch(compareChanged({ scope: chosen }))}
-                    />
+                    {button('swimmer')}
+                    {button('scope')}
                 </View>
             }
-            extra={
-                <SheetPicker
-                    title="Order"
-                    testID="swim-order"
-                    options={ORDER_OPTIONS}
-                    value={order}
-                    onChange={(chosen) => dispatch(compareChanged({ order: chosen }))}
-                />
-            }>
-            {/* On a phone the arrows reach into the card's padding, which leaves room for a second chip. */}
-            <View style={[styles.chips, isCompact && { marginHorizontal: -gap }]}>
-                {!isFirstFrame && <SwimmerChips />}
-            </View>
+            extra={button('order')}>
+            {open && <PickerSheet picker={pickers[open]} onClose={() => setOpen(null)} />}
         </CompareFrame>
     );
 }
-
-const styles = StyleSheet.create({ chips: { minHeight: MIN_TARGET, justifyContent: 'center' } });

@@ -1,7 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
+import { useAppDispatch } from '../../../store/hooks';
+import { compareChanged } from '../../../store/selection/slice';
+import type { CompareState } from '../../../store/selection/state';
 import { MIN_TARGET, radius, space, themedStyles } from '../../../theme';
 import { AppText } from '../../shared/AppText';
 import { Icon } from '../../shared/Icon';
@@ -9,77 +12,66 @@ import type { Option } from '../../shared/Segmented';
 import { Sheet } from '../../shared/Sheet';
 import { Tap } from '../../shared/Tap';
 
-interface Props<Value> {
+export interface Picker {
     title: string;
     /** Each option's test id is this, a dash and its value. */
     testID: string;
-    options: Option<Value>[];
-    value: Value | null;
-    onChange: (value: Value) => void;
+    options: (Option<string> & { change: Partial<CompareState> })[];
+    /** The index of the option that holds. */
+    chosen: number;
 }
 
-/** A button that names the choice, or else the first option, and opens them all in a sheet. */
-export function SheetPicker<Value extends string>({
-    title,
-    testID,
-    options,
-    value,
-    onChange
-}: Props<Value>): ReactElement {
+export function PickerButton({ picker, onPress }: { picker: Picker; onPress: () => void }): ReactElement {
     const styles = useStyles();
-    const { isShort, fontScale } = useWindow();
-    const [isOpen, setIsOpen] = useState(false);
-    const chosen = options.find((option) => option.value === value) ?? options[0];
+    const { isCompact, fontScale } = useWindow();
+    const choice = picker.options[picker.chosen]?.title;
+    return (
+        <Tap
+            label={`${picker.title}: ${choice}`}
+            onPress={onPress}
+            testID={picker.testID}
+            style={[styles.row, styles.button]}>
+            <AppText variant="label" tone="link" bold clipped maxFontSizeMultiplier={isCompact ? 1 : fontScale}>
+                {choice}
+            </AppText>
+            <Icon name="chevron-down" size={16} tone="link" />
+        </Tap>
+    );
+}
 
-    function choose(option: Option<Value>): void {
-        setIsOpen(false);
-        onChange(option.value);
+export function PickerSheet({ picker, onClose }: { picker: Picker; onClose: () => void }): ReactElement {
+    const { title, testID, options, chosen } = picker;
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+
+    function choose(change: Partial<CompareState>): void {
+        onClose();
+        dispatch(compareChanged(change));
     }
 
     return (
-        <>
-            <Tap
-                label={`${title}: ${chosen?.title}`}
-                onPress={() => setIsOpen(true)}
-                testID={testID}
-                style={[styles.row, styles.button]}>
-                <AppText
-                    variant="label"
-                    tone="link"
-                    bold
-                    maxFontSizeMultiplier={isShort ? 1 : fontScale}
-                    style={styles.chosen}>
-                    {chosen?.title}
-                </AppText>
-                <Icon name="chevron-down" size={16} tone="link" />
-            </Tap>
-            {isOpen && (
-                <Sheet title={title} onClose={() => setIsOpen(false)}>
-                    <View role="radiogroup" aria-label={title}>
-                        {options.map((option) => (
-                            <Tap
-                                key={option.value}
-                                role="radio"
-                                isOn={option === chosen}
-                                repeats={false}
-                                onPress={() => choose(option)}
-                                testID={`${testID}-${option.value}`}
-                                style={[styles.row, styles.option]}>
-                                <View style={styles.words}>
-                                    <AppText bold={option === chosen}>{option.title}</AppText>
-                                    {option.detail && (
-                                        <AppText variant="caption" tone="secondary">
-                                            {option.detail}
-                                        </AppText>
-                                    )}
-                                </View>
-                                {option === chosen && <Icon name="checkmark" tone="link" />}
-                            </Tap>
-                        ))}
-                    </View>
-                </Sheet>
-            )}
-        </>
+        <Sheet title={title} onClose={onClose}>
+            <View role="radiogroup" aria-label={title}>
+                {options.map((option, index) => (
+                    <Tap
+                        key={option.value}
+                        role="radio"
+                        isOn={index === chosen}
+                        repeats={false}
+                        onPress={() => choose(option.change)}
+                        testID={`${testID}-${option.value}`}
+                        style={[styles.row, styles.option]}>
+                        <AppText bold={index === chosen} capped style={styles.words}>
+                            {option.title}
+                        </AppText>
+                        <AppText variant="caption" tone="secondary" capped>
+                            {option.detail}
+                        </AppText>
+                        <View style={styles.tick}>{index === chosen && <Icon name="checkmark" tone="link" />}</View>
+                    </Tap>
+                ))}
+            </View>
+        </Sheet>
     );
 }
 
@@ -92,7 +84,7 @@ const useStyles = themedStyles((colors) => ({
         paddingHorizontal: space.xs
     },
     button: { flex: 1, justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.control },
-    chosen: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
+    tick: { width: space.xl },
     option: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.separator },
     words: { flex: 1, minWidth: 0 }
 }));

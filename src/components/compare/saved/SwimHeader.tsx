@@ -48,7 +48,7 @@ interface Props {
     layout: SwimLayout;
 }
 
-export function SwimHeader({ counted, context, layout: { hasColumns, columns } }: Props): ReactElement {
+export function SwimHeader({ counted, context, layout: { hasColumns, isWide, columns } }: Props): ReactElement {
     const { yardstick, separator } = context;
     const styles = useStyles();
     const { source, lacking } = useAppSelector(selectScale);
@@ -74,7 +74,10 @@ export function SwimHeader({ counted, context, layout: { hasColumns, columns } }
             {hasColumns ? (
                 <View style={[rowStyles.row, styles.titles]}>
                     <View style={columns.swim}>{count}</View>
-                    <View style={columns.time}>{title(yardstick ? 'Time' : 'Time, progress')}</View>
+                    <View style={[columns.time, isWide && rowStyles.line]}>
+                        <View style={isWide && rowStyles.time}>{title('Time')}</View>
+                        {isWide && !yardstick && title('Progress')}
+                    </View>
                     <View
                         style={[
                             rowStyles.apart,

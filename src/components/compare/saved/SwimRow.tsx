@@ -9,7 +9,7 @@ import { compareChanged } from '../../../store/selection/slice';
 import { ALL_WORKSHEETS } from '../../../store/selection/state';
 import { explain } from '../../../store/selection/thunks';
 import { selectWorksheet } from '../../../store/worksheets/selectors';
-import { space, themedStyles, useColors } from '../../../theme';
+import { themedStyles, useColors } from '../../../theme';
 import { dotted } from '../../../wording/names';
 import { NO_YARDSTICK } from '../../../wording/savedSwims';
 import { AppText, type AppTextProps } from '../../shared/AppText';
@@ -94,7 +94,7 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
             {part(worksheet, { ...quiet, clipped: true })}
         </View>
     );
-    const time = <View style={isWide && styles.time}>{part(row.time, { ...strong, testID: 'swim-time' })}</View>;
+    const time = <View style={isWide && rowStyles.time}>{part(row.time, { ...strong, testID: 'swim-time' })}</View>;
     const remark = part(row.remark, { ...quiet, testID: 'swim-remark' });
     const score = (
         <View style={rowStyles.line}>
@@ -183,7 +183,6 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
 const useStyles = themedStyles((colors) => ({
     row: { borderBottomWidth: 1, borderColor: colors.separator },
     current: { backgroundColor: colors.highlight },
-    time: { width: '35%', marginRight: space.xs, alignItems: 'flex-end' },
     shrinks: { flexShrink: 1 },
     right: { textAlign: 'right' },
     track: { marginVertical: 1, borderRadius: 4, backgroundColor: colors.control },

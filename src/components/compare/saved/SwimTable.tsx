@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWindow } from '../../../hooks/useWindow';
-import { selectActiveRows, selectHasManyRows, selectSwimRows } from '../../../store/compare/savedSwims';
-import { selectIsScopeLoading, selectScope, selectScopeIds } from '../../../store/compare/scope';
+import { selectSwimRows } from '../../../store/compare/savedSwims';
+import { selectScope, selectScopeIds } from '../../../store/compare/scope';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import { ALL_WORKSHEETS } from '../../../store/selection/state';
@@ -16,8 +16,8 @@ import {
     selectWorksheetIds
 } from '../../../store/worksheets/selectors';
 import type { ReadStatus } from '../../../store/worksheets/slice';
-import { caveatNotes } from '../../../wording/footnotes';
-import { noSwimsIn, unreadWorksheets, YARDSTICK_HINT } from '../../../wording/savedSwims';
+import { caveatOf, signedNote } from '../../../wording/provenance';
+import { NEEDS_NAME, noSwimsIn, unreadWorksheets, YARDSTICK_HINT } from '../../../wording/savedSwims';
 import { swimsAndTargets } from '../../../wording/worksheets';
 import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
@@ -25,7 +25,6 @@ import { EmptyState } from '../../shared/EmptyState';
 import { RowList } from '../../shared/RowList';
 import { NothingListed } from '../../worksheet/NothingListed';
 import { TableFooter } from '../TableFooter';
-import { useIsFirstFrame } from '../useIsFirstFrame';
 
 import { selectRowContext } from './describeSwim';
 import { SwimHeader } from './SwimHeader';
@@ -82,11 +81,7 @@ function Unread(): ReactElement | null {
 
 export function SwimTable(): ReactElement {
     const window = useWindow();
-    const isFirstFrame = useIsFirstFrame();
-    const isPartial = useAppSelector(
-        (state) => selectIsScopeLoading(state) || (isFirstFrame && selectHasManyRows(state))
-    );
-    const rows = useAppSelector(isPartial ? selectActiveRows : selectSwimRows);
+    const rows = useAppSelector(selectSwimRows);
     const context = useAppSelector(selectRowContext);
     const scope = useAppSelector(selectScope);
     const subject = useAppSelector(({ selection: { compare } }) =>
@@ -95,8 +90,12 @@ export function SwimTable(): ReactElement {
     const layout = layOutSwims(window, scope === ALL_WORKSHEETS);
     if (rows.length === 0) return <NoRows />;
 
-    const counted = swimsAndTargets(rows.map(({ entry }) => entry)) + (isPartial ? ' so far…' : '');
-    const notes = [...new Set(caveatNotes(rows)), ...(context.yardstick ? [] : [YARDSTICK_HINT])];
+    const counted = swimsAndTargets(rows.map(({ entry }) => entry));
+    const notes = [
+        ...[...new Set(rows.flatMap(({ base }) => caveatOf(base) ?? []))].map(signedNote),
+        rows.every(({ swimmerKey }) => !swimmerKey) && NEEDS_NAME,
+        !context.yardstick && YARDSTICK_HINT
+    ].filter(Boolean);
     const footer =
         notes.length === 0 ? null : (
             <TableFooter isSlim>

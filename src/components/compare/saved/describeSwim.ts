@@ -52,20 +52,20 @@ function describeAim(swim: ScoredSwim, { history, separator }: RowContext): Reco
 
 export function describeSwim(swim: ScoredSwim, context: RowContext, worksheet?: string): DescribedSwim {
     const { history, swimmerOf, yardstick, separator } = context;
-    const { race, hundredths, points, entry } = swim;
+    const { race, hundredths, points, entry, likelyAge } = swim;
     const caveat = caveatOf(swim.base);
     const progress = history.progress(swim);
     const measured = yardstick && measureAgainst(swim, yardstick);
     const row = {
         name: swimmerOf(swim.swimmerKey)?.name ?? entry.name,
-        group: groupName(race),
+        group: likelyAge ? `${race.gender} about ${likelyAge}` : groupName(race),
         event: `${eventName(race)} ${race.pool}`,
         date: dateName(swim.day),
         time: formatTime(hundredths, separator),
         points: points === null ? DASH : formatPoints(points) + (caveat?.sign ?? ''),
         letter: letterWithGroup(gradeOf(race, hundredths)) ?? '',
         remark: remarkOn(swim),
-        progress: progress ? progressLine(hundredths, progress.earlierBest, separator) : '',
+        progress: progress ? progressLine(hundredths, progress, separator) : '',
         isBest: progress?.isBest ?? false,
         ...describeAim(swim, context),
         equalTime: yardstick ? timeOrDash(measured?.equal, separator) : '',
@@ -75,7 +75,8 @@ export function describeSwim(swim: ScoredSwim, context: RowContext, worksheet?: 
     const spoken = inPhrases(
         row.name,
         entry.isTarget && 'target',
-        spokenRace(race),
+        spokenRace(entry),
+        likelyAge && `about ${likelyAge}`,
         row.date,
         worksheet,
         row.time,

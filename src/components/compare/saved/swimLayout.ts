@@ -6,7 +6,7 @@ import { layOutFrame } from '../CompareFrame';
 
 /** The table's width, at normal text size, from which a row has each form. */
 const ROOM_FOR = { sharedLines: 340, columns: 760, progressColumn: 1000 };
-const HEIGHTS = { columns: 62, lines: 78, line: 16 };
+const HEIGHTS = { columns: 62, lines: 92, line: 16 };
 
 export interface SwimLayout {
     /** A row's parts stand in columns, and not in lines. */
@@ -51,5 +51,7 @@ export const rowStyles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md },
     line: { maxWidth: '100%', flexShrink: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: 6 },
     apart: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+    /** A time with its progress beside it. */
+    time: { width: '35%', marginRight: space.xs, alignItems: 'flex-end' },
     fill: { flex: 1, minWidth: 0 }
 });
