@@ -39,7 +39,7 @@ module.exports = {
             ...sharedFor('ios'),
             displayName: 'logic',
             testPathIgnorePatterns: [DEVICE_TESTS],
-            transformIgnorePatterns: ['/node_modules/']
+            transformIgnorePatterns: ['/node_modules/(?!p-timeout)']
         },
         onDevice('ios', '*'),
         onDevice('android', '{acceptance,layout,platform}')

@@ -65,9 +65,9 @@ describe('AsyncStorage, as installed', () => {
         expect(partOf('ios/RNCAsyncStorage.mm', /\)_getValueForKey:.*?\n}/s)).not.toMatch('removeObjectForKey');
     });
 
-    test('does not delete Android’s database when it fails to open', () => {
+    test('neither deletes Android’s database nor throws when it fails to open', () => {
         const file = 'android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java';
-        expect(partOf(file, /boolean ensureDatabase.*?\n {2}}/s)).not.toMatch('deleteDatabase');
+        expect(partOf(file, /boolean ensureDatabase.*?\n {2}}/s)).not.toMatch(/deleteDatabase|^ *throw /m);
     });
 
     test('is built from that source on iOS, where Expo could otherwise link a ready-made copy', () => {

@@ -2,8 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ControlPanel } from '../components/converter/ControlPanel';
+import type { Opening } from '../components/converter/FoldedPickers';
 import { placePickers } from '../components/converter/layout';
 import { Results } from '../components/converter/Results';
+import { SwimmerDialog } from '../components/swimmers/SwimmerDialog';
 import { useWindow } from '../hooks/useWindow';
 import { useAppSelector } from '../store/hooks';
 import { selectIsLeftHanded } from '../store/settings';
@@ -13,7 +15,7 @@ export function ConverterScreen(): ReactElement {
     const window = useWindow();
     const { isLandscape, isLow, gutter, gap } = window;
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
-    const [arePickersOpen, setArePickersOpen] = useState(false);
+    const [open, setOpen] = useState<Opening['open']>(null);
 
     return (
         // It scrolls only in a window too small for any layout.
@@ -26,8 +28,9 @@ export function ConverterScreen(): ReactElement {
                 isLandscape && (isLeftHanded ? styles.panelFirst : styles.panelLast),
                 { paddingHorizontal: gutter, paddingBottom: gutter, columnGap: gutter, rowGap: isLow ? space.xs : gap }
             ]}>
-            <Results isUnderSheet={arePickersOpen && !isLandscape && placePickers(window) === 'folded'} />
-            <ControlPanel isOpen={arePickersOpen} setIsOpen={setArePickersOpen} />
+            <Results isUnderSheet={open === 'pickers' && !isLandscape && placePickers(window) === 'folded'} />
+            <ControlPanel open={open} setOpen={setOpen} />
+            {open === 'swimmer' && <SwimmerDialog onClose={() => setOpen(null)} />}
         </ScrollView>
     );
 }

@@ -29,7 +29,7 @@ export class WorksheetShelf {
         private readonly storage: KeyValueStore,
         private readonly store: AppStore
     ) {
-        this.list = new StoredDocument(storage, bindList(store));
+        this.list = new StoredDocument(storage, { ...bindList(store), isDeleted: () => this.forgetAll() });
     }
 
     /** Those in memory. The list comes last, since a new worksheet joins it only once its own key is written. */
@@ -39,7 +39,7 @@ export class WorksheetShelf {
     }
 
     async loadList(): Promise<void> {
-        if ((await this.readList()) && !this.isReconciled) await this.reconcile();
+        if ((await this.list.load()) && !this.isReconciled) await this.reconcile();
     }
 
     async load(id: string): Promise<void> {
@@ -81,20 +81,16 @@ export class WorksheetShelf {
     }
 
     /** No window removes the list. If it has gone, so has everything, and memory holds the only copy. */
-    private async readList(): Promise<boolean> {
-        const wasThere = this.list.status === 'ready' && !this.list.isMissing;
-        const isRead = await this.list.load();
-        if (wasThere && this.list.isMissing) {
-            for (const document of this.worksheets.values()) if (document.status === 'ready') document.forget();
-        }
-        return isRead;
+    private async forgetAll(): Promise<false> {
+        for (const document of this.worksheets.values()) if (document.status === 'ready') document.forget();
+        return false;
     }
 
     /** A key that has gone by itself was deleted in another window, which may not have changed the list yet. */
     private async dropIfDeleted(id: string): Promise<boolean> {
         const { dispatch, getState } = this.store;
         if (selectIsUnsaved(getState(), id)) return false;
-        if (!(await this.readList())) return true;
+        if (!(await this.list.load())) return true;
         if (this.documentOf(id).isMissing) return false;
         const worksheet = selectWorksheet(getState(), id);
         dispatch(worksheetVanished(id));
@@ -136,6 +132,7 @@ export class WorksheetShelf {
             }))
             .sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
         for (const worksheet of recovered) this.store.dispatch(worksheetRecovered(worksheet));
+        if (recovered.length) this.store.dispatch(activateLastChanged());
         this.isReconciled = unlisted.every((id) => this.documentOf(id).status !== 'failed');
     }
 }

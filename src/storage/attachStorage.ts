@@ -8,12 +8,13 @@ import { settingsRead } from '../store/settings';
 import type { AppStore, Listen, RootState } from '../store/store';
 import { deletionAsked, saveAskedAgain, toldOnceStored, worksheetsWanted } from '../store/worksheets/requests';
 import { selectActiveId, selectReadStatus, selectWorksheet, selectWorksheetIds } from '../store/worksheets/selectors';
-import { contentsRead, listRead, swimsFiled } from '../store/worksheets/slice';
+import { contentsRead, listRead, spareChanged, swimsFiled } from '../store/worksheets/slice';
 import { NOT_DELETED, READ_FAILED, STORAGE_LOST } from '../wording/storage';
 
 import { bindCrashes, bindSelection, bindSettings } from './bindings';
 import type { KeyValueStore } from './KeyValueStore';
 import { Saver } from './Saver';
+import { spareWorksheets } from './spareWorksheets';
 import { StoredDocument } from './StoredDocument';
 import { nextTask, WorksheetShelf } from './WorksheetShelf';
 
@@ -104,10 +105,24 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
         }
     });
 
+    function keepSpare(): void {
+        if (!storage.keepSpare) return;
+        const worksheets = spareWorksheets(getState());
+        const outcome = storage.keepSpare(worksheets) ? 'kept' : 'refused';
+        dispatch(spareChanged({ ownSwims: worksheets.size ? outcome : 'none' }));
+    }
+
+    listen({
+        predicate: (_, { worksheets }, before) =>
+            worksheets !== before.worksheets && (worksheets.hasUnsavedChanges || worksheets.spare.ownSwims !== 'none'),
+        effect: keepSpare
+    });
+
     storage.watch?.({
         change: (key) =>
             saver.run(async () => [settings, crashes, ...shelf.documents].find((each) => each.key === key)?.load()),
-        loss: () => dispatch(lossRaised(STORAGE_LOST))
+        loss: () => dispatch(lossRaised(STORAGE_LOST)),
+        spare: (news) => dispatch(spareChanged(news))
     });
 
     const screen = saver.run(async () => {
@@ -129,6 +144,7 @@ export function attachStorage(storage: KeyValueStore, store: AppStore, listen: L
         flush() {
             // Outside the queue, since a closing page does not wait for that.
             if (selection.status === 'ready' && selection.isUnsaved) selection.save();
+            keepSpare();
             return saver.flush();
         },
         crashSink: {

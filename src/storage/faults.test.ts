@@ -627,6 +627,13 @@ test('storage that is emptied while the app runs is filled again from memory', a
     expect(await timesAfterRelaunch(app)).toEqual(UNTOUCHED);
 });
 
+test('storage that is emptied is filled again where the next act is a new worksheet', async () => {
+    const app = await launch(storageWith());
+    app.storage.map.clear();
+    await app.act(createWorksheet('New'));
+    expect([await timesAfterRelaunch(app), hasSign(app)]).toEqual([{ ...UNTOUCHED, New: [] }, false]);
+});
+
 test.each([
     ['in a newer format', { [FIRST_KEY]: '{"format":99}' }, undefined],
     ['that cannot be read', {}, (operation, key) => operation === 'read' && key === FIRST_KEY]

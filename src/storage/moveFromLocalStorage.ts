@@ -4,8 +4,9 @@ import { v5 } from 'uuid';
 import { newId } from '../store/newId';
 
 import { decode, encode } from './codec';
-import { WORKSHEET_FORMAT } from './formats';
-import { APP_KEY, copyPrefixOf, WORKSHEET_PREFIX } from './keys';
+import { LIST_FORMAT, WORKSHEET_FORMAT } from './formats';
+import { copyPrefixOf, WORKSHEET_PREFIX } from './keys';
+import { PAGE_PREFIX, readLeftovers, removeLeftover, SPARE_PREFIX } from './leftovers';
 
 export interface Database extends DBSchema {
     values: { key: string; value: string };
@@ -21,10 +22,9 @@ type Move = IDBPTransaction<Database, ('values' | 'receipts')[], 'readwrite'>;
 export const DURABLE = { durability: 'strict' } as const;
 const ALL = 'moved';
 
-export const unmovedKeys = (): string[] => Object.keys(localStorage).filter((key) => APP_KEY.test(key));
 const receiptOf = (name: string): string => v5(name, v5.URL);
 
-/** What to store of a worksheet that an old tab has gone on saving to, or `null` where it has to wait. */
+/** What to store so that a worksheet has the new swims in the text, or `null` where they have to wait. */
 function joinSwims(
     key: string,
     text: string,
@@ -45,16 +45,28 @@ function joinSwims(
     };
 }
 
+/** The key of the worksheet that spare swims go to: their own, or else the active one, or else a first one. */
+async function homeOfSpare(key: string, move: Move, firstId: string): Promise<string> {
+    const values = move.objectStore('values');
+    const [, , id, isNew] = key.split('/');
+    if (isNew || (await values.count(WORKSHEET_PREFIX + id))) return WORKSHEET_PREFIX + id;
+    const list = decode(LIST_FORMAT, (await values.get('worksheets')) ?? '');
+    const active = list === 'newer' ? undefined : list.value.worksheets.find(({ activeFlag }) => activeFlag);
+    return WORKSHEET_PREFIX + (active?.id ?? firstId);
+}
+
 /** Resolves to the keys that have been dealt with. */
 async function copy(texts: Map<string, string>, move: Move): Promise<string[]> {
     const [values, receipts] = [move.objectStore('values'), move.objectStore('receipts')];
     const moved = (await receipts.get(ALL)) ?? new Set();
+    const firstId = newId();
     const copied = [];
     for (const [key, text] of texts) {
-        const stored = await values.get(key);
+        const home = key.startsWith(SPARE_PREFIX) ? await homeOfSpare(key, move, firstId) : key;
+        const stored = await values.get(home);
         let writes: Record<string, string> | null = {};
-        if (stored === undefined && !moved.has(receiptOf(key))) writes = { [key]: text };
-        else if (key.startsWith(WORKSHEET_PREFIX)) writes = joinSwims(key, text, stored, moved);
+        if (home === key && stored === undefined && !moved.has(receiptOf(key))) writes = { [key]: text };
+        else if (home.startsWith(WORKSHEET_PREFIX)) writes = joinSwims(home, text, stored, moved);
         if (!writes) continue;
         for (const [name, value] of Object.entries(writes)) await values.put(value, name);
         for (const [, id = ''] of text.matchAll(/"id":"([\w-]+)"/g)) moved.add(receiptOf(id));
@@ -65,15 +77,13 @@ async function copy(texts: Map<string, string>, move: Move): Promise<string[]> {
     return copied;
 }
 
-/** Takes over what releases up to 1.2 stored. A value is removed only once its copy is durable, and if it is unchanged. */
+/** Takes the leftovers in. Each is removed only once its copy is durable, and if it is unchanged. */
 export async function moveFromLocalStorage(database: IDBPDatabase<Database>): Promise<void> {
-    const texts = new Map<string, string>();
-    for (const key of unmovedKeys()) {
-        const text = localStorage.getItem(key);
-        if (text !== null) texts.set(key, text);
-    }
+    const texts = readLeftovers();
+    // This page files its own waiting swims, perhaps in a worksheet that storage does not yet know to be active.
+    texts.delete(PAGE_PREFIX);
     if (texts.size === 0) return;
     const move = database.transaction(['values', 'receipts'], 'readwrite', DURABLE);
     const [copied] = await Promise.all([copy(texts, move), move.done]);
-    for (const key of copied) if (localStorage.getItem(key) === texts.get(key)) localStorage.removeItem(key);
+    for (const key of copied) removeLeftover(key, texts.get(key));
 }

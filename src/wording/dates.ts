@@ -8,10 +8,10 @@ export function noonOf(isoDay: string): Date {
     return new Date(year, month - 1, day, 12);
 }
 
-/** The day as the device's region writes it, with the year unless it is this one. */
+/** The day as the device's region writes it, with the year unless it lies in this one so far. */
 export function dateName(isoDay: string): string {
     const date = noonOf(isoDay);
-    return (date.getFullYear() === new Date().getFullYear() ? THIS_YEAR : ANY_YEAR)
-        .format(date)
-        .replace(/ /g, '\u00a0');
+    const today = new Date();
+    const isSoFar = date.getFullYear() === today.getFullYear() && date.getTime() < today.setHours(24, 0);
+    return (isSoFar ? THIS_YEAR : ANY_YEAR).format(date).replace(/ /g, '\u00a0');
 }

@@ -3,6 +3,7 @@ import { counted } from './names';
 export const SAVE_FAILED = "Couldn't save — storage full or unavailable";
 export const NOT_DELETED = `${SAVE_FAILED}. The worksheet was not deleted.`;
 export const UNSAVED_CHANGES = 'Changes are not saved yet. Keep the app open.';
+export const ONLY_SWIMS_KEPT = 'Changes are not saved yet, and only new swims will be kept.';
 export const NEWER_FORMAT = "Couldn't save — this needs a newer version of the app";
 export const READ_FAILED = 'Some saved data could not be read. It has been left as it is.';
 

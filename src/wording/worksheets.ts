@@ -8,6 +8,7 @@ export const CHECK_SWIM = 'Check the time and event';
 export const NOT_READ = { loading: 'Reading…', failed: 'Could not be read', newer: 'Saved by a newer version' };
 export const BLANK_NAME = 'Enter a name. It cannot be empty or only spaces.';
 export const UNFINISHED_DATE = 'Finish the date, or remove it.';
+export const DATE_TOO_FAR = 'That is over a month ahead. Check the year.';
 export const NOT_REPLACED = 'Not replaced: that swim has been deleted.';
 
 /** What stands in for a list of swims, by how it was read. */

@@ -7,13 +7,13 @@ import { selectIsLeftHanded } from '../../store/settings';
 import { MIN_TARGET, space } from '../../theme';
 import { Card } from '../shared/Card';
 
-import { FoldedPickers, type Folding } from './FoldedPickers';
+import { FoldedPickers, type Opening } from './FoldedPickers';
 import { Keypad } from './Keypad';
 import { panelWidthOf, placePickers } from './layout';
 import { RacePickers } from './RacePickers';
 import { SavingRow } from './SavingRow';
 
-export function ControlPanel(folding: Folding): ReactElement {
+export function ControlPanel(opening: Opening): ReactElement {
     const window = useWindow();
     const { isLandscape, isCompact, isLow, gap, gutter } = window;
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
@@ -32,13 +32,15 @@ export function ControlPanel(folding: Folding): ReactElement {
             ]}>
             <View style={isAside && styles.half}>
                 {pickers === 'folded' ? (
-                    <FoldedPickers {...folding} side={side} />
+                    <FoldedPickers {...opening} side={side} />
                 ) : (
                     <RacePickers gap={isCompact ? space.xs : space.sm} />
                 )}
             </View>
             <View style={[isAside ? styles.half : styles.rest, styles.keys]}>
-                {pickers !== 'folded' && <SavingRow isLeftHanded={isLeftHanded} />}
+                {pickers !== 'folded' && (
+                    <SavingRow isLeftHanded={isLeftHanded} onSwimmer={() => opening.setOpen('swimmer')} />
+                )}
                 <Keypad
                     leastKeyHeight={isLow || isLandscape ? MIN_TARGET : MIN_TARGET + space.sm}
                     gap={isTight ? space.xs : space.sm}

@@ -11,28 +11,29 @@ import { SwimmerKey } from '../swimmers/SwimmerKey';
 import { RacePickers } from './RacePickers';
 import { SourcePicker } from './SourcePicker';
 
-export interface Folding {
-    isOpen: boolean;
-    setIsOpen: (isOpen: boolean) => void;
+/** What is open over the Converter. The screen holds it, since a turn moves the buttons that open it. */
+export interface Opening {
+    open: 'pickers' | 'swimmer' | null;
+    setOpen: (open: Opening['open']) => void;
 }
 
 /** Where the pickers do not fit, the source keeps its one tap, and the rest open in a sheet that spares the numbers. */
-export function FoldedPickers({ isOpen, setIsOpen, side }: Folding & { side?: SheetSide }): ReactElement {
+export function FoldedPickers({ open, setOpen, side }: Opening & { side?: SheetSide }): ReactElement {
     const isLeftHanded = useAppSelector(selectIsLeftHanded);
-    const close = (): void => setIsOpen(false);
+    const isOpen = open === 'pickers';
     return (
         <View style={[styles.row, isLeftHanded && styles.mirrored]}>
             {!isOpen && <SourcePicker isShort />}
             <Button
                 title="Event, age"
                 label="Event, age and pool"
-                onPress={() => setIsOpen(true)}
+                onPress={() => setOpen('pickers')}
                 testID="open-selectors"
                 style={styles.open}
             />
-            <SwimmerKey />
+            <SwimmerKey onPress={() => setOpen('swimmer')} />
             {isOpen && (
-                <Sheet title="Event, pool, age" isSheer side={side} onClose={close}>
+                <Sheet title="Event, pool, age" isSheer side={side} onClose={() => setOpen(null)}>
                     <RacePickers gap={space.xs} />
                 </Sheet>
             )}

@@ -10,7 +10,7 @@ import { AppText } from '../shared/AppText';
 import { SwimmerKey } from '../swimmers/SwimmerKey';
 
 /** Where the next Save will go, and under whose name. */
-export function SavingRow({ isLeftHanded }: { isLeftHanded: boolean }): ReactElement {
+export function SavingRow({ isLeftHanded, onSwimmer }: { isLeftHanded: boolean; onSwimmer: () => void }): ReactElement {
     const worksheet = useAppSelector((state) =>
         selectWorksheet(state, state.selection.correction?.entry.worksheetId ?? selectActiveId(state) ?? '')
     );
@@ -28,7 +28,7 @@ export function SavingRow({ isLeftHanded }: { isLeftHanded: boolean }): ReactEle
                     {worksheet?.name ?? (isFirst ? FIRST_WORKSHEET_NAME : '…')}
                 </AppText>
             </View>
-            <SwimmerKey />
+            <SwimmerKey onPress={onSwimmer} />
         </View>
     );
 }

@@ -1,21 +1,29 @@
-import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { type ReactElement, use } from 'react';
+import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 
 import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
 
 import { AppText } from './AppText';
+import { DialogContext } from './Dialog';
 import { LiveRegion } from './LiveRegion';
 
-interface Props extends ViewProps {
+interface Props extends Pick<ViewProps, 'children' | 'onLayout'> {
     label: string;
     problem: string | null;
 }
 
 /** A control in a dialog, under its label and over what is wrong with it. */
-export function FormField({ label, problem, children, ...props }: Props): ReactElement {
+export function FormField({ label, problem, children, onLayout }: Props): ReactElement {
     const styles = useFieldStyles();
+    const { keepInView } = use(DialogContext);
+
+    function notePlace(event: LayoutChangeEvent): void {
+        onLayout?.(event);
+        if (problem) keepInView(event.nativeEvent.layout);
+    }
+
     return (
-        <View {...props}>
+        <View onLayout={notePlace}>
             <AppText variant="label" tone="secondary" capped style={styles.label}>
                 {label}
             </AppText>

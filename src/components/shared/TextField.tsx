@@ -25,7 +25,7 @@ export function TextField({ label, problem, takesFocus, testID = 'dialog-field',
     const styles = useFieldStyles();
     const { isShown, keepInView } = use(DialogContext);
     const input = useRef<TextInput>(null);
-    const top = useRef(0);
+    const place = useRef({ x: 0, y: 0, width: 0, height: 0 });
 
     useEffect(() => {
         if (isShown && takesFocus) setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
@@ -35,18 +35,20 @@ export function TextField({ label, problem, takesFocus, testID = 'dialog-field',
         <FormField
             label={label}
             problem={problem}
-            onLayout={({ nativeEvent }) => void (top.current = nativeEvent.layout.y)}>
+            onLayout={({ nativeEvent }) => void Object.assign(place.current, nativeEvent.layout)}>
             <TextInput
                 {...props}
                 ref={input}
                 aria-label={label}
                 aria-invalid={problem !== null}
+                // Safari raises its keyboard only for a focus that is within the tap.
+                autoFocus={Platform.OS === 'web' && takesFocus}
                 autoComplete="off"
                 autoCorrect={false}
                 enterKeyHint="done"
                 blurOnSubmit={false}
                 maxFontSizeMultiplier={MAX_ROW_FONT_SCALE}
-                onFocus={() => keepInView(top.current)}
+                onFocus={() => keepInView(place.current)}
                 testID={testID}
                 style={[styles.input, problem !== null && styles.invalid]}
             />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
@@ -23,8 +23,6 @@ interface Props {
 }
 
 const NAME_HEIGHT = MIN_TARGET + space.xs;
-/** Every note of an earlier release is a name, so there may be thousands. More are drawn as the list scrolls. */
-const NAMES_A_PAGE = 60;
 /** About what the rest of a dialog takes. */
 const AROUND_THE_NAMES = 320;
 
@@ -34,7 +32,6 @@ export function NameList({ text, initialText, onChangeText, onSubmit }: Props): 
     const { height, isNarrow, fontScale } = useWindow();
     const swimmers = useAppSelector(selectSwimmersByName);
     const isLoading = useAppSelector(selectIsLoading);
-    const [drawn, setDrawn] = useState(NAMES_A_PAGE);
     const filter = text === initialText ? '' : nameKeyOf(text);
     const matches = swimmers.filter(({ name }) => nameKeyOf(name).includes(filter));
     const columns = isNarrow ? 2 : 3;
@@ -58,21 +55,9 @@ export function NameList({ text, initialText, onChangeText, onSubmit }: Props): 
                     aria-label="Swimmers"
                     keyboardShouldPersistTaps="always"
                     nestedScrollEnabled
-                    scrollEventThrottle={100}
-                    onScroll={({ nativeEvent }) =>
-                        setDrawn(
-                            Math.max(
-                                drawn,
-                                Math.min(
-                                    matches.length,
-                                    NAMES_A_PAGE + Math.ceil(nativeEvent.contentOffset.y / rowHeight) * columns
-                                )
-                            )
-                        )
-                    }
                     style={{ height: Math.min(mostRows, Math.ceil(swimmers.length / columns)) * rowHeight }}
                     contentContainerStyle={styles.names}>
-                    {matches.slice(0, drawn).map((swimmer) => (
+                    {matches.map((swimmer) => (
                         <Tap
                             key={swimmerKeyOf(swimmer)}
                             onPress={() => onSubmit(swimmer)}

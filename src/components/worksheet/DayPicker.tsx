@@ -8,7 +8,7 @@ import { Button } from '../shared/Button';
 
 import type { DayPickerProps } from './dayPickerProps';
 
-/** The platform's own date control: a dialog on Android, and a button that opens a calendar on iOS. */
+/** The platform's own date control: a dialog on Android, and a calendar on iOS. */
 export function DayPicker({ day, onChange }: DayPickerProps): ReactElement {
     const shown = day ?? dayOf(now());
     const picker = {
@@ -16,8 +16,9 @@ export function DayPicker({ day, onChange }: DayPickerProps): ReactElement {
         onValueChange: (_: unknown, date: Date) => onChange(dayOf(date.toISOString()))
     };
 
+    // A compact one presents a popover, and iOS would dismiss that in place of a closing dialog, and freeze.
     if (Platform.OS === 'ios' && day)
-        return <DateTimePicker {...picker} display="compact" accessibilityLabel="Date" testID="dialog-date" />;
+        return <DateTimePicker {...picker} display="inline" accessibilityLabel="Date" testID="dialog-date" />;
     return (
         <Button
             icon="calendar-outline"

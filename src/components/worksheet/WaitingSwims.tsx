@@ -16,12 +16,13 @@ function WaitingSwim({ swim }: { swim: WaitingEntry }): ReactElement {
     );
 }
 
-/** Swims that were saved while the list, or the worksheet that they go to, could not be read. */
+/** Swims that were saved, and that storage has yet to put in a worksheet. */
 export function WaitingSwims(): ReactElement {
     const waiting = useAppSelector((state) => state.worksheets.waiting);
+    const earlier = useAppSelector((state) => state.worksheets.spare.earlierSwims);
     return (
         <View>
-            {waiting.map((swim) => (
+            {[...earlier, ...waiting].map((swim) => (
                 <WaitingSwim key={swim.id} swim={swim} />
             ))}
         </View>

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as v from 'valibot';
 
 import { useAppDispatch } from '../../store/hooks';
-import { daySchema, isBlank, lengthProblem, type Worksheet } from '../../store/worksheets/model';
+import { dayProblem, isBlank, lengthProblem, type Worksheet } from '../../store/worksheets/model';
 import { worksheetEdited } from '../../store/worksheets/slice';
 import { createWorksheet } from '../../store/worksheets/thunks';
 import { space } from '../../theme';
-import { BLANK_NAME, UNFINISHED_DATE } from '../../wording/worksheets';
+import { BLANK_NAME } from '../../wording/worksheets';
 import { Button } from '../shared/Button';
 import { Dialog } from '../shared/Dialog';
 import { FormField } from '../shared/FormField';
@@ -23,17 +22,20 @@ interface Props {
 
 export function WorksheetDialog({ worksheet, onClose }: Props): ReactElement {
     const dispatch = useAppDispatch();
-    const [name, setName] = useState(worksheet?.name ?? '');
-    const [day, setDay] = useState(worksheet?.day ?? null);
+    // Only what differs from this is written, since another window may change the rest meanwhile.
+    const [opened] = useState(worksheet ?? { name: '', day: null });
+    const [name, setName] = useState(opened.name);
+    const [day, setDay] = useState(opened.day);
     const [removals, setRemovals] = useState(0);
     const [wasRefused, setWasRefused] = useState(false);
     const nameProblem = isBlank(name) ? BLANK_NAME : lengthProblem('worksheet', name);
-    const dayProblem = day === null || v.is(daySchema, day) ? null : UNFINISHED_DATE;
+    const dateProblem = day === null || day === opened.day ? null : dayProblem(day);
 
     function submit(): void {
-        if (nameProblem ?? dayProblem) return setWasRefused(true);
+        if (nameProblem ?? dateProblem) return setWasRefused(true);
         onClose();
-        if (worksheet) dispatch(worksheetEdited({ worksheetId: worksheet.id, name: name.trim(), day }));
+        const changes = { ...(name !== opened.name && { name: name.trim() }), ...(day !== opened.day && { day }) };
+        if (worksheet) dispatch(worksheetEdited({ worksheetId: worksheet.id, ...changes }));
         else dispatch(createWorksheet(name.trim(), day));
     }
 
@@ -56,7 +58,7 @@ export function WorksheetDialog({ worksheet, onClose }: Props): ReactElement {
                 onChangeText={setName}
                 onSubmitEditing={submit}
             />
-            <FormField label="Date swum (optional)" problem={wasRefused ? dayProblem : null}>
+            <FormField label="Date swum (optional)" problem={wasRefused ? dateProblem : null}>
                 <View style={styles.day}>
                     <DayPicker key={removals} day={day} onChange={setDay} />
                     <Button
@@ -74,5 +76,11 @@ export function WorksheetDialog({ worksheet, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    day: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm }
+    day: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: space.sm
+    }
 });

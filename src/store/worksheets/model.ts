@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { baseTimeOf, CATEGORIES, categoryOf, isOnScale, pointsOf, type Race, raceOf, type Swim } from '../../scoring';
-import { tooLong } from '../../wording/worksheets';
+import { noonOf } from '../../wording/dates';
+import { DATE_TOO_FAR, tooLong, UNFINISHED_DATE } from '../../wording/worksheets';
 import { count, date, flag, id, raceFields, text, words } from '../fields';
 
 export const MAX_WORKSHEETS = 100;
@@ -9,7 +10,7 @@ export const MAX_ENTRIES = 500;
 const MAX_LENGTHS = { worksheet: 40, swimmer: 80, note: 80 };
 
 /** A day on the calendar, which is the same in every time zone. */
-export const daySchema = v.pipe(v.string(), v.isoDate(), v.minValue('1900'));
+const daySchema = v.pipe(v.string(), v.isoDate(), v.minValue('1900'));
 
 export const worksheetSchema = v.object({
     id,
@@ -81,4 +82,11 @@ export function lengthProblem(field: keyof typeof MAX_LENGTHS, typed: string): s
     // Code points, so that most emoji are one character.
     const { length } = [...typed.trim()];
     return length > MAX_LENGTHS[field] ? tooLong(field === 'note' ? field : 'name', MAX_LENGTHS[field], length) : null;
+}
+
+/** A day far ahead is most likely one of last year, and would put its swims after every real one. */
+export function dayProblem(day: string): string | null {
+    if (!v.is(daySchema, day)) return UNFINISHED_DATE;
+    const today = new Date();
+    return noonOf(day) > new Date(today.getFullYear(), today.getMonth() + 1, today.getDate() + 1) ? DATE_TOO_FAR : null;
 }

@@ -3,8 +3,9 @@ import { run } from '../../../test/steps';
 import { dateName } from '../../wording/dates';
 import { fieldLocked, raceChosen, swimRecalled } from '../selection/slice';
 
+import { dayProblem } from './model';
 import { saveSwim } from './saving';
-import { selectActiveId, selectSavedSwim, selectTotals, selectWorksheets } from './selectors';
+import { selectActiveId, selectListedWorksheets, selectSavedSwim, selectTotals, selectWorksheets } from './selectors';
 import { createWorksheet } from './thunks';
 
 jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) });
@@ -41,4 +42,27 @@ test('the toast gives a worksheet’s date unless it is today, and a lost list d
         '2027-06-01',
         '2027-01-06'
     ]);
+});
+
+test('a date may be a month ahead, and no more', () => {
+    expect(
+        ['2026-12-06', '2027-02-06', '2027-02-07', '2027-12-06'].map((day) => /month ahead/.test(dayProblem(day)))
+    ).toEqual([false, false, true, true]);
+});
+
+test('the list is in order of the date that it shows, and then of making', async () => {
+    const app = await launch();
+    for (const [name, day] of [
+        ['A', null],
+        ['B', '2026-12-06'],
+        ['C', '2027-01-20'],
+        ['D', '2027-01-06'],
+        ['E', '2026-06-01']
+    ])
+        await app.act(createWorksheet(name, day));
+    expect(
+        selectListedWorksheets(app.getState())
+            .map(({ name }) => name)
+            .join('')
+    ).toBe('CDABE');
 });

@@ -16,6 +16,15 @@ export interface Contents {
     deletedIds: string[];
 }
 
+/** How a browser's spare copies of unsaved swims stand. */
+export interface Spare {
+    ownSwims: 'none' | 'kept' | 'refused';
+    /** Those of an earlier launch that could not be filed yet. */
+    earlierSwims: Entry[];
+    /** The database will not open. */
+    isCutOff: boolean;
+}
+
 interface WorksheetsState {
     list: EntityState<Worksheet, string>;
     activeId: string | null;
@@ -32,6 +41,7 @@ interface WorksheetsState {
     unsavedIds: string[];
     /** Storage has refused some change to a worksheet or a setting, or is late with it. */
     hasUnsavedChanges: boolean;
+    spare: Spare;
 }
 
 export interface EntryPlace {
@@ -58,7 +68,8 @@ const initialState: WorksheetsState = {
     waiting: [],
     lastFiledId: null,
     unsavedIds: [],
-    hasUnsavedChanges: false
+    hasUnsavedChanges: false,
+    spare: { ownSwims: 'none', earlierSwims: [], isCutOff: false }
 };
 
 function contentsOf(updatedAt: string, entries: Entry[] = [], deletedIds: string[] = []): Contents {
@@ -121,7 +132,7 @@ export const worksheetsSlice = createSlice({
             activate(state, payload.id);
         },
         worksheetEdited: dated(
-            (_, { worksheetId, ...changes }: { worksheetId: string } & Pick<Worksheet, 'name' | 'day'>, { list }) =>
+            (_, { worksheetId, ...changes }: { worksheetId: string } & Partial<Worksheet>, { list }) =>
                 assign(list.entities[worksheetId], changes)
         ),
         worksheetActivated: (state, { payload }: PayloadAction<string>) => activate(state, payload),
@@ -140,8 +151,9 @@ export const worksheetsSlice = createSlice({
         /** Moves the waiting swims into a worksheet. Those that it has no room for are dropped. */
         swimsFiled: dated(({ entries }, { worksheetId, room }: { worksheetId: string; room: number }, state) => {
             for (const swim of state.waiting.splice(0).slice(0, room)) {
+                // Its spare copy may have come first.
+                if (!entries.entities[swim.id]) entries.ids.push(swim.id);
                 entries.entities[swim.id] = { ...swim, worksheetId };
-                entries.ids.push(swim.id);
                 state.unsavedIds.push(swim.id);
                 state.lastFiledId = swim.id;
             }
@@ -194,7 +206,8 @@ export const worksheetsSlice = createSlice({
         },
         unsavedChangesFound(state, { payload }: PayloadAction<boolean>) {
             state.hasUnsavedChanges = payload;
-        }
+        },
+        spareChanged: ({ spare }, { payload }: PayloadAction<Partial<Spare>>) => void Object.assign(spare, payload)
     }
 });
 
@@ -218,5 +231,6 @@ export const {
     contentsRead,
     readFinished,
     writeLanded,
-    unsavedChangesFound
+    unsavedChangesFound,
+    spareChanged
 } = worksheetsSlice.actions;
