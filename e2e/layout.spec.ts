@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { datedMeet } from '../test/meets';
 import { GIRL, mayBeCut, tour } from '../test/tour';
 import { WINDOWS } from '../test/windows';
 
@@ -93,7 +94,7 @@ test('the pickers’ sheet stays on screen as a phone turns, and the next key ty
     await expect(app.time).toHaveValue('50.00');
 });
 
-test('a toast covers no tab, heading or button @phone', async ({ app, page }) => {
+test('a toast covers no tab, heading or button @phone', async ({ closedApp: app, page, device }) => {
     async function expectNothingCovered() {
         await expect(app.toast).toBeInViewport({ ratio: 0.99 });
         const covered = () =>
@@ -109,15 +110,23 @@ test('a toast covers no tab, heading or button @phone', async ({ app, page }) =>
             });
         await expect.poll(covered).toEqual([]);
     }
+    await page.clock.install();
+    await app.open(datedMeet('Winter Invitational, Senior Girls Finals', '2026-12-06'));
     await app.type('5500');
     await app.choose('category-Youth');
     await expectNothingCovered();
-    await app.tap('source-WA', 'key-compare', 'compare-pool-SCY', 'compare-other-source');
+    await app.choose(...GIRL);
+    await app.save('3000');
     await expectNothingCovered();
-
-    await page.clock.install();
+    await app.tap('save', 'dialog-correct', 'key-delete', 'key-9', 'save');
+    for (const window of [WINDOWS['small phone on its side'], WINDOWS['phone on its side'], device]) {
+        await app.setWindow(window);
+        await expectNothingCovered();
+    }
     await page.clock.runFor(60_000);
     await expect(app.id('undo')).toBeVisible();
+    await app.tap('key-compare', 'compare-age-12');
+    await expectNothingCovered();
 });
 
 test('a row of ages shows that there are more, and goes to them', async ({ app, page }) => {

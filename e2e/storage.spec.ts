@@ -59,6 +59,24 @@ test('a database that the browser has lost is told of', async ({ baseURL }, info
     await app.close();
 });
 
+test('where the database will not open again, Reload keeps the swim', async ({ app, page }) => {
+    await app.save('5000');
+    // As Safari does once its network process has ended.
+    await page.evaluate(() => {
+        IDBDatabase.prototype.transaction = IDBFactory.prototype.open = () => {
+            throw new DOMException('Connection to Indexed Database server lost', 'UnknownError');
+        };
+    });
+    await app.type('5100');
+    await app.tap('save', 'tab-worksheet', 'worksheet-row');
+    await expect(app.id('entry-unsaved')).toHaveCount(1);
+    await expect(app.id('unsaved-changes')).toContainText('only new swims will be kept');
+    await Promise.all([page.waitForEvent('load'), app.tap('reload')]);
+    await app.tap('tab-worksheet', 'worksheet-row');
+    await expect(app.id('entry-time')).toHaveText(['51.00', '50.00']);
+    await expect(app.id(/unsaved/)).toHaveCount(0);
+});
+
 test('a key typed just before a reload is restored', async ({ app, page }) => {
     await app.type('500');
     await app.id('key-1').evaluate((key) => {

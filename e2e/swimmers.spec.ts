@@ -1,7 +1,8 @@
-import { yards } from '../test/meets';
+import { datedMeet, storedMeets, yards } from '../test/meets';
 import { storedWorksheets } from '../test/storedWorksheets';
 
 import { expect, test } from './app';
+import { DAUGHTER, pointsFor } from './figures';
 
 const OPEN_SHEET = ['tab-worksheet', 'worksheet-row'];
 
@@ -33,7 +34,7 @@ test('a new name is asked about, Cancel stores nothing, and "No one" asks nothin
     await app.tap('dialog-confirm');
     await app.type('5500');
     await app.tap('save');
-    await expect(app.id('dialog-question')).toHaveText('Save it as B.C., M Open?');
+    await expect(app.id('dialog-question')).toHaveText(/^B.C. is a new name.* M Open\?$/);
     await app.tap('dialog-cancel', 'swimmer-key', 'no-swimmer', 'save', ...OPEN_SHEET);
     await expect(app.id('entry-time')).toHaveText(['55.00']);
     await expect(app.id('entry-name')).toHaveCount(0);
@@ -46,9 +47,20 @@ test('a typo is corrected from its row or from the Converter, and Undo brings it
     await expect(app.id('worksheet-total')).toHaveText(/^2 swims .* 1 off the scale$/);
     await app.tap(['entry-edit', 1], 'dialog-correct');
     await expect(app.id('correcting')).toContainText('26.50 · 100 Free');
-    for (const id of ['swimmer-key', 'key-compare']) await expect(app.id(id)).toBeDisabled();
+    for (const id of [
+        'swimmer-key',
+        'key-compare',
+        'key-swap',
+        'points-field',
+        'points-lock',
+        'time-lock',
+        'equivalent-SCM'
+    ])
+        await expect(app.id(id)).toBeDisabled();
     await expect(app.id('save')).toHaveText('Replace');
-    await app.type('5650');
+    await app.type('56');
+    await app.id('points-tile').tap({ position: { x: 60, y: 12 } });
+    await app.type('50');
     await app.doubleTap(app.id('save'));
     await expect(app.id('entry-time')).toHaveText(['51.00', '56.50', '50.00']);
     await app.tap('undo');
@@ -60,6 +72,32 @@ test('a typo is corrected from its row or from the Converter, and Undo brings it
     await expect(app.time).toHaveValue('51.09');
     await app.tap('undo');
     await expect(app.time).toHaveValue('51.00');
+});
+
+test('a swim under the wrong name moves to the right one at her age, and a deletion can be undone @phone', async ({
+    closedApp: app
+}) => {
+    await app.open(storedMeets([yards('A.B. F 12 FR 50', 3000), yards('C.D. F 15 FR 50', 2900)]));
+    await app.choose('source-USA', 'pool-SCY');
+    await app.tap('swimmer-key', ['dialog-suggestion', 1]);
+    await app.save('10777');
+    await app.tap('save', ['dialog-suggestion', 0]);
+    await expect(app.id(/^dialog-(her-age|confirm)$/)).toHaveText(['Save at F 12', 'Save at F 15']);
+    await app.tap('dialog-cancel');
+    await app.fill('dialog-field', 'A.B.');
+    await app.tap('dialog-correct', 'dialog-her-age');
+    await expect(app.id('correcting')).toContainText('A.B.1:07.77 · 100 Free · SCY · F 12');
+    await app.tap('cancel-correction');
+    await expect(app.points).toHaveValue(pointsFor(DAUGHTER, '1:07.77'));
+    await app.tap('save', 'dialog-delete');
+    await expect(app.toast).toContainText('Deleted 100 Free · 1:07.77 · A.B.');
+    await app.tap('undo');
+    await expect(app.id('save')).toHaveText('Edit');
+});
+
+test('the date that a Save will bear shows beforehand @phone', async ({ closedApp: app }) => {
+    await app.open(datedMeet('Dual', '2026-12-06'));
+    await expect(app.id('converter').getByText('Dec 6, 2026')).toBeInViewport({ ratio: 0.99 });
 });
 
 test('ticked swims are named at once, and those with a name keep it', async ({ closedApp: app }) => {

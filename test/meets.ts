@@ -23,6 +23,14 @@ export function storedMeets(...meets) {
     );
 }
 
+/** One empty worksheet with a name and a date. */
+export function datedMeet(name, day) {
+    const keys = Object.entries(storedWorksheets([0]));
+    return Object.fromEntries(
+        keys.map(([key, text]) => [key, text.replace('Meet 0', name).replace('null', `"${day}"`)])
+    );
+}
+
 const OTHERS = ['Lane 1 F 12', 'Lane 2 F 12', 'Lane 3 F 13', 'Lane 4 F 13', 'Lane 5 M 10', 'Lane 6 M 10'];
 
 /** Three meets of eight swimmers, among them a sister and her brother. */

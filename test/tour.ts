@@ -83,7 +83,9 @@ export async function tour(open, inspect) {
     await see('Saved swims');
     await app.tap(['swim-row', 0]);
     await see('a yardstick');
-    await app.tap('swim-yardstick', `swim-note-${ORDINARY_NAME.toLowerCase()}`);
+    await app.tap('swim-yardstick', 'swim-swimmer');
+    await see('swimmer sheet');
+    await app.tap(/^swim-swimmer-senior/);
     await see('longest progress');
     await app.tap('swim-scope');
     await see('worksheet sheet');

@@ -41,7 +41,7 @@ test.each([
     ['tablet', 420],
     ['small phone', 290],
     ['small phone on its side', 220]
-])('%s, under a keyboard of %i: each dialog’s field stays in view', async (name, height) => {
+])('%s, under a keyboard of %i: each dialog’s field and buttons stay in view', async (name, height) => {
     const window = WINDOWS[name];
     const app = await openWorksheet({ window, stored: storedWorksheets([14], squad) });
     const keyboardTop = window.height - height;
@@ -62,8 +62,17 @@ test.each([
         const [scroller, input] = [boxOf(root, 'dialog-scroller'), boxOf(root, field)];
         const [{ y: wanted }] = app.native.ScrollView.prototype.scrollTo.mock.lastCall;
         const top = input.y - Math.min(wanted, scroller.children[0].height - scroller.height);
-        expect([scroller.y + scroller.height, findFaults(root)]).toEqual([keyboardTop, []]);
-        expect([field, top >= scroller.y, top + input.height <= keyboardTop]).toEqual([field, true, true]);
+        const footOf = ({ y, height }) => y + height;
+        expect([field, top >= scroller.y, top + input.height <= footOf(scroller), findFaults(root)]).toEqual([
+            field,
+            true,
+            true,
+            []
+        ]);
+        for (const id of ['dialog-scroller', 'dialog-cancel', 'dialog-confirm']) {
+            expect(boxOf(root, id).y).toBeGreaterThanOrEqual(window.insets.top);
+            expect(footOf(boxOf(root, id))).toBeLessThanOrEqual(keyboardTop);
+        }
         await app.tap('dialog-cancel');
     }
 });

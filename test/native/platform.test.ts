@@ -128,6 +128,8 @@ test('a worksheet takes its date from the platform’s own control', async () =>
     const { DateTimePickerAndroid } = require('@react-native-community/datetimepicker');
     await app.tap('rename-worksheet', 'dialog-date');
     const { onValueChange } = IS_IOS ? app.id('dialog-date').props : DateTimePickerAndroid.open.mock.lastCall[0];
+    // Any other display presents a popover, which can freeze iOS as the dialog closes.
+    if (IS_IOS) expect(app.id('dialog-date').props.display).toBe('inline');
     app.act(() => onValueChange({}, new Date(2026, 5, 1, 23, 30)));
     await app.tap('dialog-confirm');
     expect(JSON.parse(app.stored.worksheets).worksheets[0].day).toBe('2026-06-01');

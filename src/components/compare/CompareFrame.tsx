@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     panel: { justifyContent: 'flex-end' },
     lastRow: { gap: space.sm },
     extra: { flex: 1, alignItems: 'center' },
-    switches: { flex: 2.5, maxWidth: 420 },
+    switches: { flex: 2.5 },
     views: { width: 240 },
     smallViews: { width: 200 },
     view: { flexBasis: 'auto', flexShrink: 1, paddingHorizontal: space.xs }

@@ -88,7 +88,7 @@ export function EquivalentsCard(props: Props): ReactElement {
                             <Tap
                                 disabled={isEmpty || isFixed}
                                 onPress={() => dispatch(openEquivalent(race))}
-                                style={[styles.figure, isSlim && styles.centred]}>
+                                style={[styles.figure, isSlim && styles.slimFigure]}>
                                 <EqualTime
                                     race={race}
                                     id={race.pool === own.pool ? groupKey(race) : race.pool}
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
     unseen: { opacity: 0 },
     item: { flex: 1 },
     figure: { flexGrow: 1, minHeight: MIN_TARGET, paddingTop: 3 },
-    centred: { justifyContent: 'center', paddingVertical: 6, paddingTop: 6 },
+    slimFigure: { paddingTop: 6, paddingBottom: 6 },
     time: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
     shrinks: { flexShrink: 1 },
     large: { fontSize: 26, fontWeight: '700' },

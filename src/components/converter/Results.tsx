@@ -25,7 +25,10 @@ export function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactEleme
         <View
             {...measured}
             style={[styles.fill, { gap: form === 'tight' ? space.xs : gap, minHeight: leastResultsHeight(fontScale) }]}>
-            <RaceHeading isLarge={isLarge} />
+            <View style={styles.top}>
+                <RaceHeading isLarge={isLarge} />
+                {form && <ToastOutlet isSmall={!isLarge} floatsIn={isLarge ? styles.largeToast : styles.toast} />}
+            </View>
             {form && (
                 <View style={[styles.tiles, form === 'brief' ? styles.sideBySide : styles.fill]}>
                     {FIELDS.map((field) => (
@@ -37,7 +40,6 @@ export function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactEleme
                             onExplain={() => setIsExplaining(true)}
                         />
                     ))}
-                    <ToastOutlet isSmall={!isLarge} floatsIn={[styles.toast, isLarge && styles.largeToast]} />
                 </View>
             )}
             {cards.map((kind) => (
@@ -54,7 +56,8 @@ const styles = StyleSheet.create({
     // The focus rings hang outside, so that the tiles line up with the cards.
     tiles: { margin: -5 },
     sideBySide: { height: 96, flexDirection: 'row' },
-    // Over the Time tile's name, above its numerals and short of its buttons. Here nothing may shift to make room.
-    toast: { position: 'absolute', top: 0, left: space.sm, right: 62, height: 30 },
-    largeToast: { left: 80, right: 140, height: 46 }
+    top: { zIndex: 1 },
+    // Over the Time tile's name, above its numerals and short of its buttons, so that nothing shifts to make room.
+    toast: { minHeight: 45, marginTop: -16, marginBottom: -29, marginLeft: 3, marginRight: 57 },
+    largeToast: { minHeight: 48, marginBottom: -48, marginLeft: 75, marginRight: 135 }
 });

@@ -17,10 +17,12 @@ const ICONS = { info: 'information-circle', success: 'checkmark-circle', problem
 const SHOWN_FOR_MS = { success: 2000, info: 5000, problem: 8000, loss: 8000 };
 // A slide would be drawn in the same frames as the next keys.
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
+/** How many characters fit beside an Undo over a phone's Time tile, and half as many again without one. */
+const TWO_SHORT_LINES = 32;
 
 interface Props {
     isSmall?: boolean;
-    /** A box over words that can be spared. Without one, the toast takes a row of its own. */
+    /** Margins that lay the toast over words that can be spared. It takes from the screen only the height that they lack. */
     floatsIn?: StyleProp<ViewStyle>;
 }
 
@@ -41,19 +43,21 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
         dispatch(noticeWithdrawn());
     }
 
+    const isDense = floatsIn && isSmall && (notice?.text.length ?? 0) > (notice?.undo ? 1 : 1.5) * TWO_SHORT_LINES;
     const region = (
-        <LiveRegion
-            {...(!floatsIn && measured)}
-            text={notice?.text ?? null}
-            serial={notice?.serial}
-            style={styles.region}>
+        <LiveRegion {...measured} text={notice?.text ?? null} serial={notice?.serial} style={styles.region}>
             {notice && (
                 <View
                     key={notice.serial}
                     testID="toast"
                     style={[styles.bubble, !floatsIn && (isSmall ? styles.smallRow : styles.row)]}>
-                    <Icon name={ICONS[notice.tone]} size={isSmall ? 15 : 22} tone="onInverse" />
-                    <AppText variant={isSmall ? 'caption' : 'label'} tone="onInverse" bold capped style={styles.text}>
+                    {!isDense && <Icon name={ICONS[notice.tone]} size={isSmall ? 15 : 22} tone="onInverse" />}
+                    <AppText
+                        variant={isDense ? 'note' : isSmall ? 'caption' : 'label'}
+                        tone="onInverse"
+                        bold
+                        capped
+                        style={styles.text}>
                         {notice.text}
                     </AppText>
                     {notice.undo && (
@@ -66,7 +70,7 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
     return (
         <View
             pointerEvents={floatsIn && !notice?.undo ? 'none' : 'auto'}
-            style={floatsIn ?? { height: notice ? size?.height : 0 }}>
+            style={[floatsIn, { height: notice ? size?.height : 0 }]}>
             <Toast
                 config={{ success: () => region }}
                 position="bottom"
@@ -97,5 +101,5 @@ const useStyles = themedStyles((colors) => ({
     row: { margin: space.sm, paddingVertical: space.xs },
     smallRow: { minHeight: MIN_TARGET, margin: space.xs },
     smallUndo: { marginRight: -space.sm, borderWidth: 3, borderColor: colors.inverse },
-    text: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: space.xs }
+    text: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: 3 }
 }));

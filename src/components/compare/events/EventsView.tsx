@@ -36,6 +36,7 @@ export function EventsView(): ReactElement {
                     genderLabel={GENDER_LABEL}
                     gender={gender}
                     pool={pool}
+                    style={!window.isCompact && styles.switches}
                     onGender={(value) => dispatch(compareChanged({ gender: value }))}
                     onPool={(value) => dispatch(compareChanged({ pool: value }))}
                 />
@@ -62,5 +63,6 @@ export function EventsView(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    switches: { width: '100%', maxWidth: 420, alignSelf: 'flex-end' },
     hint: { flexShrink: 1, paddingHorizontal: space.xs }
 });

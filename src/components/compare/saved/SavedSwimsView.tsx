@@ -1,18 +1,20 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import { useWindow } from '../../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { worksheetsWanted } from '../../../store/worksheets/requests';
-import { CompareFrame } from '../CompareFrame';
+import { space } from '../../../theme';
+import { CompareFrame, layOutFrame } from '../CompareFrame';
 
 import { type PickerName, selectPickers } from './pickers';
 import { PickerButton, PickerSheet } from './SheetPicker';
-import { rowStyles } from './swimLayout';
 import { SwimTable } from './SwimTable';
 
 /** Real swims on the one scale. It takes only the source from the Converter, and changes nothing there. */
 export function SavedSwimsView(): ReactElement {
     const dispatch = useAppDispatch();
+    const { isBeside } = layOutFrame(useWindow());
     const pickers = useAppSelector(selectPickers);
     // The sheet is held here, since its button may move when the window turns.
     const [open, setOpen] = useState<PickerName | null>(null);
@@ -25,7 +27,7 @@ export function SavedSwimsView(): ReactElement {
         <CompareFrame
             table={<SwimTable />}
             switches={
-                <View style={rowStyles.apart}>
+                <View style={{ flexDirection: isBeside ? 'column' : 'row', gap: isBeside ? space.xs : space.sm }}>
                     {button('swimmer')}
                     {button('scope')}
                 </View>

@@ -31,7 +31,14 @@ export function PickerButton({ picker, onPress }: { picker: Picker; onPress: () 
             onPress={onPress}
             testID={picker.testID}
             style={[styles.row, styles.button]}>
-            <AppText variant="label" tone="link" bold clipped maxFontSizeMultiplier={isCompact ? 1 : fontScale}>
+            <AppText
+                variant="label"
+                tone="link"
+                bold
+                clipped
+                numberOfLines={2}
+                style={styles.choice}
+                maxFontSizeMultiplier={isCompact ? 1 : fontScale}>
                 {choice}
             </AppText>
             <Icon name="chevron-down" size={16} tone="link" />
@@ -84,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
         paddingHorizontal: space.xs
     },
     button: { flex: 1, justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.control },
+    choice: { textAlign: 'center' },
     tick: { width: space.xl },
     option: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.separator },
     words: { flex: 1, minWidth: 0 }
