@@ -63,7 +63,10 @@ export class Browser {
 
     /** Ends every page with no warning, and opens another. */
     restart(fault = null) {
+        // Clearing the timers also sets the clock back.
+        const later = Date.now() + 1000;
         jest.clearAllTimers();
+        jest.setSystemTime(later);
         this.cutOff(fault);
         return this.openTab();
     }

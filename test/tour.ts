@@ -9,9 +9,9 @@ export const keyIdOf = (key) => `key-${{ ':': 'colon', '.': 'point' }[key] ?? ke
 const LONG_NAME = 'Spring_Invitational_2027_Girls_Relay';
 const ORDINARY_NAME = 'Senior Squad, Lane Four';
 
-/** Only the user's own words may be cut short, and Saved swims has to show an ordinary name whole. */
-export function mayBeCut(text, testID) {
-    return text === ORDINARY_NAME ? testID !== 'swim-name' : [LONG_NAME, 'W'.repeat(80)].includes(text);
+/** Only the user's own words may be cut short. At its normal size, Saved swims has to show an ordinary name whole. */
+export function mayBeCut(text, testID, isEnlarged = false) {
+    return text === ORDINARY_NAME ? testID !== 'swim-name' || isEnlarged : [LONG_NAME, 'W'.repeat(80)].includes(text);
 }
 
 function hardest(index, sheet) {

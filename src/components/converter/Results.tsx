@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     sideBySide: { height: 96, flexDirection: 'row' },
     top: { zIndex: 1 },
     // Over the Time tile's name, above its numerals and short of its buttons, so that nothing shifts to make room.
-    toast: { minHeight: 45, marginTop: -16, marginBottom: -29, marginLeft: 3, marginRight: 57 },
-    largeToast: { minHeight: 48, marginBottom: -48, marginLeft: 75, marginRight: 135 }
+    toast: { height: 45, marginTop: -16, marginBottom: -29, marginLeft: 3, marginRight: 57 },
+    largeToast: { height: 48, marginBottom: -48, marginLeft: 75, marginRight: 135 }
 });

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { useSize } from '../../hooks/useSize';
+import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { noticeWithdrawn, selectNotice } from '../../store/notices';
 import { MIN_TARGET, radius, space, themedStyles } from '../../theme';
@@ -22,8 +23,8 @@ const TWO_SHORT_LINES = 32;
 
 interface Props {
     isSmall?: boolean;
-    /** Margins that lay the toast over words that can be spared. It takes from the screen only the height that they lack. */
-    floatsIn?: StyleProp<ViewStyle>;
+    /** A box whose margins lay it over words that can be spared. The screen gives only the height that it lacks. */
+    floatsIn?: ViewStyle & { height: number };
 }
 
 function Outlet({ isSmall, floatsIn }: Props): ReactElement {
@@ -43,7 +44,8 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
         dispatch(noticeWithdrawn());
     }
 
-    const isDense = floatsIn && isSmall && (notice?.text.length ?? 0) > (notice?.undo ? 1 : 1.5) * TWO_SHORT_LINES;
+    const length = (notice?.text.length ?? 0) * useWindow().fontScale;
+    const isDense = floatsIn && isSmall && length > (notice?.undo ? 1 : 1.5) * TWO_SHORT_LINES;
     const region = (
         <LiveRegion {...measured} text={notice?.text ?? null} serial={notice?.serial} style={styles.region}>
             {notice && (
@@ -57,6 +59,7 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
                         tone="onInverse"
                         bold
                         capped
+                        allowFontScaling={!isDense}
                         style={styles.text}>
                         {notice.text}
                     </AppText>
@@ -70,7 +73,7 @@ function Outlet({ isSmall, floatsIn }: Props): ReactElement {
     return (
         <View
             pointerEvents={floatsIn && !notice?.undo ? 'none' : 'auto'}
-            style={[floatsIn, { height: notice ? size?.height : 0 }]}>
+            style={[floatsIn, { height: Math.max(floatsIn?.height ?? 0, (notice && size?.height) ?? 0) }]}>
             <Toast
                 config={{ success: () => region }}
                 position="bottom"

@@ -20,7 +20,7 @@ export function SavedSwimsView(): ReactElement {
     const [open, setOpen] = useState<PickerName | null>(null);
     useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
     const button = (name: PickerName): ReactElement => (
-        <PickerButton picker={pickers[name]} onPress={() => setOpen(name)} />
+        <PickerButton picker={pickers[name]} onPress={() => setOpen(name)} style={!isBeside && { flex: 1 }} />
     );
 
     return (
@@ -28,11 +28,12 @@ export function SavedSwimsView(): ReactElement {
             table={<SwimTable />}
             switches={
                 <View style={{ flexDirection: isBeside ? 'column' : 'row', gap: isBeside ? space.xs : space.sm }}>
+                    {isBeside && button('order')}
                     {button('swimmer')}
                     {button('scope')}
                 </View>
             }
-            extra={button('order')}>
+            extra={!isBeside && button('order')}>
             {open && <PickerSheet picker={pickers[open]} onClose={() => setOpen(null)} />}
         </CompareFrame>
     );

@@ -11,6 +11,7 @@ import { Icon } from '../../shared/Icon';
 import type { Option } from '../../shared/Segmented';
 import { Sheet } from '../../shared/Sheet';
 import { Tap } from '../../shared/Tap';
+import type { TapProps } from '../../shared/tapProps';
 
 export interface Picker {
     title: string;
@@ -21,7 +22,11 @@ export interface Picker {
     chosen: number;
 }
 
-export function PickerButton({ picker, onPress }: { picker: Picker; onPress: () => void }): ReactElement {
+export function PickerButton({
+    picker,
+    onPress,
+    style
+}: { picker: Picker } & Pick<TapProps, 'onPress' | 'style'>): ReactElement {
     const styles = useStyles();
     const { isCompact, fontScale } = useWindow();
     const choice = picker.options[picker.chosen]?.title;
@@ -30,7 +35,7 @@ export function PickerButton({ picker, onPress }: { picker: Picker; onPress: () 
             label={`${picker.title}: ${choice}`}
             onPress={onPress}
             testID={picker.testID}
-            style={[styles.row, styles.button]}>
+            style={[styles.row, styles.button, style]}>
             <AppText
                 variant="label"
                 tone="link"
@@ -90,7 +95,7 @@ const useStyles = themedStyles((colors) => ({
         gap: space.xs,
         paddingHorizontal: space.xs
     },
-    button: { flex: 1, justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.control },
+    button: { justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.control },
     choice: { textAlign: 'center' },
     tick: { width: space.xl },
     option: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.separator },

@@ -95,7 +95,7 @@ export function SwimRow({ swim, context, layout }: Props): ReactElement {
         </View>
     );
     const time = <View style={isWide && rowStyles.time}>{part(row.time, { ...strong, testID: 'swim-time' })}</View>;
-    const remark = part(row.remark, { ...quiet, testID: 'swim-remark' });
+    const remark = part(row.remark, { ...quiet, testID: 'swim-remark', style: styles.shrinks });
     const score = (
         <View style={rowStyles.line}>
             <View>{part(row.points, { ...strong, testID: 'swim-points' })}</View>
