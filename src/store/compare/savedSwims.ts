@@ -1,10 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { type AgeKey, FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source } from '../../scoring';
+import { FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source } from '../../scoring';
+import { dayOf } from '../now';
 import type { CompareState } from '../selection/state';
 import type { RootState } from '../store';
 import { alphabetical } from '../swimmers/names';
-import { selectEntriesOf, selectSwimmerOf, tellsAge } from '../swimmers/selectors';
+import { selectEntriesOf, selectSwimmerOf } from '../swimmers/selectors';
 import type { Entry } from '../worksheets/model';
 import {
     selectEntry,
@@ -16,7 +17,7 @@ import {
 } from '../worksheets/selectors';
 
 import { historyOf } from './history';
-import { likelyAgeAt } from './likelyAge';
+import { likelyAges } from './likelyAge';
 import { inOrder } from './orders';
 import { isNarrowedTo, selectIsScopeLoading, selectScopeIds } from './scope';
 import { type ScoredSwim, scoreEntry } from './scoredSwim';
@@ -50,17 +51,9 @@ const selectScorer = createSelector(
         selectEntriesOf
     ],
     (source, worksheets, entriesOf) => {
-        const scoreAt = (likelyAge: AgeKey | null, entry: Entry): ScoredSwim =>
-            scoreEntry(source, worksheets[entry.worksheetId]?.day ?? null, likelyAge, entry);
-        const youthSwimsOf = weakMapMemoize((key: string) =>
-            entriesOf(key).flatMap((entry) =>
-                entry.category === 'Youth' && !entry.isTarget ? scoreAt(null, entry) : []
-            )
-        );
-        return (entry: Entry) => {
-            const swim = scoreAt(null, entry);
-            return tellsAge(entry) ? swim : scoreAt(likelyAgeAt(swim, youthSwimsOf(swim.swimmerKey)), entry);
-        };
+        const datedAs = ({ worksheetId }: Entry): string | null => worksheets[worksheetId]?.day ?? null;
+        const likelyAgeOf = likelyAges(entriesOf, (entry) => datedAs(entry) ?? dayOf(entry.createdAt));
+        return (entry: Entry) => scoreEntry(source, datedAs(entry), likelyAgeOf(entry), entry);
     }
 );
 
