@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { id as idSchema } from '../store/fields';
 import { lossRaised } from '../store/notices';
 import type { AppStore } from '../store/store';
+import { worksheetSchema } from '../store/worksheets/model';
 import { fileWaitingSwims } from '../store/worksheets/saving';
 import { selectActiveId, selectIsUnsaved, selectWorksheet, selectWorksheetIds } from '../store/worksheets/selectors';
 import { worksheetDeleted, worksheetRecovered, worksheetVanished } from '../store/worksheets/slice';
@@ -124,12 +125,7 @@ export class WorksheetShelf {
         const recovered = unlisted
             .map((id) => ({ id, document: this.documentOf(id) }))
             .filter(({ document }) => document.status === 'ready' && !document.isMissing)
-            .map(({ id, document: { stored } }) => ({
-                id,
-                name: stored.name,
-                day: stored.day,
-                createdAt: stored.createdAt
-            }))
+            .map(({ id, document }) => v.parse(worksheetSchema, { ...document.stored, id }))
             .sort((one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt));
         for (const worksheet of recovered) this.store.dispatch(worksheetRecovered(worksheet));
         if (recovered.length) this.store.dispatch(activateLastChanged());

@@ -36,12 +36,7 @@ export function RacePickers({ gap }: { gap: number }): ReactElement {
                 onChange={(value) => dispatch(categoryChosen(value))}
             />
             <AgePicker />
-            <GenderAndPool
-                gender={gender}
-                pool={pool}
-                onGender={(value) => choose({ gender: value })}
-                onPool={(value) => choose({ pool: value })}
-            />
+            <GenderAndPool gender={gender} pool={pool} onChange={choose} />
             <Segmented
                 label="Stroke"
                 idPrefix="stroke"

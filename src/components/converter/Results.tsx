@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSize } from '../../hooks/useSize';
 import { useWindow } from '../../hooks/useWindow';
+import { selectSpeech } from '../../store/selection/captions';
 import { FIELDS } from '../../store/selection/state';
 import { space } from '../../theme';
+import { Announcement } from '../shared/Announcement';
 import { ExplanationSheet } from '../shared/ExplanationSheet';
 import { ToastOutlet } from '../shared/ToastOutlet';
 
@@ -12,7 +14,6 @@ import { EquivalentsCard } from './EquivalentsCard';
 import { FieldTile } from './FieldTile';
 import { layOutResults, leastResultsHeight } from './layout';
 import { RaceHeading } from './RaceHeading';
-import { SpokenResult } from './SpokenResult';
 
 export function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactElement {
     const { gap, fontScale } = useWindow();
@@ -45,7 +46,7 @@ export function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactEleme
             {cards.map((kind) => (
                 <EquivalentsCard key={kind} kind={kind} isLarge={isLarge} />
             ))}
-            <SpokenResult />
+            <Announcement select={selectSpeech} testID="spoken-result" />
             {isExplaining && <ExplanationSheet onClose={() => setIsExplaining(false)} />}
         </View>
     );

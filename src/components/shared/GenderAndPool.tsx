@@ -10,8 +10,7 @@ import { Segmented } from './Segmented';
 interface Props {
     gender: Gender;
     pool: Pool;
-    onGender: (gender: Gender) => void;
-    onPool: (pool: Pool) => void;
+    onChange: (change: { gender: Gender } | { pool: Pool }) => void;
     genderLabel?: string;
     /** Goes before `gender` and `pool` in the test ids. */
     idPrefix?: string;
@@ -19,8 +18,14 @@ interface Props {
 }
 
 /** The two switches on one row, with all five segments about as wide. */
-export function GenderAndPool(props: Props): ReactElement {
-    const { gender, pool, onGender, onPool, genderLabel = 'Gender', idPrefix = '', style } = props;
+export function GenderAndPool({
+    gender,
+    pool,
+    onChange,
+    genderLabel = 'Gender',
+    idPrefix = '',
+    style
+}: Props): ReactElement {
     return (
         <View style={[styles.row, style]}>
             <Segmented
@@ -28,7 +33,7 @@ export function GenderAndPool(props: Props): ReactElement {
                 idPrefix={`${idPrefix}gender`}
                 options={GENDER_OPTIONS}
                 value={gender}
-                onChange={onGender}
+                onChange={(value) => onChange({ gender: value })}
                 style={styles.gender}
             />
             <Segmented
@@ -36,7 +41,7 @@ export function GenderAndPool(props: Props): ReactElement {
                 idPrefix={`${idPrefix}pool`}
                 options={POOL_OPTIONS}
                 value={pool}
-                onChange={onPool}
+                onChange={(value) => onChange({ pool: value })}
                 style={styles.pool}
             />
         </View>

@@ -10,10 +10,9 @@ import type { Entry } from '../worksheets/model';
 import {
     selectEntry,
     selectorOfEach,
-    selectReadStatus,
     selectSavedEntries,
-    selectUnsavedIds,
-    selectWorksheetIds
+    selectUnread,
+    selectUnsavedIds
 } from '../worksheets/selectors';
 
 import { historyOf } from './history';
@@ -23,10 +22,7 @@ import { isNarrowedTo, selectIsScopeLoading, selectScopeIds } from './scope';
 import { type ScoredSwim, scoreEntry } from './scoredSwim';
 
 const selectCompare = (state: RootState): CompareState => state.selection.compare;
-
-function selectAreAllRead(state: RootState): boolean {
-    return selectWorksheetIds(state).every((id) => selectReadStatus(state, id) === 'ready');
-}
+const selectAreAllRead = (state: RootState): boolean => selectUnread(state).length === 0;
 
 /** There are none until all on view are read, so that they are sorted once and not as each arrives. */
 const selectEntriesOnView = selectorOfEach(

@@ -1,15 +1,25 @@
 import { categoryOf, formatTime, isOnScale, isOverScale, pointsIn, powerPointsIn } from '../../scoring';
 import { CLAMPED, OVER_SCALE_HINT, PASSES_AN_HOUR, UNDER_SCALE_HINT } from '../../wording/converter';
-import { dotted, eventName, SOURCE_NAMES, tableApart } from '../../wording/names';
+import { gradeSentences } from '../../wording/marks';
+import { dotted, eventName, SOURCE_NAMES, spokenEvent, tableApart } from '../../wording/names';
 import { caveatOf, whyNoTable } from '../../wording/provenance';
 import { selectSeparator } from '../settings';
 import type { RootState } from '../store';
 
 import { showsTypedTime } from './conversion';
-import { selectAnchor, selectConversion, selectIsTyping, selectProblem, selectRace } from './selectors';
+import {
+    selectAnchor,
+    selectConversion,
+    selectFieldText,
+    selectGrade,
+    selectIsTyping,
+    selectProblem,
+    selectRace,
+    selectResult
+} from './selectors';
 import type { Field } from './state';
 
-// The words at the foot of the Converter's tiles.
+// What the Converter says of its result, at the foot of its tiles and aloud.
 
 /** What there is to say of points at or past the ends of the scale. */
 function selectPointsHint(state: RootState): string | null {
@@ -66,4 +76,12 @@ export function selectCaption(state: RootState, field: Field, isInFull: boolean)
               caveatOf(base)?.[isInFull ? 'phrase' : 'word']
           )
         : '';
+}
+
+/** The result once typing pauses, since speaking every key's result would drown the keys. */
+export function selectSpeech(state: RootState): string | null {
+    if (selectIsTyping(state) || !selectResult(state)) return null;
+    const [time, points] = [selectFieldText(state, 'time'), selectFieldText(state, 'points')];
+    const score = `${time} in ${spokenEvent(selectRace(state))} is ${points} points.`;
+    return [score, ...gradeSentences(selectGrade(state), selectSeparator(state))].join(' ');
 }

@@ -31,8 +31,13 @@ export function selectReadStatus(state: RootState, id: string): ReadStatus {
     return state.worksheets.statuses[id] ?? 'loading';
 }
 
-export function selectIsLoading(state: RootState, ids = selectWorksheetIds(state)): boolean {
-    return state.worksheets.listStatus === 'loading' || ids.some((id) => selectReadStatus(state, id) === 'loading');
+/** The status of each worksheet that is not ready. */
+export function selectUnread(state: RootState, ids = selectWorksheetIds(state)): ReadStatus[] {
+    return ids.map((id) => selectReadStatus(state, id)).filter((status) => status !== 'ready');
+}
+
+export function selectIsLoading(state: RootState, ids?: string[]): boolean {
+    return state.worksheets.listStatus === 'loading' || selectUnread(state, ids).includes('loading');
 }
 
 /** Selects something of each of some worksheets, and gives the same list for as long as none of those changes. */

@@ -5,7 +5,7 @@ import { type AgeKey, categoryOf, type Gender } from '../../../scoring';
 import { useAppDispatch } from '../../../store/hooks';
 import { columnToggled } from '../../../store/selection/slice';
 import { explain } from '../../../store/selection/thunks';
-import { radius, space, themedStyles } from '../../../theme';
+import { radius, space, themedStyles, useColors } from '../../../theme';
 import { ownAge } from '../../../wording/events';
 import { ageName, spokenGroup } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
@@ -33,6 +33,7 @@ interface Props extends Described {
 export function AgeStop(props: Props): ReactElement {
     const { gender, ageKey, text, spoken, sign, letter, isOwn, width, fontScale, rise } = props;
     const styles = useStyles();
+    const colors = useColors();
     const dispatch = useAppDispatch();
     const group = { gender, ageKey };
     const isChosen = props.isChosen && !isOwn;
@@ -79,7 +80,7 @@ export function AgeStop(props: Props): ReactElement {
                     style={[
                         styles.chip,
                         { height: CHIP_HEIGHT * fontScale },
-                        isChosen && styles[categoryOf(ageKey)],
+                        isChosen && { backgroundColor: colors[categoryOf(ageKey)] },
                         isOwn && styles.own
                     ]}>
                     <AppText
@@ -117,8 +118,5 @@ const useStyles = themedStyles((colors) => ({
         borderRadius: radius.control,
         backgroundColor: colors.control
     },
-    own: { borderWidth: 2, borderColor: colors.link },
-    Youth: { backgroundColor: colors.Youth },
-    Open: { backgroundColor: colors.Open },
-    Masters: { backgroundColor: colors.Masters }
+    own: { borderWidth: 2, borderColor: colors.link }
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import {
@@ -12,7 +12,7 @@ import {
     isSameGroup,
     type Race
 } from '../../../scoring';
-import { radius, space, themedStyles, useColors } from '../../../theme';
+import { radius, space, useColors } from '../../../theme';
 import { dotted } from '../../../wording/names';
 import { AppText } from '../../shared/AppText';
 import type { Span } from '../../shared/span';
@@ -34,7 +34,6 @@ const LEAST_HEIGHT_FOR_NAMES = 90;
 
 /** The bands, line and dots behind the age strip. The strip's list says the same to a screen reader. */
 export function CurveDrawing({ curve, ys, own, first, end, step, height }: Props): ReactElement {
-    const styles = useStyles();
     const colors = useColors();
     const isFirstFrame = useIsFirstFrame();
     const ownIndex = curve.findIndex(({ race }) => isSameGroup(race, own));
@@ -63,7 +62,10 @@ export function CurveDrawing({ curve, ys, own, first, end, step, height }: Props
             {CATEGORIES.map((category) => (
                 <View
                     key={category}
-                    style={[styles.band, styles[category], { width: AGES_OF[category].length * step - 2 }]}
+                    style={[
+                        styles.band,
+                        { width: AGES_OF[category].length * step - 2, backgroundColor: colors[`${category}Band`] }
+                    ]}
                 />
             ))}
             {CATEGORIES.map(nameBand)}
@@ -99,12 +101,9 @@ export function CurveDrawing({ curve, ys, own, first, end, step, height }: Props
     );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
     drawing: { position: 'absolute', flexDirection: 'row' },
     band: { marginHorizontal: 1, borderRadius: radius.control },
     name: { position: 'absolute' },
-    line: { position: 'absolute' },
-    Youth: { backgroundColor: colors.YouthBand },
-    Open: { backgroundColor: colors.OpenBand },
-    Masters: { backgroundColor: colors.MastersBand }
-}));
+    line: { position: 'absolute' }
+});

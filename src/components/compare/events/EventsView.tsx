@@ -37,8 +37,7 @@ export function EventsView(): ReactElement {
                     gender={gender}
                     pool={pool}
                     style={!window.isCompact && styles.switches}
-                    onGender={(value) => dispatch(compareChanged({ gender: value }))}
-                    onPool={(value) => dispatch(compareChanged({ pool: value }))}
+                    onChange={(change) => dispatch(compareChanged(change))}
                 />
             }
             extra={

@@ -5,13 +5,10 @@ import { useWindow } from '../../../hooks/useWindow';
 import { selectObstacle } from '../../../store/compare/obstacle';
 import { useAppSelector } from '../../../store/hooks';
 import { selectNotice } from '../../../store/notices';
-import { MIN_TARGET, space } from '../../../theme';
+import { space } from '../../../theme';
 import { counted } from '../../../wording/names';
-import { AppText } from '../../shared/AppText';
 import { Button } from '../../shared/Button';
-import { Icon } from '../../shared/Icon';
 import type { Span } from '../../shared/span';
-import { Tap } from '../../shared/Tap';
 import { TableFooter } from '../TableFooter';
 
 import { Obstacle } from './Obstacle';
@@ -53,18 +50,20 @@ export function GridFooter(props: Props): ReactElement | null {
     if (givesWayToToast) return null;
     return (
         <TableFooter>
-            <Tap onPress={props.onExplain} testID="compare-notes" style={styles.legend}>
-                <Icon name="information-circle-outline" size={18} tone="link" />
-                <AppText variant="caption" tone="link" fitted>
-                    How this is scored
-                </AppText>
-            </Tap>
+            <Button
+                kind="plain"
+                icon="information-circle-outline"
+                title="How this is scored"
+                onPress={props.onExplain}
+                testID="compare-notes"
+                style={styles.legend}
+            />
             {props.span.end - props.span.first < props.count && <Pager {...props} />}
         </TableFooter>
     );
 }
 
 const styles = StyleSheet.create({
-    legend: { flex: 1, minHeight: MIN_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    legend: { flex: 1, justifyContent: 'flex-start', paddingHorizontal: 0 },
     pager: { paddingHorizontal: space.xs }
 });

@@ -5,10 +5,11 @@ import { useWindow } from '../../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { worksheetsWanted } from '../../../store/worksheets/requests';
 import { space } from '../../../theme';
+import { Button } from '../../shared/Button';
 import { CompareFrame, layOutFrame } from '../CompareFrame';
 
 import { type PickerName, selectPickers } from './pickers';
-import { PickerButton, PickerSheet } from './SheetPicker';
+import { PickerSheet } from './PickerSheet';
 import { SwimTable } from './SwimTable';
 
 /** Real swims on the one scale. It takes only the source from the Converter, and changes nothing there. */
@@ -19,9 +20,21 @@ export function SavedSwimsView(): ReactElement {
     // The sheet is held here, since its button may move when the window turns.
     const [open, setOpen] = useState<PickerName | null>(null);
     useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
-    const button = (name: PickerName): ReactElement => (
-        <PickerButton picker={pickers[name]} onPress={() => setOpen(name)} style={!isBeside && { flex: 1 }} />
-    );
+
+    function button(name: PickerName): ReactElement {
+        const { title, testID, options, chosen } = pickers[name];
+        return (
+            <Button
+                title={options[chosen]?.title}
+                label={`${title}: ${options[chosen]?.title}`}
+                isClipped={name !== 'order' && chosen > 0}
+                endIcon="chevron-down"
+                onPress={() => setOpen(name)}
+                testID={testID}
+                style={[{ paddingHorizontal: space.xs }, !isBeside && { flex: 1 }]}
+            />
+        );
+    }
 
     return (
         <CompareFrame

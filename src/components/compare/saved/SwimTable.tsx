@@ -9,12 +9,7 @@ import { compareChanged } from '../../../store/selection/slice';
 import { ALL_WORKSHEETS } from '../../../store/selection/state';
 import type { RootState } from '../../../store/store';
 import { worksheetsWanted } from '../../../store/worksheets/requests';
-import {
-    selectEntries,
-    selectReadStatus,
-    selectWorksheet,
-    selectWorksheetIds
-} from '../../../store/worksheets/selectors';
+import { selectEntries, selectUnread, selectWorksheet, selectWorksheetIds } from '../../../store/worksheets/selectors';
 import type { ReadStatus } from '../../../store/worksheets/slice';
 import { caveatOf, signedNote } from '../../../wording/provenance';
 import { NEEDS_NAME, noSwimsIn, unreadWorksheets, YARDSTICK_HINT } from '../../../wording/savedSwims';
@@ -31,24 +26,19 @@ import { SwimHeader } from './SwimHeader';
 import { layOutSwims } from './swimLayout';
 import { SwimRow } from './SwimRow';
 
-function selectUnreadCount(state: RootState): number {
-    return selectWorksheetIds(state).filter((id) => ['failed', 'newer'].includes(selectReadStatus(state, id))).length;
-}
-
-/** How the list and the worksheets on view were read: the first status that is not ready. */
+/** How the worksheets on view were read, or else their list. */
 function selectScopeStatus(state: RootState): ReadStatus {
-    const statuses = [state.worksheets.listStatus, ...selectScopeIds(state).map((id) => selectReadStatus(state, id))];
-    return statuses.find((status) => status !== 'ready') ?? 'ready';
+    return selectUnread(state, selectScopeIds(state))[0] ?? state.worksheets.listStatus;
 }
 
 function NoRows(): ReactElement {
     const dispatch = useAppDispatch();
     const status = useAppSelector(selectScopeStatus);
     const name = useAppSelector((state) => selectWorksheet(state, selectScope(state) ?? '')?.name);
-    const othersMayHold = useAppSelector((state) =>
-        selectWorksheetIds(state).some(
-            (id) => selectReadStatus(state, id) !== 'ready' || selectEntries(state, id).length > 0
-        )
+    const othersMayHold = useAppSelector(
+        (state) =>
+            selectUnread(state).length > 0 ||
+            selectWorksheetIds(state).some((id) => selectEntries(state, id).length > 0)
     );
     if (status !== 'ready' || !name || !othersMayHold) return <NothingListed status={status} />;
     return (
@@ -64,10 +54,8 @@ function NoRows(): ReactElement {
 
 function Unread(): ReactElement | null {
     const dispatch = useAppDispatch();
-    const count = useAppSelector(selectUnreadCount);
-    const mayAnswer = useAppSelector((state) =>
-        selectWorksheetIds(state).some((id) => selectReadStatus(state, id) === 'failed')
-    );
+    const count = useAppSelector((state) => selectUnread(state).filter((status) => status !== 'loading').length);
+    const mayAnswer = useAppSelector((state) => selectUnread(state).includes('failed'));
     if (count === 0) return null;
     return (
         <TableFooter isShaded>

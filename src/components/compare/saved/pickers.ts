@@ -8,7 +8,7 @@ import { nameKeyOf, swimmerKeyOf } from '../../../store/swimmers/names';
 import { selectListedWorksheets } from '../../../store/worksheets/selectors';
 import { groupName } from '../../../wording/names';
 
-import type { Picker } from './SheetPicker';
+import type { Picker } from './PickerSheet';
 
 const ORDERS = [
     { value: 'points', title: 'By points', detail: 'Highest first' },
