@@ -40,9 +40,12 @@ export interface Window {
     /** The space inside a card, and between cards. */
     gap: number;
     fontScale: number;
+    isLeftHanded: boolean;
+    /** A row that ends on the side of the thumb. */
+    towardThumb: { flexDirection: 'row' | 'row-reverse' };
 }
 
-export function describeWindow(frame: Size, insets: EdgeInsets, fontScale: number): Window {
+export function describeWindow(frame: Size, insets: EdgeInsets, fontScale: number, isLeftHanded: boolean): Window {
     const width = frame.width - insets.left - insets.right;
     const height = frame.height - insets.top - insets.bottom - HEADER_HEIGHT;
     const isNarrow = width < BREAKPOINTS.narrow;
@@ -61,7 +64,9 @@ export function describeWindow(frame: Size, insets: EdgeInsets, fontScale: numbe
         isStacked: isNarrow && !isShort,
         gutter: isCompact ? space.sm : space.lg,
         gap: isCompact ? space.sm : space.md,
-        fontScale: Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE)
+        fontScale: Math.min(Math.max(fontScale, 1), MAX_CONTROL_FONT_SCALE),
+        isLeftHanded,
+        towardThumb: { flexDirection: isLeftHanded ? 'row-reverse' : 'row' }
     };
 }
 

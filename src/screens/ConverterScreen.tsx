@@ -7,14 +7,11 @@ import { placePickers } from '../components/converter/layout';
 import { Results } from '../components/converter/Results';
 import { SwimmerDialog } from '../components/swimmers/SwimmerDialog';
 import { useWindow } from '../hooks/useWindow';
-import { useAppSelector } from '../store/hooks';
-import { selectIsLeftHanded } from '../store/settings';
 import { space } from '../theme';
 
 export function ConverterScreen(): ReactElement {
     const window = useWindow();
-    const { isLandscape, isLow, gutter, gap } = window;
-    const isLeftHanded = useAppSelector(selectIsLeftHanded);
+    const { isLandscape, isLow, towardThumb, gutter, gap } = window;
     const [open, setOpen] = useState<Opening['open']>(null);
 
     return (
@@ -25,7 +22,7 @@ export function ConverterScreen(): ReactElement {
             testID="converter"
             contentContainerStyle={[
                 styles.screen,
-                isLandscape && (isLeftHanded ? styles.panelFirst : styles.panelLast),
+                isLandscape && towardThumb,
                 { paddingHorizontal: gutter, paddingBottom: gutter, columnGap: gutter, rowGap: isLow ? space.xs : gap }
             ]}>
             <Results isUnderSheet={open === 'pickers' && !isLandscape && placePickers(window) === 'folded'} />
@@ -35,8 +32,4 @@ export function ConverterScreen(): ReactElement {
     );
 }
 
-const styles = StyleSheet.create({
-    screen: { flexGrow: 1 },
-    panelLast: { flexDirection: 'row' },
-    panelFirst: { flexDirection: 'row-reverse' }
-});
+const styles = StyleSheet.create({ screen: { flexGrow: 1 } });

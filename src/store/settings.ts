@@ -57,4 +57,3 @@ export const settingsSlice = createSlice({
 export const { settingsChanged, settingsRead } = settingsSlice.actions;
 
 export const selectSeparator = ({ settings }: { settings: Settings }): DecimalSeparator => settings.decimalSeparator;
-export const selectIsLeftHanded = ({ settings }: { settings: Settings }): boolean => settings.keypadSide === 'left';

@@ -5,7 +5,6 @@ import { useWindow, type Window } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { compareChanged } from '../../store/selection/slice';
 import type { CompareState } from '../../store/selection/state';
-import { selectIsLeftHanded } from '../../store/settings';
 import { space } from '../../theme';
 import { Card } from '../shared/Card';
 import { type Option, Segmented } from '../shared/Segmented';
@@ -44,30 +43,20 @@ interface Props {
 export function CompareFrame({ table, children, switches, extra }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const window = useWindow();
-    const { isCompact, gutter, gap } = window;
+    const { isCompact, isLeftHanded, towardThumb, gutter, gap } = window;
     const { isBeside, panelWidth } = layOutFrame(window);
-    const isLeftHanded = useAppSelector(selectIsLeftHanded);
     const view = useAppSelector((state) => state.selection.compare.view);
-    const towardThumb = isLeftHanded ? 'row-reverse' : 'row';
     const fromThumb = isLeftHanded ? 'row' : 'row-reverse';
+    const flexDirection = isBeside ? fromThumb : 'column-reverse';
 
     return (
         // The panel comes first, so that a keyboard reaches its controls without crossing every cell.
-        <View
-            style={[
-                styles.fill,
-                {
-                    flexDirection: isBeside ? fromThumb : 'column-reverse',
-                    gap,
-                    paddingHorizontal: gutter,
-                    paddingBottom: gutter
-                }
-            ]}>
+        <View style={[styles.fill, { flexDirection, gap, paddingHorizontal: gutter, paddingBottom: gutter }]}>
             <Card style={[styles.panel, { width: panelWidth, padding: gap, gap: isCompact ? space.xs : space.sm }]}>
                 {children}
                 {isCompact && switches}
-                <View style={[styles.lastRow, { flexDirection: towardThumb }]}>
-                    <View style={[styles.extra, { flexDirection: towardThumb }]}>{extra}</View>
+                <View style={[styles.lastRow, towardThumb]}>
+                    <View style={[styles.extra, towardThumb]}>{extra}</View>
                     {!isCompact && <View style={styles.switches}>{switches}</View>}
                     <Segmented
                         label="View"

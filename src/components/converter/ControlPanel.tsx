@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsLeftHanded } from '../../store/settings';
 import { MIN_TARGET, space } from '../../theme';
 import { Card } from '../shared/Card';
 
@@ -15,8 +13,7 @@ import { SavingRow } from './SavingRow';
 
 export function ControlPanel(opening: Opening): ReactElement {
     const window = useWindow();
-    const { isLandscape, isCompact, isLow, gap, gutter } = window;
-    const isLeftHanded = useAppSelector(selectIsLeftHanded);
+    const { isLandscape, isCompact, isLow, isLeftHanded, towardThumb, gap, gutter } = window;
     const pickers = placePickers(window);
     const isAside = pickers === 'aside';
     const isTight = isLow && isCompact;
@@ -25,11 +22,7 @@ export function ControlPanel(opening: Opening): ReactElement {
     const side = width ? ({ edge: isLeftHanded ? 'left' : 'right', width: width + gutter } as const) : undefined;
 
     return (
-        <Card
-            style={[
-                { width, padding: spacing, gap: spacing },
-                isAside && (isLeftHanded ? styles.keypadFirst : styles.keypadLast)
-            ]}>
+        <Card style={[{ width, padding: spacing, gap: spacing }, isAside && towardThumb]}>
             <View style={isAside && styles.half}>
                 {pickers === 'folded' ? (
                     <FoldedPickers {...opening} side={side} />
@@ -38,13 +31,10 @@ export function ControlPanel(opening: Opening): ReactElement {
                 )}
             </View>
             <View style={[isAside ? styles.half : styles.rest, styles.keys]}>
-                {pickers !== 'folded' && (
-                    <SavingRow isLeftHanded={isLeftHanded} onSwimmer={() => opening.setOpen('swimmer')} />
-                )}
+                {pickers !== 'folded' && <SavingRow onSwimmer={() => opening.setOpen('swimmer')} />}
                 <Keypad
                     leastKeyHeight={isLow || isLandscape ? MIN_TARGET : MIN_TARGET + space.sm}
                     gap={isTight ? space.xs : space.sm}
-                    isLeftHanded={isLeftHanded}
                 />
             </View>
         </Card>
@@ -52,8 +42,6 @@ export function ControlPanel(opening: Opening): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    keypadLast: { flexDirection: 'row' },
-    keypadFirst: { flexDirection: 'row-reverse' },
     half: { flex: 1 },
     keys: { gap: space.sm },
     rest: { flexGrow: 1 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppSelector } from '../../store/hooks';
-import { selectIsLeftHanded } from '../../store/settings';
+import { useWindow } from '../../hooks/useWindow';
 import { MIN_TARGET, space } from '../../theme';
 import { Button } from '../shared/Button';
 import { Sheet, type SheetSide } from '../shared/Sheet';
@@ -19,10 +18,10 @@ export interface Opening {
 
 /** Where the pickers do not fit, the source keeps its one tap, and the rest open in a sheet that spares the numbers. */
 export function FoldedPickers({ open, setOpen, side }: Opening & { side?: SheetSide }): ReactElement {
-    const isLeftHanded = useAppSelector(selectIsLeftHanded);
+    const { towardThumb } = useWindow();
     const isOpen = open === 'pickers';
     return (
-        <View style={[styles.row, isLeftHanded && styles.mirrored]}>
+        <View style={[styles.row, towardThumb]}>
             {!isOpen && <SourcePicker isShort />}
             <Button
                 title="Event, age"
@@ -42,7 +41,6 @@ export function FoldedPickers({ open, setOpen, side }: Opening & { side?: SheetS
 }
 
 const styles = StyleSheet.create({
-    row: { minHeight: MIN_TARGET, flexDirection: 'row', gap: space.xs },
-    mirrored: { flexDirection: 'row-reverse' },
+    row: { minHeight: MIN_TARGET, gap: space.xs },
     open: { width: 92, paddingHorizontal: space.xs }
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindow } from '../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFocus, selectIsCorrecting, selectTakesOnlyTime } from '../../store/selection/selectors';
 import { focusSwapped, keyDeleted, keyTyped, placeChanged, textReplaced } from '../../store/selection/slice';
@@ -13,45 +14,18 @@ interface Props {
     /** The keys grow to fill any more room. */
     leastKeyHeight: number;
     gap: number;
-    /** Puts the column of actions on the left, nearest that thumb. */
-    isLeftHanded: boolean;
 }
 
-function SeparatorKey({ kind }: { kind: 'colon' | 'point' }): ReactElement {
-    const dispatch = useAppDispatch();
-    const separator = useAppSelector(selectSeparator);
-    const disabled = useAppSelector((state) => selectFocus(state) === 'points');
-    return (
-        <Key
-            testID={`key-${kind}`}
-            title={kind === 'colon' ? ':' : separator}
-            label={kind === 'colon' ? 'Colon' : 'Decimal separator'}
-            disabled={disabled}
-            onPress={() => dispatch(keyTyped(kind === 'colon' ? ':' : '.'))}
-        />
-    );
-}
-
-function SwapKey(): ReactElement {
-    const dispatch = useAppDispatch();
-    const other = useAppSelector((state) => (selectFocus(state) === 'time' ? 'points' : 'time'));
-    const disabled = useAppSelector(selectTakesOnlyTime);
-    return (
-        <Key
-            disabled={disabled}
-            testID="key-swap"
-            icon="swap-vertical"
-            detail={`Type ${other}`}
-            onPress={() => dispatch(focusSwapped())}
-        />
-    );
-}
-
-export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactElement {
+export function Keypad({ leastKeyHeight, gap }: Props): ReactElement {
     const dispatch = useAppDispatch();
     const isCorrecting = useAppSelector(selectIsCorrecting);
+    const takesOnlyTime = useAppSelector(selectTakesOnlyTime);
+    const isOnPoints = useAppSelector(selectFocus) === 'points';
+    const separator = useAppSelector(selectSeparator);
+    const { isLeftHanded } = useWindow();
+    const types = (key: string) => () => dispatch(keyTyped(key));
     const digit = (key: string): ReactElement => (
-        <Key key={key} testID={`key-${key}`} title={key} onPress={() => dispatch(keyTyped(key))} />
+        <Key key={key} testID={`key-${key}`} title={key} onPress={types(key)} />
     );
     const rows = [
         [
@@ -65,7 +39,17 @@ export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactEleme
                 onLongPress={() => dispatch(textReplaced(''))}
             />
         ],
-        [...['4', '5', '6'].map(digit), <SwapKey key="swap" />],
+        [
+            ...['4', '5', '6'].map(digit),
+            <Key
+                key="swap"
+                testID="key-swap"
+                icon="swap-vertical"
+                detail={isOnPoints ? 'Type time' : 'Type points'}
+                disabled={takesOnlyTime}
+                onPress={() => dispatch(focusSwapped())}
+            />
+        ],
         [
             ...['7', '8', '9'].map(digit),
             <Key
@@ -78,9 +62,16 @@ export function Keypad({ leastKeyHeight, gap, isLeftHanded }: Props): ReactEleme
             />
         ],
         [
-            <SeparatorKey key=":" kind="colon" />,
+            <Key key=":" testID="key-colon" title=":" label="Colon" disabled={isOnPoints} onPress={types(':')} />,
             digit('0'),
-            <SeparatorKey key="." kind="point" />,
+            <Key
+                key="."
+                testID="key-point"
+                title={separator}
+                label="Decimal separator"
+                disabled={isOnPoints}
+                onPress={types('.')}
+            />,
             <SaveKey key="save" />
         ]
     ];

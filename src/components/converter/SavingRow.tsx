@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindow } from '../../hooks/useWindow';
 import { useAppSelector } from '../../store/hooks';
 import { selectActiveId, selectOtherDay, selectWorksheet, selectWorksheetIds } from '../../store/worksheets/selectors';
 import { space } from '../../theme';
@@ -10,7 +11,8 @@ import { AppText } from '../shared/AppText';
 import { SwimmerKey } from '../swimmers/SwimmerKey';
 
 /** Where the next Save will go, and under whose name. */
-export function SavingRow({ isLeftHanded, onSwimmer }: { isLeftHanded: boolean; onSwimmer: () => void }): ReactElement {
+export function SavingRow({ onSwimmer }: { onSwimmer: () => void }): ReactElement {
+    const { towardThumb } = useWindow();
     const worksheet = useAppSelector((state) =>
         selectWorksheet(state, state.selection.correction?.entry.worksheetId ?? selectActiveId(state) ?? '')
     );
@@ -19,7 +21,7 @@ export function SavingRow({ isLeftHanded, onSwimmer }: { isLeftHanded: boolean; 
         (state) => state.worksheets.listStatus === 'ready' && selectWorksheetIds(state).length === 0
     );
     return (
-        <View style={[styles.row, isLeftHanded && styles.mirrored]}>
+        <View style={[styles.row, towardThumb]}>
             <View testID="saving-to" style={styles.words}>
                 <AppText variant="caption" tone="secondary" fitted>
                     {dotted('Saving to', date)}
@@ -34,7 +36,6 @@ export function SavingRow({ isLeftHanded, onSwimmer }: { isLeftHanded: boolean; 
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    mirrored: { flexDirection: 'row-reverse' },
+    row: { alignItems: 'center', gap: space.sm },
     words: { flex: 1, minWidth: 0, paddingHorizontal: space.sm }
 });

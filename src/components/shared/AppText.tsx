@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useWindow } from '../../hooks/useWindow';
-import { MAX_CONTROL_FONT_SCALE, themedStyles } from '../../theme';
+import { type Colors, MAX_CONTROL_FONT_SCALE, themedStyles } from '../../theme';
 
-export type Tone = keyof ReturnType<typeof useTones>;
+export type Tone = keyof Colors;
 
 export interface AppTextProps extends TextProps {
     variant?: keyof typeof variants;
@@ -63,17 +63,6 @@ const styles = StyleSheet.create({
     clipped: { flexShrink: 1, overflow: 'hidden' }
 });
 
-const useTones = themedStyles((colors) => ({
-    text: { color: colors.text },
-    secondary: { color: colors.secondary },
-    disabled: { color: colors.disabled },
-    link: { color: colors.link },
-    invalid: { color: colors.invalid },
-    good: { color: colors.good },
-    onFill: { color: colors.onFill },
-    onFillMuted: { color: colors.onFillMuted },
-    onInverse: { color: colors.onInverse },
-    Youth: { color: colors.Youth },
-    Open: { color: colors.Open },
-    Masters: { color: colors.Masters }
-}));
+const useTones = themedStyles((colors) =>
+    Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }]))
+);

@@ -4,8 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSize } from '../../hooks/useSize';
 import { useWindow } from '../../hooks/useWindow';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsLeftHanded } from '../../store/settings';
 import { space, themedStyles } from '../../theme';
 
 import { AboveKeyboard } from './AboveKeyboard';
@@ -40,8 +38,7 @@ export function Dialog(props: Props): ReactElement {
     const { title, confirmTitle, isDestructive, onConfirm, otherAnswer, onCancel, actions, children } = props;
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { gutter, gap, isCompact } = useWindow();
-    const isLeftHanded = useAppSelector(selectIsLeftHanded);
+    const { gutter, gap, isCompact, isLeftHanded } = useWindow();
     const [isShown, setIsShown] = useState(false);
     const scroller = useRef<ScrollView>(null);
     const [room, measured] = useSize();

@@ -29,51 +29,38 @@ interface Props<Value> {
     segmentStyle?: StyleProp<ViewStyle>;
 }
 
-interface SegmentProps<Value> extends Option<Value>, Pick<Props<Value>, 'idPrefix' | 'onChange' | 'kind'> {
-    isOn: boolean;
-    style?: StyleProp<ViewStyle>;
-}
-
-function Segment<Value extends string | number>(props: SegmentProps<Value>): ReactElement {
-    const { value, title, detail, spoken, disabled, id = value, idPrefix, onChange, kind, isOn, style } = props;
-    const styles = useStyles();
-    const restingTone = disabled ? 'disabled' : 'text';
-    return (
-        <Tap
-            role={kind}
-            label={spoken}
-            isOn={isOn}
-            disabled={disabled}
-            onPress={() => onChange(value)}
-            testID={`${idPrefix}-${id}`}
-            style={[styles.segment, isOn && styles.selected, style]}>
-            <AppText variant="label" tone={isOn ? 'onFill' : restingTone} bold={isOn} fitted>
-                {title}
-            </AppText>
-            {detail && (
-                <AppText variant="note" tone={isOn ? 'onFill' : 'secondary'} fitted>
-                    {detail}
-                </AppText>
-            )}
-        </Tap>
-    );
-}
-
 export function Segmented<Value extends string | number>(props: Props<Value>): ReactElement {
-    const { label, options, value, kind = 'radio', style, segmentStyle, ...shared } = props;
+    const { label, idPrefix, options, onChange, kind = 'radio', style, segmentStyle } = props;
     const styles = useStyles();
+
+    function segment({ value, title, detail, spoken, disabled, id }: Option<Value>): ReactElement {
+        const isOn = value === props.value;
+        const restingTone = disabled ? 'disabled' : 'text';
+        return (
+            <Tap
+                key={value}
+                role={kind}
+                label={spoken}
+                isOn={isOn}
+                disabled={disabled}
+                onPress={() => onChange(value)}
+                testID={`${idPrefix}-${id ?? value}`}
+                style={[styles.segment, isOn && styles.selected, segmentStyle]}>
+                <AppText variant="label" tone={isOn ? 'onFill' : restingTone} bold={isOn} fitted>
+                    {title}
+                </AppText>
+                {detail && (
+                    <AppText variant="note" tone={isOn ? 'onFill' : 'secondary'} fitted>
+                        {detail}
+                    </AppText>
+                )}
+            </Tap>
+        );
+    }
+
     return (
         <View role={kind === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.track, style]}>
-            {options.map((option) => (
-                <Segment
-                    key={option.value}
-                    {...option}
-                    {...shared}
-                    kind={kind}
-                    isOn={option.value === value}
-                    style={segmentStyle}
-                />
-            ))}
+            {options.map(segment)}
         </View>
     );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useWindow } from '../../hooks/useWindow';
 import { formatTime } from '../../scoring';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectIsLeftHanded, selectSeparator } from '../../store/settings';
+import { selectSeparator } from '../../store/settings';
 import { selectSavedEntries, selectTotals } from '../../store/worksheets/selectors';
 import { everyEntrySelected } from '../../store/worksheets/slice';
 import { radius, space, themedStyles } from '../../theme';
@@ -20,7 +20,7 @@ const LEAST_TOTALS_WIDTH = 130;
 
 export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactElement {
     const styles = useStyles();
-    const { isCompact, isShort, isLow, isStacked, fontScale } = useWindow();
+    const { isCompact, isShort, isLow, isStacked, fontScale, towardThumb } = useWindow();
     const { ticked, unnamedTicked } = useAppSelector((state) => selectTotals(state, worksheetId));
     const { count, points, targets, mixesSources } = ticked;
     const [unnamed, ...moreUnnamed] = unnamedTicked;
@@ -34,7 +34,6 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
     const dispatch = useAppDispatch();
     const select = (selected: boolean): unknown => dispatch(everyEntrySelected({ worksheetId, selected }));
     const time = formatTime(ticked.hundredths, useAppSelector(selectSeparator));
-    const isLeftHanded = useAppSelector(selectIsLeftHanded);
 
     // A low window has no height to spare for larger text.
     const words = {
@@ -54,7 +53,7 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
     );
 
     return (
-        <View style={[styles.footer, isLeftHanded && styles.mirrored]}>
+        <View style={[styles.footer, towardThumb]}>
             {isStacked && naming}
             <LiveRegion
                 text={`${count} selected, ${points} ${unit}, ${time} in all`}
@@ -97,7 +96,6 @@ export function TotalsFooter({ worksheetId }: { worksheetId: string }): ReactEle
 
 const useStyles = themedStyles((colors) => ({
     footer: {
-        flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
         gap: space.sm,
@@ -105,7 +103,6 @@ const useStyles = themedStyles((colors) => ({
         borderRadius: radius.card,
         backgroundColor: colors.pointsTile
     },
-    mirrored: { flexDirection: 'row-reverse' },
     totals: { flexGrow: 1, flexShrink: 1, paddingLeft: space.xs },
     oneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.lg },
     sum: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
