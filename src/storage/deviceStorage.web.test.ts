@@ -116,7 +116,19 @@ describe('a spare swim', () => {
         await second.save('5200');
         expect(spareOf(second).earlierSwims).toMatchObject([{ timeHundredths: 5100 }]);
         const third = await browser.restart();
-        expect([await third.times(), selectActiveId(third.getState())]).toEqual([times, expect.any(String)]);
+        expect([await third.times(), selectActiveId(third.getState())]).toEqual([
+            times,
+            expect.stringMatching(/^[\da-f-]{36}$/)
+        ]);
+    });
+
+    test('that had none gets a worksheet of its own where the list is a newer release’s', async () => {
+        const { browser } = await open({ worksheets: '{"format":99}' });
+        await (await browser.restart('open')).save('5100');
+        const { storage } = await browser.restart();
+        const key = (await answerTo(storage.getAllKeys())).find((each) => each.startsWith('worksheets/'));
+        expect(JSON.parse(await answerTo(storage.getItem(key))).entries).toMatchObject([{ timeHundredths: 5100 }]);
+        expect(leftovers()).toEqual({});
     });
 
     test('that still waits when the fault passes goes only to the worksheet chosen since', async () => {
@@ -238,11 +250,14 @@ describe('the move from localStorage', () => {
         expect([await timesAfterRestart(browser), leftovers()]).toEqual([{}, {}]);
     });
 
-    test('sets a damaged text aside as it takes the swims out of it', async () => {
+    test.each([
+        [withThird, [5000, 5001]],
+        [earlier([2]), [5000]]
+    ])('sets a damaged text aside as it takes any new swims out of it: %#', async (texts, times) => {
         const { browser } = await open();
-        localStorage.setItem(FIRST_KEY, withThird[FIRST_KEY].slice(0, -20));
+        localStorage.setItem(FIRST_KEY, texts[FIRST_KEY].slice(0, -20));
         const app = await browser.restart();
-        expect((await app.times())['Meet 0']).toEqual([5000, 5001]);
+        expect((await app.times())['Meet 0']).toEqual(times);
         expect(await answerTo(app.storage.getAllKeys())).toContainEqual(
             expect.stringMatching(`^damaged/${FIRST_KEY}/`)
         );

@@ -10,7 +10,7 @@ import { oldestFirst, type ScoredSwim } from './scoredSwim';
 export interface Progress {
     /** Her best before this swim, or `null` for the first of a series. */
     earlierBest: number | null;
-    /** Its age, where it begins a series after her swims in another. */
+    /** Its age, unless it is her very first. The first of a later series goes by that. */
     firstAt: AgeKey | null;
     isBest: boolean;
 }
@@ -43,7 +43,7 @@ function progressIn(series: ScoredSwim[], herFirst: ScoredSwim | undefined): Map
     const progress = new Map<ScoredSwim, Progress>();
     let earlierBest: number | null = null;
     for (const swim of series) {
-        const firstAt = earlierBest === null && swim !== herFirst ? swim.race.ageKey : null;
+        const firstAt = swim === herFirst ? null : swim.race.ageKey;
         progress.set(swim, { earlierBest, firstAt, isBest: swim === best });
         earlierBest = Math.min(earlierBest ?? Infinity, swim.hundredths);
     }

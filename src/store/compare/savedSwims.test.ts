@@ -305,6 +305,8 @@ describe('progress', () => {
     test.each([
         ['in a meet out of view', [[hers(6600)], [hers(6450)]], ['Best 1:04.50: 0.51 to A | 11-12: 1:03.99']],
         ['at her present age', [[hers(6300), hers(6350, 13)]], ['2.11 to A | 13-14: 1:00.89', ' | ']],
+        ['unless there is none', [[hers(6500)], [yards('A F 105-109 BK 50', 9000)]], [' | ']],
+        ['unless it tops the scale', [[hers(4443)]], [' | ']],
         [
             'in her present Masters band',
             [[hers(6500, '45-49')], [hers(6000, 'open')]],

@@ -14,6 +14,9 @@ import { selectNamingQuestion, selectSaveQuestion } from './questions';
 import { selectSwimmer, selectSwimmersByName } from './selectors';
 
 jest.useFakeTimers();
+// What a listener throws is only logged.
+const logged = jest.spyOn(console, 'error');
+afterEach(() => expect(logged).not.toHaveBeenCalled());
 
 const WA_OPEN = { source: 'WA', category: 'Open', pool: 'LCM' };
 
@@ -244,6 +247,13 @@ describe('the chosen swimmer, whose only swim is', () => {
 test('the chosen swimmer stays when one of her two swims is renamed', async () => {
     const app = await open(...swims('A F 12', 'A F 12'));
     const { swimmer } = run(app.store, tapped('A'));
+    await app.act(named(app.entries()[0], 'C'));
+    expect(app.chosen()).toBe(swimmer);
+});
+
+test('a chosen name with no swim yet stays when another swim is named', async () => {
+    const app = await open(...swims('A F 12'));
+    const { swimmer } = run(app.store, chooseSwimmer('B'));
     await app.act(named(app.entries()[0], 'C'));
     expect(app.chosen()).toBe(swimmer);
 });
