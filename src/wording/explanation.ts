@@ -49,7 +49,7 @@ export const LEGEND: Passage = {
         `The last column has the locked points, or what the locked time would score in each event. ${MAX_POINTS}+ is off the scale.`,
         'Youth ages always use the USA tables, as World Aquatics has none.',
         RAW_RECORDS
-    ].join('\n')
+    ].join('\n\n')
 };
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'highest'];

@@ -1,9 +1,12 @@
 import { type AgeGroup, type AgeKey, AGES } from '../scoring';
 
-import { ageName, groupName, SPOKEN_GENDERS } from './names';
+import { ageName, groupName, listed, SPOKEN_GENDERS } from './names';
 
 export const newNameQuestion = (name: string, swim: AgeGroup): string =>
     `${name} is a new name among your ${SPOKEN_GENDERS[swim.gender]} swimmers. Save it as ${name}, ${groupName(swim)}?`;
+
+export const mixedGroupsQuestion = (name: string, swims: AgeGroup[]): string =>
+    `${name} is a new name, and these swims are ${listed([...new Set(swims.map(groupName))])}. Give it to them all?`;
 
 /** `ageAfter` is the age that she would have with the swim as it is. */
 export function otherGroupQuestion(her: AgeGroup & { name: string }, swim: AgeGroup, ageAfter: AgeKey): string {

@@ -1,5 +1,5 @@
 import { type AgeGroup, ageUnder, isSameGroup, raceOf } from '../../scoring';
-import { newNameQuestion, otherGroupQuestion } from '../../wording/swimmers';
+import { mixedGroupsQuestion, newNameQuestion, otherGroupQuestion } from '../../wording/swimmers';
 import { selectResult } from '../selection/selectors';
 import type { RootState } from '../store';
 import { type Entry, type Result, resultFor } from '../worksheets/model';
@@ -35,17 +35,19 @@ export function selectSaveQuestion(state: RootState): NameQuestion | null {
     return her ? selectQuestion(state, her, swim) : { text: newNameQuestion(name, swim) };
 }
 
-/** A new name takes its gender and age from the first of the entries. One that has the name already raises no question. */
+/** A new name is asked about only where the entries differ. One that has the name already raises no question. */
 export function selectNamingQuestion(
     state: RootState,
     entries: Entry[],
     name: string,
     tapped?: Swimmer
 ): NameQuestion | null {
-    for (const entry of entries) {
-        const her = tapped ?? selectSwimmer(state, { ...entry, name }) ?? { ...(entries[0] ?? entry), name };
-        const question = name && swimmerKeyOf(her) !== swimmerKeyOf(entry) && selectQuestion(state, her, entry);
-        if (question) return entries.length > 1 ? { text: question.text } : question;
+    for (const entry of name ? entries : []) {
+        const known = tapped ?? selectSwimmer(state, { ...entry, name });
+        const her = known ?? { ...(entries[0] ?? entry), name };
+        const question = swimmerKeyOf(her) !== swimmerKeyOf(entry) && selectQuestion(state, her, entry);
+        if (question && entries.length === 1) return question;
+        if (question) return { text: known ? question.text : mixedGroupsQuestion(name, entries) };
     }
     return null;
 }

@@ -138,7 +138,7 @@ test('naming asks before it joins two ages, but not where the name is already th
     const ask = (entries, name) => selectNamingQuestion(app.getState(), entries, name)?.text ?? null;
     expect([ask([hers], 'a'), ask([old], 'A'), ask([young], 'B'), ask([hers], '')]).toEqual([null, null, null, null]);
     expect(ask([young], 'a')).toMatch('A is F 13, and this swim is F 8');
-    expect(ask([young, old], 'B')).toMatch('B is F 8, and this swim is F 13');
+    expect(ask([young, old], 'B')).toBe('B is a new name, and these swims are F 8 and F 13. Give it to them all?');
 });
 
 describe('the name question', () => {
