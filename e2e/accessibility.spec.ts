@@ -8,8 +8,7 @@ test('events and results are spoken in words', async ({ app }) => {
         /^50.00 in 100 yards freestyle is \d+ points\. [\d.]+ faster is \d+ points\.$/
     );
     await expect(app.id('spoken-result')).toHaveAttribute('aria-live', 'polite');
-    await app.tap('save');
-    await expect(app.toast.locator('..')).toHaveAttribute('aria-live', 'polite');
+    await Promise.all([expect(app.toast.locator('..')).toHaveAttribute('aria-live', 'polite'), app.tap('save')]);
     await app.tap('key-compare');
     await expect(app.id('compare-event-FR-100').locator('..')).toHaveAccessibleName('100 yards freestyle');
     await expect(app.id('compare-age-13').locator('..')).toHaveRole('listitem');

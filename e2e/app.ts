@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { test as base, expect } from '@playwright/test';
 
 import { seedDatabase } from '../test/seedDatabase';
@@ -8,6 +10,8 @@ export function drive(page) {
     const id = (testId) => page.getByTestId(testId);
 
     async function tap(...ids) {
+        // A tab that is behind another draws few frames, and a click waits for two.
+        await page.bringToFront();
         for (const [testId, index = -1] of ids.map((each) => [each].flat())) await id(testId).nth(index).click();
     }
 
@@ -31,14 +35,37 @@ export function drive(page) {
         return app;
     }
 
-    const type = (keys) => tap(...[...keys].map(keyIdOf));
+    /** No key moves, so the keypad is found once, and the keys then come at an even pace. */
+    async function type(keys) {
+        const [first, ...rest] = [...keys].map(keyIdOf);
+        await tap(first);
+        const spots = await page.evaluate(async (ids) => {
+            while (document.querySelector('[data-testid=tap-shield]')) await new Promise(requestAnimationFrame);
+            return ids.map((key) => document.querySelector(`[data-testid=${key}]`).getBoundingClientRect().toJSON());
+        }, rest);
+        for (const { x, y, width, height } of spots) await page.mouse.click(x + width / 2, y + height / 2);
+    }
 
+    /** Resolves to the last toast's words. They are noted as they show, since a busy test could look too late. */
     async function save(...times) {
+        let told;
         for (const time of times) {
             await type(time);
+            await page.evaluate(() => {
+                const find = () => document.querySelector('[data-testid=toast]');
+                const last = find();
+                window.told = null;
+                new MutationObserver((_, observer) => {
+                    if (!find() || find() === last) return;
+                    window.told = find().textContent;
+                    observer.disconnect();
+                }).observe(document, { childList: true, subtree: true });
+            });
             await tap('save');
-            await expect(id('toast')).toContainText('Saved to');
+            told = await (await page.waitForFunction(() => window.told)).jsonValue();
+            expect(told).toContain('Saved to');
         }
+        return told;
     }
 
     /** Two taps on one spot, 120 ms apart, whatever is there by then. */
@@ -85,6 +112,15 @@ export function drive(page) {
             return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
         });
 
+    /** What is stored once the writes under way have landed. One may lead to another. */
+    async function settled() {
+        await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+        for (let last = await stored(), now; ; last = now) {
+            now = await stored();
+            if (isDeepStrictEqual(now, last)) return now;
+        }
+    }
+
     /** From the next launch, `get` or `put` fails for the keys with a prefix, until it is mended. */
     async function breakStorage(method, prefix = '') {
         await page.addInitScript(
@@ -103,6 +139,8 @@ export function drive(page) {
 
     const app = {
         stored,
+        settled,
+        restart: () => settled().then(() => page.reload()),
         breakStorage,
         doubleTap,
         explain: async () => tap((await id('explain').count()) ? 'explain' : 'time-caption'),

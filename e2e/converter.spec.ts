@@ -11,9 +11,12 @@ test('check 1: with no network, 50.00 gives points at once @phone', async ({ app
     await expect(app.points).toHaveValue(pointsFor(MAN, '50.00'));
     await expect(app.id('time-caption')).toContainText(`1000 points = ${timeFor(MAN, 1000)}`);
     await expect(app.id('edition')).toHaveText(/^World Aquatics .*\d{4}/);
+    await expect(app.id('pool-unit')).toHaveText('metres');
+    await expect(app.id('key-swap')).toContainText('Type points');
+    await expect(app.id('next-mark')).toHaveText(/ \d+ points$/);
 });
 
-test('check 2: 600 points gives a time that gives 600 back', async ({ app }) => {
+test('check 2: 600 points gives a time that gives 600 back, and 2000 are clamped with a hint', async ({ app }) => {
     await app.points.click();
     await app.type('600');
     await expect(app.time).toHaveValue(timeFor(MAN, 600));
@@ -22,6 +25,10 @@ test('check 2: 600 points gives a time that gives 600 back', async ({ app }) => 
     await app.type(timeFor(MAN, 600));
     await expect(app.id('time-lock')).toBeChecked();
     await expect(app.points).toHaveValue('600');
+    await app.tap('key-swap');
+    await app.type('2000');
+    await expect(app.points).toHaveValue('1500');
+    await expect(app.id('points-message')).toHaveText('Points run from 1 to 1500');
 });
 
 test('check 3: a locked time stays as the stroke changes', async ({ app }) => {
@@ -129,13 +136,6 @@ test('a finger types each key once, two fingers may overlap, and a disabled key 
     await expect(app.time).toHaveValue('50.91');
 });
 
-test('points out of range are clamped, with a hint', async ({ app }) => {
-    await app.tap('key-swap');
-    await app.type('2000');
-    await expect(app.points).toHaveValue('1500');
-    await expect(app.id('points-message')).toHaveText('Points run from 1 to 1500');
-});
-
 test('a result after a stopwatch’s tenths is not joined to them', async ({ app, page }) => {
     await page.clock.install();
     await app.type('1:05.3');
@@ -189,20 +189,15 @@ test('the caption opens what the score stands on @phone', async ({ app, page }) 
     await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('no key moves as the selection and the text change @phone', async ({ app }) => {
-    const before = await app.id('key-5').boundingBox();
-    await app.choose(...GIRL, 'pool-SCM', 'category-Masters', 'age-105-109');
-    await app.type('1:75');
-    expect(await app.id('key-5').boundingBox()).toEqual(before);
-});
-
-test('one swim follows another after a pause, which the tile shows', async ({ app }) => {
+test('one swim follows another after a pause, which the tile shows', async ({ app, page }) => {
+    await page.clock.install();
     for (const [keys, time] of [
         ['50.00', '50.00'],
         ['5123', '51.23'],
         ['10500', '1:05.00']
     ]) {
         await app.type(keys);
+        await page.clock.runFor(1500);
         await expect(app.id('time-finished')).toBeVisible();
         await expect(app.time).toHaveValue(time);
         await expect(app.points).toHaveValue(pointsFor(MAN, time));
@@ -224,7 +219,10 @@ test('the middle of the Points tile takes the typing, and so does the anchor aft
     await expect(app.points).toHaveValue('750');
 });
 
-test('the letter and the next mark follow the keys, and nothing on the tile moves @phone', async ({ app }) => {
+test('the letter and the next mark follow the keys, and nothing on the tile or the keypad moves @phone', async ({
+    app
+}) => {
+    const keyBefore = await app.id('key-5').boundingBox();
     await app.choose(...GIRL);
     const boxes = () =>
         Promise.all(['time-field', 'points-field', 'points-tile', 'time-lock'].map((id) => app.id(id).boundingBox()));
@@ -237,6 +235,9 @@ test('the letter and the next mark follow the keys, and nothing on the tile move
     await expect(app.id('standard')).toHaveText(/^(BB?|A+) 11-12$/);
     await expect(app.id('standard-next-age')).toHaveText(/^At 13: (BB?|A+), \d\.\d\d to (BB?|A+)$/);
     await expect(app.id('next-mark')).toHaveText(/^\d\.\d\d (faster is an?|to) (BB?|A+)$/);
+    await app.choose('pool-SCM', 'category-Masters', 'age-105-109');
+    await app.type('1:75');
+    expect(await app.id('key-5').boundingBox()).toEqual(keyBefore);
 });
 
 test('the source takes one tap, and the time and points stay in view beside the pickers @phone', async ({ app }) => {
@@ -295,11 +296,4 @@ test('a key counts though the thumb slides within it, and not once it has slid a
         await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     }
     await expect(app.time).toHaveValue('0.44');
-});
-
-test('a first launch says metres, and what the swap key does @phone', async ({ app }) => {
-    await app.type('6000');
-    await expect(app.id('pool-unit')).toHaveText('metres');
-    await expect(app.id('key-swap')).toContainText('Type points');
-    await expect(app.id('next-mark')).toHaveText(/ \d+ points$/);
 });

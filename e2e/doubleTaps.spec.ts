@@ -1,21 +1,18 @@
 import { storedWorksheets } from '../test/storedWorksheets';
+import { WINDOWS } from '../test/windows';
 
 import { expect, test } from './app';
 
-const selectionOf = async (app) => JSON.parse((await app.stored()).selection);
+const selectionOf = async (app) => JSON.parse((await app.settled()).selection);
 
-test('Save keeps one swim, and opens no note @phone', async ({ app, page }) => {
-    await app.type('5000');
+test('a digit is typed twice, but Save keeps one swim and opens no note @phone', async ({ app, page }) => {
+    await app.type('50');
+    await app.doubleTap(app.id('key-0'));
+    await expect(app.time).toHaveValue('50.00');
     await app.doubleTap(app.id('save'));
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await app.tap('tab-worksheet', 'worksheet-row');
     await expect(app.id('entry-row')).toHaveCount(1);
-});
-
-test('a digit is typed twice', async ({ app }) => {
-    await app.type('50');
-    await app.doubleTap(app.id('key-0'));
-    await expect(app.time).toHaveValue('50.00');
 });
 
 test('the keypad’s Compare opens Compare as it was @phone', async ({ app }) => {
@@ -44,8 +41,9 @@ for (const cell of ['compare-equal-FR-200', 'compare-points-FR-400']) {
     });
 }
 
-test('the folded pickers open, and their Done closes them, and neither does more @phone', async ({ app, device }) => {
-    test.skip(device.width > 500, 'the pickers are not folded');
+test('the folded pickers open, and their Done closes them, and neither does more', async ({ closedApp: app }) => {
+    await app.setWindow(WINDOWS['small phone']);
+    await app.open();
     await app.type('5000');
     await app.doubleTap(app.id('open-selectors'));
     await app.doubleTap(app.id('sheet-done'));

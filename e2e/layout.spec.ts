@@ -56,7 +56,8 @@ for (const [name, { colorScheme, ...window }] of Object.entries(TOURS)) {
             if (!colorScheme) return;
             // A sheet is judged at rest.
             if (await app.id('sheet-done').count()) await app.id('sheet-done').click({ trial: true });
-            const { violations } = await new AxeBuilder({ page }).setLegacyMode().withTags(WCAG_22_AA).analyze();
+            const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+            const { violations } = await axe.withTags(WCAG_22_AA).analyze();
             expect
                 .soft(
                     violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
@@ -94,7 +95,11 @@ test('the pickers’ sheet stays on screen as a phone turns, and the next key ty
     await expect(app.time).toHaveValue('50.00');
 });
 
-test('a toast covers no tab, heading or button @phone', async ({ closedApp: app, page, device }) => {
+test('a Save’s date shows beforehand, and a toast covers no tab, heading or button @phone', async ({
+    closedApp: app,
+    page,
+    device
+}) => {
     async function expectNothingCovered() {
         await expect(app.toast).toBeInViewport({ ratio: 0.99 });
         const covered = () =>
@@ -112,6 +117,7 @@ test('a toast covers no tab, heading or button @phone', async ({ closedApp: app,
     }
     await page.clock.install();
     await app.open(datedMeet('Winter Invitational, Senior Girls Finals', '2026-12-06'));
+    await expect(app.id('converter').getByText('Dec 6, 2026')).toBeInViewport({ ratio: 0.99 });
     await app.type('5500');
     await app.choose('category-Youth');
     await expectNothingCovered();

@@ -57,9 +57,10 @@ test('uncaught errors are logged until the toggle is off, and the log can be cle
         });
     await crash();
     await app.tap('open-settings');
+    await expect(app.id('crash-report')).toHaveCount(2);
     await page.getByRole('switch', { name: 'Keep crash reports' }).click();
     await crash();
-    await page.reload();
+    await app.restart();
     await app.tap('open-settings');
     await expect(app.id('crash-report')).toHaveText([/rejected on purpose/, /thrown on purpose/]);
     await app.tap('clear-crashes');

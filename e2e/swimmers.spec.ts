@@ -1,4 +1,4 @@
-import { datedMeet, storedMeets, yards } from '../test/meets';
+import { storedMeets, yards } from '../test/meets';
 import { storedWorksheets } from '../test/storedWorksheets';
 
 import { expect, test } from './app';
@@ -95,11 +95,6 @@ test('a swim under the wrong name moves to the right one at her age, and a delet
     await expect(app.id('save')).toHaveText('Edit');
 });
 
-test('the date that a Save will bear shows beforehand @phone', async ({ closedApp: app }) => {
-    await app.open(datedMeet('Dual', '2026-12-06'));
-    await expect(app.id('converter').getByText('Dec 6, 2026')).toBeInViewport({ ratio: 0.99 });
-});
-
 test('ticked swims are named at once, and those with a name keep it', async ({ closedApp: app }) => {
     await app.open(storedWorksheets([3], (index) => ({ name: index ? '' : 'A.B.' })));
     await app.tap(...OPEN_SHEET, 'select-all', 'name-ticked');
@@ -114,20 +109,23 @@ test('an empty worksheet’s button saves to it, and a target is called one thro
 }) => {
     await app.open(storedWorksheets([1, 0]));
     await app.tap('tab-worksheet', ['worksheet-row', 0], 'open-converter', 'key-swap');
-    await app.save('600');
-    await expect(app.toast).toContainText('Saved to Meet 1 as a target');
+    expect(await app.save('600')).toContain('Saved to Meet 1 as a target');
     await app.tap('tab-worksheet', 'entry-checkbox');
     await expect(app.id('selected-total').locator('..')).toContainText('1 target');
     await app.tap('delete-worksheet');
     await expect(page.getByRole('dialog')).toContainText('and its 1 target will');
 });
 
-test('a new worksheet comes into view, and namesakes are told apart', async ({ closedApp: app, page }) => {
+test('one flick reaches the oldest of 30 worksheets, a new one comes into view, and namesakes are told apart', async ({
+    closedApp: app,
+    page
+}) => {
     await app.open(storedWorksheets(Array(30).fill(0)));
     await app.tap('tab-worksheet');
     for (const hour of [10, 11]) {
         await page.clock.setFixedTime(new Date(2027, 1, 1, hour));
         await app.id('worksheet-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+        await expect(app.id('worksheet-row').filter({ hasText: 'Meet 0' })).toBeInViewport();
         await app.tap('new-worksheet');
         await app.fill('dialog-field', 'Dual');
         await app.tap('dialog-confirm');
@@ -148,9 +146,8 @@ for (const timezoneId of ['Pacific/Auckland', 'Pacific/Honolulu']) {
             await expect(page.getByRole('dialog')).toContainText('Finish the date');
             await app.fill('dialog-date', '2026-06-01');
             await app.tap('dialog-confirm', 'tab-converter');
-            await app.save('5000');
-            await expect(app.toast).toContainText('Jun 1, 2026');
-            await page.reload();
+            expect(await app.save('5000')).toMatch(/Jun\s1,\s2026/);
+            await app.restart();
             await app.tap('tab-worksheet');
             await expect(app.id('worksheet-row')).toContainText('Jun 1, 2026');
             await app.tap('worksheet-row');

@@ -35,7 +35,7 @@ test('check 9: entries, ticks, the Converter and Compare come back after a resta
     await app.type('600');
     await app.tap('key-compare', 'compare-age-16', 'compare-pool-LCM', ...OPEN_SHEET);
     await app.id('entry-checkbox').first().click();
-    await page.reload();
+    await app.restart();
 
     await expect(app.id('entry-time')).toHaveText(['1:04.00', '1:05.00']);
     await expect(app.id('selected-total')).toHaveText(pointsFor(DAUGHTER, '1:04.00'));
@@ -56,14 +56,14 @@ test('check 11: a swiped entry and a deleted worksheet stay gone', async ({ app,
     await app.swipeAside(app.id('entry-row').first());
     await expect(app.id('selected-count')).toHaveText('0 selected');
     await app.tap('entry-delete');
-    await page.reload();
+    await app.restart();
     await expect(app.id('entry-time')).toHaveText(['50.00']);
 
     await app.tap('delete-worksheet', 'dialog-cancel', 'delete-worksheet', 'dialog-confirm');
     await expect(page.getByText(EMPTY)).toBeVisible();
-    await page.reload();
+    await app.restart();
     await expect(page.getByText(EMPTY)).toBeVisible();
-    expect(Object.keys(await app.stored())).toEqual(['selection', 'worksheets']);
+    expect(Object.keys(await app.settled())).toEqual(['selection', 'worksheets']);
 });
 
 test('a finger scrolls the list, and swipes one row aside at a time', async ({ closedApp: app, page, context }) => {
@@ -103,14 +103,13 @@ test('names and notes stay text, and bad ones are refused in words', async ({ ap
     await app.tap('worksheet-row', 'rename-worksheet');
     await answer(app, text);
     await app.tap('tab-converter');
-    await app.save('5000');
-    await expect(app.toast).toContainText(`Saved to ${text}`);
+    expect(await app.save('5000')).toContain(`Saved to ${text}`);
 
     await app.tap('tab-worksheet', 'entry-edit');
     await answer(app, 'x'.repeat(81));
     await expect(page.getByRole('dialog')).toContainText('can have 80 characters');
     await answer(app, text);
-    await page.reload();
+    await app.restart();
     await expect(page.getByRole('heading', { name: text })).toBeVisible();
     await expect(app.id('entry-name')).toHaveText(text);
 });
@@ -134,7 +133,10 @@ test('a full worksheet refuses a swim, draws only the rows in view, and sums the
     expect(await app.id('entry-row').count()).toBeLessThan(60);
 });
 
-test('a full browser shows the storage toast, and the swim is saved once there is room', async ({ app, page }) => {
+test('a full browser shows the storage toast, and the swim is saved once there is room', async ({
+    closedApp: app,
+    page
+}) => {
     const mend = await app.breakStorage('put');
     await app.open();
     await app.type('5000');
@@ -229,15 +231,8 @@ test('a long worksheet reaches its oldest swim, and returns to the one opened or
     await expect(app.id('entry-row').filter({ hasText: '55.00' })).toBeInViewport();
 });
 
-test('one flick of a list of 30 worksheets reaches the oldest', async ({ closedApp: app }) => {
-    await app.open(storedWorksheets(Array(30).fill(1)));
-    await app.tap('tab-worksheet');
-    await app.id('worksheet-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
-    await expect(app.id('worksheet-row').filter({ hasText: 'Meet 0' })).toBeInViewport();
-});
-
 test('a swim that waits for an unreadable worksheet does not hide that the rest could not be read', async ({
-    app,
+    closedApp: app,
     page
 }) => {
     const mend = await app.breakStorage('get', 'worksheets/');
@@ -250,7 +245,10 @@ test('a swim that waits for an unreadable worksheet does not hide that the rest 
     await expect(app.id('entry-time')).toHaveText(['58.00', '50.00', '50.00']);
 });
 
-test('the first Save, and nothing before it, asks the browser to keep the storage', async ({ app, page }) => {
+test('the first Save, and nothing before it, asks the browser to keep the storage', async ({
+    closedApp: app,
+    page
+}) => {
     await page.addInitScript(() => {
         window.asked = 0;
         navigator.storage.persist = async () => ++window.asked;
