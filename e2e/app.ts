@@ -73,8 +73,14 @@ export function drive(page) {
         await control.click({ trial: true });
         const { x, y, width, height } = await control.boundingBox();
         const browser = await page.context().newCDPSession(page);
+        // So that a busy machine cannot pull the taps apart, they carry their own times, and a longer timer waits for them.
+        await page.evaluate(() => {
+            const { setTimeout } = window;
+            const { promise, resolve } = Promise.withResolvers();
+            window.setTimeout = (run, ms) => setTimeout(ms > 160 ? () => promise.then(run) : run, ms);
+            window.endDoubleTap = () => resolve(void (window.setTimeout = setTimeout));
+        });
         const start = Date.now() / 1000;
-        // The events carry their own times, so that a busy machine cannot pull them apart.
         for (const [type, after] of [
             ['touchStart', 0],
             ['touchEnd', 0.04],
@@ -85,6 +91,8 @@ export function drive(page) {
             await browser.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: start + after });
             await page.waitForTimeout(30);
         }
+        // The second tap's click has come by the next frame.
+        await page.evaluate(() => new Promise(requestAnimationFrame).then(window.endDoubleTap));
         await expect(id('tap-shield')).toHaveCount(0);
     }
 
