@@ -21,6 +21,11 @@ export function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactEleme
     const [isExplaining, setIsExplaining] = useState(false);
     const { form, hasLadder = false, cards = [] } = size ? layOutResults(size, fontScale, isUnderSheet) : {};
     const isLarge = form === 'large';
+    // Over the Time tile's name, above its numerals and short of its buttons, so that nothing shifts to make room.
+    const drop = form === 'tight' ? 0 : gap;
+    const toastBox = isLarge
+        ? { height: 48, marginBottom: -48, marginLeft: 75, marginRight: 135 }
+        : { height: 45, marginTop: drop - 16, marginBottom: -drop - 29, marginLeft: 3, marginRight: 57 };
 
     return (
         <View
@@ -28,7 +33,7 @@ export function Results({ isUnderSheet }: { isUnderSheet: boolean }): ReactEleme
             style={[styles.fill, { gap: form === 'tight' ? space.xs : gap, minHeight: leastResultsHeight(fontScale) }]}>
             <View style={styles.top}>
                 <RaceHeading isLarge={isLarge} />
-                {form && <ToastOutlet isSmall={!isLarge} floatsIn={isLarge ? styles.largeToast : styles.toast} />}
+                {form && <ToastOutlet isSmall={!isLarge} floatsIn={toastBox} />}
             </View>
             {form && (
                 <View style={[styles.tiles, form === 'brief' ? styles.sideBySide : styles.fill]}>
@@ -57,8 +62,5 @@ const styles = StyleSheet.create({
     // The focus rings hang outside, so that the tiles line up with the cards.
     tiles: { margin: -5 },
     sideBySide: { height: 96, flexDirection: 'row' },
-    top: { zIndex: 1 },
-    // Over the Time tile's name, above its numerals and short of its buttons, so that nothing shifts to make room.
-    toast: { height: 45, marginTop: -16, marginBottom: -29, marginLeft: 3, marginRight: 57 },
-    largeToast: { height: 48, marginBottom: -48, marginLeft: 75, marginRight: 135 }
+    top: { zIndex: 1 }
 });
