@@ -7,6 +7,7 @@ import { entryDeleted, worksheetActivated } from '../store/worksheets/slice';
 import { createWorksheet } from '../store/worksheets/thunks';
 
 import sample from './samples/format-1.json';
+import fifthSample from './samples/release-1.4.json';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -179,6 +180,24 @@ describe('a spare swim', () => {
         });
         await app.save('5200');
         expect(spareOf(app).ownSwims).toBe('refused');
+    });
+});
+
+test('the sample of release 1.4 opens whole, with its spare swim', async () => {
+    const texts = Object.entries(fifthSample).map(([key, value]) => [key, JSON.stringify(value)]);
+    const spare = texts.pop();
+    const { browser } = await open(Object.fromEntries(texts));
+    localStorage.setItem(...spare);
+    const app = await browser.restart();
+    const state = app.getState();
+    expect([selectEntries(state, selectActiveId(state)), app.notices, leftovers()]).toEqual([
+        Object.values(fifthSample).flatMap(({ entries = [] }) => entries),
+        [],
+        {}
+    ]);
+    expect(state.selection).toMatchObject({
+        swimmer: { name: 'Lane A', isTyped: true },
+        compare: { nameKey: 'lane a' }
     });
 });
 
