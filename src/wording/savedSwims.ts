@@ -7,6 +7,12 @@ import { CHECK_SWIM } from './worksheets';
 export const YARDSTICK_HINT = 'Tap a swim to measure the others against it.';
 export const NO_YARDSTICK = `This swim is off the scale, and compares with nothing. ${CHECK_SWIM}.`;
 export const NEEDS_NAME = 'Progress needs a name: tick swims in their worksheet to name them at once.';
+export const ORDER_DETAILS = {
+    points: 'Highest first',
+    event: 'Stroke, then distance',
+    drop: 'Biggest drop first',
+    mark: 'Nearest a mark first'
+};
 
 export const noSwimsIn = (name: string): string => `“${name}” has no saved swims yet.`;
 export const whyOtherScale = (lacking: Race, source: Source): string =>

@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source } from '../../scoring';
 import { dayOf } from '../now';
-import type { CompareState } from '../selection/state';
+import { selectCompare } from '../selection/selectors';
 import type { RootState } from '../store';
 import { alphabetical } from '../swimmers/names';
 import { selectEntriesOf, selectSwimmerOf } from '../swimmers/selectors';
@@ -21,7 +21,6 @@ import { inOrder } from './orders';
 import { isNarrowedTo, selectIsScopeLoading, selectScopeIds } from './scope';
 import { type ScoredSwim, scoreEntry } from './scoredSwim';
 
-const selectCompare = (state: RootState): CompareState => state.selection.compare;
 const selectAreAllRead = (state: RootState): boolean => selectUnread(state).length === 0;
 
 /** There are none until all on view are read, so that they are sorted once and not as each arrives. */

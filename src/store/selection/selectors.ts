@@ -19,7 +19,7 @@ import type { RootState } from '../store';
 import { type Result, resultFor } from '../worksheets/model';
 
 import { type Conversion, conversionOf, showsTypedTime } from './conversion';
-import { type Field, isComplete, takesOnlyTime } from './state';
+import { type CompareState, type Field, isComplete, takesOnlyTime } from './state';
 
 export const selectRace = (state: RootState): Race => state.selection.race;
 export const selectAnchor = (state: RootState): Field => state.selection.input.anchor;
@@ -27,6 +27,7 @@ export const selectFocus = (state: RootState): Field => state.selection.input.fo
 export const selectIsTyping = (state: RootState): boolean => state.selection.input.phase === 'typing';
 export const selectIsCorrecting = (state: RootState): boolean => state.selection.correction !== null;
 export const selectTakesOnlyTime = (state: RootState): boolean => takesOnlyTime(state.selection);
+export const selectCompare = (state: RootState): CompareState => state.selection.compare;
 export const selectColumns = (state: RootState): AgeGroup[] => state.selection.compare.columns;
 
 // Every key makes new text, so only the last of each result is worth keeping.

@@ -1,27 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { compareChanged } from '../../../store/selection/slice';
 import type { CompareState } from '../../../store/selection/state';
 import { MIN_TARGET, space, themedStyles } from '../../../theme';
 import { AppText } from '../../shared/AppText';
 import { Icon } from '../../shared/Icon';
-import type { Option } from '../../shared/Segmented';
 import { Sheet } from '../../shared/Sheet';
 import { Tap } from '../../shared/Tap';
 
-export interface Picker {
-    title: string;
-    /** Each option's test id is this, a dash and its value. */
-    testID: string;
-    options: (Option<string> & { change: Partial<CompareState> })[];
-    /** The index of the option that holds. */
-    chosen: number;
-}
+import type { Picker } from './pickers';
 
 export function PickerSheet({ picker, onClose }: { picker: Picker; onClose: () => void }): ReactElement {
-    const { title, testID, options, chosen } = picker;
+    const { title, testID } = picker;
+    const options = useAppSelector(picker.selectOptions);
     const styles = useStyles();
     const dispatch = useAppDispatch();
 
@@ -33,22 +26,22 @@ export function PickerSheet({ picker, onClose }: { picker: Picker; onClose: () =
     return (
         <Sheet title={title} onClose={onClose}>
             <View role="radiogroup" aria-label={title}>
-                {options.map((option, index) => (
+                {options.map((option) => (
                     <Tap
                         key={option.value}
                         role="radio"
-                        isOn={index === chosen}
+                        isOn={option.isOn}
                         repeats={false}
                         onPress={() => choose(option.change)}
                         testID={`${testID}-${option.value}`}
                         style={styles.option}>
-                        <AppText bold={index === chosen} capped style={styles.words}>
+                        <AppText bold={option.isOn} capped style={styles.words}>
                             {option.title}
                         </AppText>
                         <AppText variant="caption" tone="secondary" capped>
                             {option.detail}
                         </AppText>
-                        <View style={styles.tick}>{index === chosen && <Icon name="checkmark" tone="link" />}</View>
+                        <View style={styles.tick}>{option.isOn && <Icon name="checkmark" tone="link" />}</View>
                     </Tap>
                 ))}
             </View>

@@ -8,46 +8,47 @@ import { space } from '../../../theme';
 import { Button } from '../../shared/Button';
 import { CompareFrame, layOutFrame } from '../CompareFrame';
 
-import { type PickerName, selectPickers } from './pickers';
+import { ORDER_PICKER, type Picker, SCOPE_PICKER, SWIMMER_PICKER } from './pickers';
 import { PickerSheet } from './PickerSheet';
 import { SwimTable } from './SwimTable';
+
+function PickerButton({ picker, onOpen }: { picker: Picker; onOpen: (picker: Picker) => void }): ReactElement {
+    const { isBeside } = layOutFrame(useWindow());
+    const choice = useAppSelector(picker.selectChoice);
+    return (
+        <Button
+            title={choice}
+            label={`${picker.title}: ${choice}`}
+            isClipped={picker !== ORDER_PICKER}
+            endIcon="chevron-down"
+            onPress={() => onOpen(picker)}
+            testID={picker.testID}
+            style={[{ paddingHorizontal: space.xs }, !isBeside && { flex: 1 }]}
+        />
+    );
+}
 
 /** Real swims on the one scale. It takes only the source from the Converter, and changes nothing there. */
 export function SavedSwimsView(): ReactElement {
     const dispatch = useAppDispatch();
     const { isBeside } = layOutFrame(useWindow());
-    const pickers = useAppSelector(selectPickers);
     // The sheet is held here, since its button may move when the window turns.
-    const [open, setOpen] = useState<PickerName | null>(null);
+    const [open, setOpen] = useState<Picker | null>(null);
     useEffect(() => void dispatch(worksheetsWanted()), [dispatch]);
-
-    function button(name: PickerName): ReactElement {
-        const { title, testID, options, chosen } = pickers[name];
-        return (
-            <Button
-                title={options[chosen]?.title}
-                label={`${title}: ${options[chosen]?.title}`}
-                isClipped={name !== 'order' && chosen > 0}
-                endIcon="chevron-down"
-                onPress={() => setOpen(name)}
-                testID={testID}
-                style={[{ paddingHorizontal: space.xs }, !isBeside && { flex: 1 }]}
-            />
-        );
-    }
+    const order = <PickerButton picker={ORDER_PICKER} onOpen={setOpen} />;
 
     return (
         <CompareFrame
             table={<SwimTable />}
             switches={
                 <View style={{ flexDirection: isBeside ? 'column' : 'row', gap: isBeside ? space.xs : space.sm }}>
-                    {isBeside && button('order')}
-                    {button('swimmer')}
-                    {button('scope')}
+                    {isBeside && order}
+                    <PickerButton picker={SWIMMER_PICKER} onOpen={setOpen} />
+                    <PickerButton picker={SCOPE_PICKER} onOpen={setOpen} />
                 </View>
             }
-            extra={!isBeside && button('order')}>
-            {open && <PickerSheet picker={pickers[open]} onClose={() => setOpen(null)} />}
+            extra={!isBeside && order}>
+            {open && <PickerSheet picker={open} onClose={() => setOpen(null)} />}
         </CompareFrame>
     );
 }

@@ -1,60 +1,73 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectSwimmersOnView } from '../../../store/compare/savedSwims';
+import { selectSwimmersOnView, selectSwimRows } from '../../../store/compare/savedSwims';
 import { isNarrowedTo, selectScope } from '../../../store/compare/scope';
-import { ALL_WORKSHEETS } from '../../../store/selection/state';
+import { selectCompare } from '../../../store/selection/selectors';
+import { ALL_WORKSHEETS, type CompareState, SWIM_ORDERS } from '../../../store/selection/state';
 import type { RootState } from '../../../store/store';
 import { nameKeyOf, swimmerKeyOf } from '../../../store/swimmers/names';
-import { selectListedWorksheets } from '../../../store/worksheets/selectors';
+import { selectSpelling } from '../../../store/swimmers/selectors';
+import { selectListedWorksheets, selectWorksheet } from '../../../store/worksheets/selectors';
 import { groupName } from '../../../wording/names';
+import { ORDER_DETAILS } from '../../../wording/savedSwims';
+import type { Option } from '../../shared/Segmented';
 
-import type { Picker } from './PickerSheet';
+export interface Picker {
+    title: string;
+    /** Each option's test id is this, a dash and its value. */
+    testID: string;
+    /** Names the option that holds. The others are worked out only once the sheet opens. */
+    selectChoice: (state: RootState) => string;
+    selectOptions: (state: RootState) => (Option<string> & { isOn: boolean; change: Partial<CompareState> })[];
+}
 
-const ORDERS = [
-    { value: 'points', title: 'By points', detail: 'Highest first' },
-    { value: 'event', title: 'By event', detail: 'Stroke, then distance' },
-    { value: 'drop', title: 'By drop', detail: 'Biggest drop first' },
-    { value: 'mark', title: 'By mark', detail: 'Nearest a mark first' }
-] as const;
+const [EVERYONE, EVERY_WORKSHEET] = ['Everyone', 'All worksheets'];
 
-export type PickerName = 'order' | 'swimmer' | 'scope';
+export const ORDER_PICKER: Picker = {
+    title: 'Order',
+    testID: 'swim-order',
+    selectChoice: (state) => `By ${selectCompare(state).order}`,
+    selectOptions: createSelector([selectCompare], ({ order }) =>
+        SWIM_ORDERS.map((value) => ({
+            value,
+            title: `By ${value}`,
+            detail: ORDER_DETAILS[value],
+            isOn: value === order,
+            change: { order: value }
+        }))
+    )
+};
 
-export const selectPickers = createSelector(
-    [(state: RootState) => state.selection.compare, selectSwimmersOnView, selectListedWorksheets, selectScope],
-    (compare, swimmers, worksheets, scope): Record<PickerName, Picker> => ({
-        order: {
-            title: 'Order',
-            testID: 'swim-order',
-            options: ORDERS.map((option) => ({ ...option, change: { order: option.value } })),
-            chosen: ORDERS.findIndex(({ value }) => value === compare.order)
-        },
-        swimmer: {
-            title: 'Swimmer',
-            testID: 'swim-swimmer',
-            options: [
-                { value: 'all', title: 'Everyone', change: { nameKey: '' } },
-                ...swimmers.map((her) => ({
-                    value: swimmerKeyOf(her),
-                    title: her.name,
-                    detail: groupName(her),
-                    change: { nameKey: nameKeyOf(her.name), nameGender: her.gender }
-                }))
-            ],
-            chosen: 1 + swimmers.findIndex((her) => isNarrowedTo(compare, her))
-        },
-        scope: {
-            title: 'Show swims from',
-            testID: 'swim-scope',
-            options: [
-                { value: ALL_WORKSHEETS, title: 'All worksheets', change: { scope: ALL_WORKSHEETS } },
-                ...worksheets.map(({ id, name, date }) => ({
-                    value: id,
-                    title: name,
-                    detail: date,
-                    change: { scope: id }
-                }))
-            ],
-            chosen: 1 + worksheets.findIndex(({ id }) => id === scope)
-        }
-    })
-);
+export const SWIMMER_PICKER: Picker = {
+    title: 'Swimmer',
+    testID: 'swim-swimmer',
+    selectChoice(state) {
+        const hers = selectCompare(state).nameKey && selectSwimRows(state)[0];
+        return hers ? selectSpelling(state, hers.entry) : EVERYONE;
+    },
+    selectOptions: createSelector([selectCompare, selectSwimmersOnView], (compare, swimmers) => [
+        { value: 'all', title: EVERYONE, isOn: !compare.nameKey, change: { nameKey: '' } },
+        ...swimmers.map((her) => ({
+            value: swimmerKeyOf(her),
+            title: her.name,
+            detail: groupName(her),
+            isOn: isNarrowedTo(compare, her),
+            change: { nameKey: nameKeyOf(her.name), nameGender: her.gender }
+        }))
+    ])
+};
+
+export const SCOPE_PICKER: Picker = {
+    title: 'Show swims from',
+    testID: 'swim-scope',
+    selectChoice: (state) => selectWorksheet(state, selectScope(state) ?? '')?.name ?? EVERY_WORKSHEET,
+    selectOptions: createSelector([selectScope, selectListedWorksheets], (scope, worksheets) =>
+        [{ id: ALL_WORKSHEETS, name: EVERY_WORKSHEET, date: '' }, ...worksheets].map(({ id, name, date }) => ({
+            value: id,
+            title: name,
+            detail: date,
+            isOn: id === (scope ?? ALL_WORKSHEETS),
+            change: { scope: id }
+        }))
+    )
+};
