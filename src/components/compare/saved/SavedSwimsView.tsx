@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { useWindow } from '../../../hooks/useWindow';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -14,12 +15,13 @@ import { SwimTable } from './SwimTable';
 
 function PickerButton({ picker, onOpen }: { picker: Picker; onOpen: (picker: Picker) => void }): ReactElement {
     const { isBeside } = layOutFrame(useWindow());
-    const choice = useAppSelector(picker.selectChoice);
+    const [name, otherwise] = useAppSelector(picker.selectChoice, shallowEqual);
+    const choice = name ?? otherwise;
     return (
         <Button
             title={choice}
             label={`${picker.title}: ${choice}`}
-            isClipped={picker !== ORDER_PICKER}
+            isClipped={name !== undefined}
             endIcon="chevron-down"
             onPress={() => onOpen(picker)}
             testID={picker.testID}

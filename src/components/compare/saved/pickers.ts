@@ -16,8 +16,9 @@ export interface Picker {
     title: string;
     /** Each option's test id is this, a dash and its value. */
     testID: string;
-    /** Names the option that holds. The others are worked out only once the sheet opens. */
-    selectChoice: (state: RootState) => string;
+    /** The option that holds: the user's own words for it, if it has any, and the app's. */
+    selectChoice: (state: RootState) => [string | undefined, string];
+    /** Asked only once the sheet opens. */
     selectOptions: (state: RootState) => (Option<string> & { isOn: boolean; change: Partial<CompareState> })[];
 }
 
@@ -26,7 +27,7 @@ const [EVERYONE, EVERY_WORKSHEET] = ['Everyone', 'All worksheets'];
 export const ORDER_PICKER: Picker = {
     title: 'Order',
     testID: 'swim-order',
-    selectChoice: (state) => `By ${selectCompare(state).order}`,
+    selectChoice: (state) => [undefined, `By ${selectCompare(state).order}`],
     selectOptions: createSelector([selectCompare], ({ order }) =>
         SWIM_ORDERS.map((value) => ({
             value,
@@ -43,7 +44,7 @@ export const SWIMMER_PICKER: Picker = {
     testID: 'swim-swimmer',
     selectChoice(state) {
         const hers = selectCompare(state).nameKey && selectSwimRows(state)[0];
-        return hers ? selectSpelling(state, hers.entry) : EVERYONE;
+        return [hers ? selectSpelling(state, hers.entry) : undefined, EVERYONE];
     },
     selectOptions: createSelector([selectCompare, selectSwimmersOnView], (compare, swimmers) => [
         { value: 'all', title: EVERYONE, isOn: !compare.nameKey, change: { nameKey: '' } },
@@ -60,7 +61,7 @@ export const SWIMMER_PICKER: Picker = {
 export const SCOPE_PICKER: Picker = {
     title: 'Show swims from',
     testID: 'swim-scope',
-    selectChoice: (state) => selectWorksheet(state, selectScope(state) ?? '')?.name ?? EVERY_WORKSHEET,
+    selectChoice: (state) => [selectWorksheet(state, selectScope(state) ?? '')?.name, EVERY_WORKSHEET],
     selectOptions: createSelector([selectScope, selectListedWorksheets], (scope, worksheets) =>
         [{ id: ALL_WORKSHEETS, name: EVERY_WORKSHEET, date: '' }, ...worksheets].map(({ id, name, date }) => ({
             value: id,
