@@ -7,6 +7,7 @@ import { WINDOWS } from '../test/windows';
 import { expect, test } from './app';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const softly = expect.configure({ soft: true });
 
 // Yoga tours every window of `WINDOWS`. These are the narrowest of each layout. Axe runs where there is a colour scheme.
 const TOURS = {
@@ -45,12 +46,15 @@ for (const [name, { colorScheme, ...window }] of Object.entries(TOURS)) {
         await app.setWindow(window);
         await page.emulateMedia({ colorScheme });
         await tour(app.open, async (screen) => {
-            const faults = await page.evaluate(measureFaults);
-            const cut = faults.cut.filter((each) => !mayBeCut(...each));
-            expect.soft({ ...faults, cut }, screen).toEqual({ small: [], cut: [], isTooWide: false });
+            async function findFaults() {
+                const faults = await page.evaluate(measureFaults);
+                return { ...faults, cut: faults.cut.filter((each) => !mayBeCut(...each)) };
+            }
+            // What follows a measured size does so a frame later.
+            await softly.poll(findFaults, screen).toEqual({ small: [], cut: [], isTooWide: false });
             if (await app.time.isVisible()) {
                 for (const id of ['time-field', 'points-field', 'key-1', 'save']) {
-                    await expect.soft(app.id(id), `${screen}: ${id}`).toBeInViewport({ ratio: 0.99, timeout: 1000 });
+                    await softly(app.id(id), `${screen}: ${id}`).toBeInViewport({ ratio: 0.99 });
                 }
             }
             if (!colorScheme) return;
@@ -58,12 +62,10 @@ for (const [name, { colorScheme, ...window }] of Object.entries(TOURS)) {
             if (await app.id('sheet-done').count()) await app.id('sheet-done').click({ trial: true });
             const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
             const { violations } = await axe.withTags(WCAG_22_AA).analyze();
-            expect
-                .soft(
-                    violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-                    screen
-                )
-                .toEqual([]);
+            softly(
+                violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+                screen
+            ).toEqual([]);
         });
     });
 }
