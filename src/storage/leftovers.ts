@@ -35,8 +35,12 @@ export function readLeftover(key: string): string | null {
 }
 
 export function readLeftovers(prefix = ''): Map<string, string> {
-    const keys = Object.keys(localStorage).filter((key) => key.startsWith(prefix) && readLeftover(key) !== null);
-    return new Map(keys.sort().map((key) => [key, localStorage.getItem(key) ?? '']));
+    const texts = new Map<string, string>();
+    for (const key of Object.keys(localStorage).sort()) {
+        const text = key.startsWith(prefix) ? readLeftover(key) : null;
+        if (text !== null) texts.set(key, text);
+    }
+    return texts;
 }
 
 /** Not if another tab has changed it since it was `text`. */
