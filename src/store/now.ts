@@ -9,3 +9,8 @@ export function dayOf(moment: string): string {
     const date = new Date(Date.parse(moment) || 0);
     return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 }
+
+/** The day that a worksheet or a swim bears: the worksheet's date, or else the day that it was made. */
+export function dayBorne(worksheetDay: string | null | undefined, createdAt: string): string {
+    return worksheetDay ?? dayOf(createdAt);
+}

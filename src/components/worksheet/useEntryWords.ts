@@ -1,6 +1,6 @@
 import { baseTimeOf, formatTime, gradeOf } from '../../scoring';
 import { useAppSelector } from '../../store/hooks';
-import { dayOf } from '../../store/now';
+import { dayBorne } from '../../store/now';
 import { selectSeparator } from '../../store/settings';
 import { nameKeyOf } from '../../store/swimmers/names';
 import { selectSpelling } from '../../store/swimmers/selectors';
@@ -28,7 +28,7 @@ export function useEntryWords(entry: WaitingEntry, worksheetId = ''): EntryWords
     const time = formatTime(timeHundredths, separator);
     const points = counted(entry.points, 'point');
     const letter = letterWithGroup(gradeOf(entry, timeHundredths)) ?? '';
-    const date = dateName(day ?? dayOf(createdAt));
+    const date = dateName(dayBorne(day, createdAt));
     const badges = {
         'version-badge': !isCurrent && pastEditionName(entry.tableVersion),
         'target-badge': entry.isTarget && 'Target',

@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { FALLBACK_SOURCE, otherSourceWithTable, type Race, raceOf, type Source } from '../../scoring';
-import { dayOf } from '../now';
+import { dayBorne } from '../now';
 import { selectCompare } from '../selection/selectors';
 import type { RootState } from '../store';
 import { alphabetical } from '../swimmers/names';
@@ -47,7 +47,7 @@ const selectScorer = createSelector(
     ],
     (source, worksheets, entriesOf) => {
         const datedAs = ({ worksheetId }: Entry): string | null => worksheets[worksheetId]?.day ?? null;
-        const likelyAgeOf = likelyAges(entriesOf, (entry) => datedAs(entry) ?? dayOf(entry.createdAt));
+        const likelyAgeOf = likelyAges(entriesOf, (entry) => dayBorne(datedAs(entry), entry.createdAt));
         return (entry: Entry) => scoreEntry(source, datedAs(entry), likelyAgeOf(entry), entry);
     }
 );

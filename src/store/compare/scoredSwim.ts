@@ -15,7 +15,7 @@ import {
     STROKES,
     type Swim
 } from '../../scoring';
-import { dayOf } from '../now';
+import { dayBorne } from '../now';
 import { swimmerKeyOf } from '../swimmers/names';
 import { counts, type Entry, isOffScale } from '../worksheets/model';
 
@@ -49,7 +49,7 @@ function score(source: Source, worksheetDay: string | null, likelyAge: AgeKey | 
         points,
         isOffScale: isOffScale(entry, points),
         counts: counts(entry, points),
-        day: worksheetDay ?? dayOf(entry.createdAt),
+        day: dayBorne(worksheetDay, entry.createdAt),
         swimmerKey: swimmerKeyOf(entry),
         eventRank: STROKES.indexOf(stroke) * 1e5 + pairedDistance(race, pool, 'SCM') * 10 + POOLS.indexOf(pool)
     };

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { dateName } from '../../wording/dates';
 import { inPhrases } from '../../wording/names';
-import { dayOf, now } from '../now';
+import { dayBorne, dayOf, now } from '../now';
 import { showsEntry } from '../selection/entryRules';
 import type { RootState } from '../store';
 
@@ -55,7 +55,7 @@ export type ListedWorksheet = Worksheet & { date: string };
 
 /** The latest date first, and within a day the last made. */
 export const selectListedWorksheets = createSelector([selectWorksheets], (worksheets): ListedWorksheet[] => {
-    const all = worksheets.map((each, index) => ({ ...each, index, shownDay: each.day ?? dayOf(each.createdAt) }));
+    const all = worksheets.map((each, index) => ({ ...each, index, shownDay: dayBorne(each.day, each.createdAt) }));
     all.sort((one, other) => Date.parse(other.shownDay) - Date.parse(one.shownDay) || other.index - one.index);
     return all.map((each) => {
         const alike = all.filter(({ name, shownDay }) => name === each.name && shownDay === each.shownDay);
